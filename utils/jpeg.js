@@ -1,0 +1,53 @@
+const START_OF_SCAN = 0xda;
+const END_OF_IMAGE = 0xd9;
+const COMMENT = 0xfe;
+// JFIF, the colour profile and Adobe's colour transform change how pixels look; other headers only describe them.
+const NEEDED_HEADERS = { 0xe0: 'JFIF', 0xe2: 'ICC_', 0xee: 'Adob' };
+
+function endOfScan(bytes, from) {
+  for (let at = bytes.indexOf(0xff, from); at >= 0; at = bytes.indexOf(0xff, at + 1)) {
+    const next = bytes[at + 1];
+    if (next !== 0 && (next < 0xd0 || next > 0xd7)) return at;
+  }
+  return bytes.length;
+}
+
+function isMetadata(segment) {
+  const marker = segment[1];
+  if (marker === COMMENT) return true;
+  return (
+    marker >= 0xe0 &&
+    marker <= 0xef &&
+    String.fromCharCode(...segment.subarray(4, 8)) !== NEEDED_HEADERS[marker]
+  );
+}
+
+function segmentsOf(bytes) {
+  const segments = [bytes.subarray(0, 2)];
+  for (let at = bytes.indexOf(0xff, 2); at >= 0 && at + 1 < bytes.length;) {
+    const marker = bytes[at + 1];
+    let end = at + 1;
+    if (marker === END_OF_IMAGE) return [...segments, bytes.subarray(at, at + 2)];
+    if (marker !== 0xff) {
+      end = at + 2 + ((bytes[at + 2] << 8) | bytes[at + 3]);
+      if (marker === START_OF_SCAN) end = endOfScan(bytes, end);
+      segments.push(bytes.subarray(at, end));
+    }
+    at = bytes.indexOf(0xff, end);
+  }
+  return segments;
+}
+
+export const isWholeJpeg = (bytes) => segmentsOf(bytes).at(-1)[1] === END_OF_IMAGE;
+
+/** The same pixels without EXIF, XMP, comments or anything appended after the image. */
+export function withoutMetadata(bytes) {
+  const kept = segmentsOf(bytes).filter((segment) => !isMetadata(segment));
+  const result = new Uint8Array(kept.reduce((length, segment) => length + segment.length, 0));
+  let at = 0;
+  for (const segment of kept) {
+    result.set(segment, at);
+    at += segment.length;
+  }
+  return result;
+}
