@@ -1,0 +1,86 @@
+import { EVENT_KINDS } from '../../locales/en';
+import { dayOf, readDay, timeOf, toMoment } from '../../utils/dates';
+import { ascending } from '../../utils/lists';
+import { readChoice, readForm, readText } from '../../utils/text';
+import { evidenceOfKeys } from '../checklist/checklist';
+import { fitsProduct } from '../checklist/guidance';
+import data from './starters.json';
+
+export const MAX_EVENTS = 200;
+export const DESCRIPTION_LIMIT = 300;
+
+const KIND_ORDER = Object.keys(EVENT_KINDS);
+// Where a kind has one meaning, an event entered without a starter cites the same files.
+const PLAIN_STARTERS = [
+  'ordered',
+  'paid',
+  'promised',
+  'shipped',
+  'delivered',
+  'used',
+  'renewed',
+  'canceled',
+  'refund_asked',
+  'returned',
+  'refunded',
+];
+
+export const starterOf = (key) => data.starters[key];
+
+/** The events that matter to this reason and are not on the timeline yet. */
+export const startersFor = (dispute, events) =>
+  data.byReason[dispute.reasonCategory]
+    .map((key) => ({ key, ...starterOf(key) }))
+    .filter(fitsProduct(dispute.productType))
+    .filter(({ key }) => !events.some(({ starter }) => starter === key));
+
+/** By day; within a day, untimed events come first, in the order that such things happen. */
+export const inOrder = (events) =>
+  [...events].sort(
+    (a, b) =>
+      ascending(a.occurredAt, b.occurredAt) || KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind),
+  );
+
+/** The events in order, with the opening of the dispute after those of its day. */
+export function withDisputeInPlace(events, disputeDate) {
+  const sorted = inOrder(events);
+  const isEarlier = ({ occurredAt }) => dayOf(occurredAt) <= disputeDate;
+  const opened = {
+    id: 'dispute',
+    isDispute: true,
+    occurredAt: disputeDate,
+    description: 'Dispute opened',
+    evidenceIds: [],
+  };
+  return [...sorted.filter(isEarlier), opened, ...sorted.filter((event) => !isEarlier(event))];
+}
+
+/** Until the merchant picks files for an event, it cites those of the checklist items that prove it. */
+export const citedEvidence = (event, items) =>
+  event.evidenceIds ?? evidenceOfKeys(items, starterOf(event.starter)?.cites ?? []);
+
+export function eventFormOf(event, starter = null) {
+  if (event) return { ...event, day: dayOf(event.occurredAt), time: timeOf(event.occurredAt) };
+  const { kind = null, label = '' } = starterOf(starter) ?? {};
+  return { starter, kind, description: label, day: '', time: '', evidenceIds: null };
+}
+
+/** The description follows the kind until the merchant has written their own. */
+export function withKind(form, kind) {
+  if (kind === form.kind) return form;
+  const isStock = ['', EVENT_KINDS[form.kind], starterOf(form.starter)?.label].includes(form.description);
+  const starter = PLAIN_STARTERS.find((key) => starterOf(key).kind === kind) ?? null;
+  const stock = kind === 'other' ? '' : EVENT_KINDS[kind];
+  return { ...form, kind, starter, description: isStock ? stock : form.description };
+}
+
+export function readEventForm(form) {
+  const day = readDay(form.day, 'Choose the date.');
+  return readForm({
+    kind: readChoice(form.kind, EVENT_KINDS, 'Choose what happened.'),
+    occurredAt: day.error ? day : { value: toMoment(day.value, form.time) },
+    description: readText(form.description, DESCRIPTION_LIMIT, 'Say what happened.'),
+    starter: { value: form.starter },
+    evidenceIds: { value: form.evidenceIds },
+  });
+}
