@@ -1,0 +1,40 @@
+import { clip } from '../../utils/text';
+import { EXTENSIONS } from '../evidence/intake';
+
+/** A name that no file system reads as a path, a device or an option. */
+const safeName = (text) =>
+  clip(text.replace(/[\x00-\x1F\x7F<>:"/\\|?*\u202A-\u202E\u2066-\u2069]+/g, ' '), 40).replace(
+    /^[\s.-]+|[\s.]+$/g,
+    '',
+  ) || 'untitled';
+
+const numbered = (index, digits) => String(index + 1).padStart(digits, '0');
+
+function filesOfCase({ dispute, evidence, packets }, position) {
+  const folder = `cases/${numbered(position, 4)} ${safeName(dispute.title)}`;
+  return [
+    ...evidence.map(({ relativePath, fileName, mimeType }, index) => [
+      relativePath,
+      `${folder}/evidence/${numbered(index, 2)} ${safeName(fileName.replace(/\.\w{3,4}$/, ''))}.${EXTENSIONS[mimeType]}`,
+    ]),
+    ...packets.flatMap(({ version, filePath, uploadPath }) => [
+      [filePath, `${folder}/packets/v${version} review draft.pdf`],
+      [uploadPath, `${folder}/packets/v${version} upload copy.pdf`],
+    ]),
+  ];
+}
+
+/** Pairs of a private path and its name in the archive, for every original and packet that a record names. */
+export const archiveNames = (files) => files.flatMap(filesOfCase);
+
+export const recordsJson = ({ checklist, events, evidence, outcome, names, missing, ...others }) =>
+  JSON.stringify({
+    app: 'chargeback-dispute-workspace',
+    ...others,
+    checklistItems: checklist,
+    timelineEvents: events,
+    evidenceItems: evidence,
+    outcomes: outcome,
+    files: Object.fromEntries(names),
+    missingFiles: missing,
+  });
