@@ -1,0 +1,2 @@
+/** Nothing can be shared into a browser tab. */
+export const arrivals = { watch: () => () => {}, collect: async () => {} };

@@ -1,0 +1,66 @@
+import { clear, createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval';
+
+const store = createStore('dispute-files', 'files');
+const objectUrls = new Map();
+
+const TYPES = { pdf: 'application/pdf', jpg: 'image/jpeg', png: 'image/png', heic: 'image/heic' };
+
+export async function blobAt(path) {
+  const blob = await get(path, store);
+  if (!blob) throw new Error('the file is missing');
+  return blob;
+}
+
+const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+
+function forgetUrl(path) {
+  URL.revokeObjectURL(objectUrls.get(path));
+  objectUrls.delete(path);
+}
+
+/** The private folder's twin: blobs in IndexedDB, keyed by path. */
+export const files = {
+  async uriOf(path) {
+    if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(await blobAt(path)));
+    return objectUrls.get(path);
+  },
+  read: async (path) => bytesOf(await blobAt(path)),
+  async readBase64(path) {
+    const reader = new FileReader();
+    reader.readAsDataURL(await blobAt(path));
+    await new Promise((resolve, reject) =>
+      Object.assign(reader, { onload: resolve, onerror: () => reject(reader.error) }),
+    );
+    return reader.result.slice(reader.result.indexOf(',') + 1);
+  },
+  write: (path, bytes) => set(path, new Blob([bytes], { type: TYPES[path.split('.').at(-1)] }), store),
+  folders: async () => [...new Set((await keys(store)).map((path) => path.split('/')[0]))],
+  list: (folder) =>
+    store('readonly', (table) =>
+      promisifyRequest(table.getAllKeys(IDBKeyRange.bound(`${folder}/`, `${folder}/\uFFFF`))),
+    ),
+  sizeOf: async (path) => (await get(path, store))?.size ?? null,
+  async remove(path) {
+    forgetUrl(path);
+    await del(path, store);
+  },
+  async removeFolder(folder) {
+    await Promise.all((await files.list(folder)).map(files.remove));
+  },
+  async removeAll() {
+    [...objectUrls.keys()].forEach(forgetUrl);
+    await clear(store);
+  },
+  clearScratch: async () => {},
+
+  async *chunksOf(path) {
+    const reader = (await blobAt(path)).stream().getReader();
+    for (let next = await reader.read(); !next.done; next = await reader.read()) yield next.value;
+  },
+
+  incoming: {
+    sizeOf: async ({ file }) => file.size,
+    read: ({ file }) => bytesOf(file),
+    discard: async ({ uri }) => URL.revokeObjectURL(uri),
+  },
+};

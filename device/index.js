@@ -1,0 +1,45 @@
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
+
+import { arrivals } from './arrivals';
+import { files } from './files';
+import { openPicture } from './images';
+import { pickers } from './pickers';
+import { print } from './printer';
+import { sharing } from './sharing';
+
+function readLocale() {
+  const [{ currencyCode, regionCode, decimalSeparator, digitGroupingSeparator }] = getLocales();
+  const decimal = decimalSeparator === ',' ? ',' : '.';
+  // The app's font lacks the narrow space that some locales group with.
+  const grouping = (digitGroupingSeparator ?? '').replace(/\s/, '\u00A0');
+  return {
+    currency: currencyCode,
+    region: regionCode,
+    signs: { decimal, grouping: grouping === decimal ? '' : grouping },
+  };
+}
+
+function onForeground(listener) {
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => subscription.remove();
+}
+
+export const device = {
+  arrivals,
+  files,
+  openPicture,
+  pickers,
+  print,
+  sharing,
+  readLocale,
+  onForeground,
+  newId: randomUUID,
+  copyText: setStringAsync,
+  openSettings,
+  isOnline: async () => Boolean((await getNetworkStateAsync()).isConnected),
+};

@@ -1,0 +1,86 @@
+const POINTS_A_PIXEL = 0.75;
+const COLUMN_GAP = 100;
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+async function openFrame(html) {
+  const frame = document.createElement('iframe');
+  frame.sandbox = 'allow-same-origin';
+  frame.ariaHidden = 'true';
+  frame.style.cssText = 'position:fixed;top:0;left:0;visibility:hidden;border:0';
+  const loaded = new Promise((resolve) => frame.addEventListener('load', resolve));
+  frame.srcdoc = html;
+  document.body.append(frame);
+  await loaded;
+  return frame;
+}
+
+/** A word that wraps, or changes direction, has several boxes; this finds the letters in each. */
+function piecesOfWord(range, node, start, word) {
+  const boxesOf = (from, length) => {
+    range.setStart(node, from);
+    range.setEnd(node, from + length);
+    return [...range.getClientRects()].filter(({ width }) => width > 0);
+  };
+  const pieces = boxesOf(start, word.length).map((rect) => ({ rect, text: '' }));
+  if (pieces.length <= 1) return pieces.map(({ rect }) => ({ rect, text: word }));
+  for (const { segment, index } of new Intl.Segmenter().segment(word)) {
+    const [box] = boxesOf(start + index, segment.length);
+    const [x, y] = box ? [box.left + box.width / 2, box.top + box.height / 2] : [];
+    const piece = pieces.find(
+      ({ rect }) => x >= rect.left && x <= rect.right && y >= rect.top && y <= rect.bottom,
+    );
+    if (piece) piece.text += segment;
+  }
+  return pieces.filter(({ text }) => text);
+}
+
+function wordsIn(node, style) {
+  const range = node.ownerDocument.createRange();
+  const font = {
+    size: parseFloat(style.fontSize) * POINTS_A_PIXEL,
+    isBold: style.fontWeight >= 600,
+    family: style.fontFamily,
+  };
+  return [...node.data.matchAll(/\S+/g)]
+    .flatMap((match) => piecesOfWord(range, node, match.index, match[0]))
+    .map((piece) => ({ ...piece, ...font, kind: 'word', isRightToLeft: RIGHT_TO_LEFT.test(piece.text) }));
+}
+
+function marksOf(element) {
+  const style = element.ownerDocument.defaultView.getComputedStyle(element);
+  const rect = [...element.getClientRects()].at(-1);
+  if (element.tagName === 'IMG') return [{ kind: 'image', rect, source: element.src }];
+  const thickness = parseFloat(style.borderBottomWidth) * POINTS_A_PIXEL;
+  const gray = Number(/\d+/.exec(style.borderBottomColor)[0]) / 255;
+  return [
+    ...(thickness ? [{ kind: 'rule', rect, thickness, gray }] : []),
+    ...[...element.childNodes].flatMap((child) =>
+      child.nodeType === Node.TEXT_NODE ? wordsIn(child, style) : marksOf(child),
+    ),
+  ];
+}
+
+/**
+ * Lays HTML out in a hidden frame with no scripts, as CSS columns of the page's size, so one column is one page.
+ * Returns its words, rules and images, each with a page and a box in points from that page's inner corner.
+ */
+export async function layOut(html, { inner }) {
+  const frame = await openFrame(html);
+  try {
+    const { body } = frame.contentDocument;
+    const [width, height] = [inner.width / POINTS_A_PIXEL, inner.height / POINTS_A_PIXEL];
+    const breaks = [...body.children].filter(
+      (child) => frame.contentWindow.getComputedStyle(child).breakBefore === 'page',
+    );
+    breaks.forEach((child) => (child.style.breakBefore = 'column'));
+    body.style.cssText = `width:${width}px;height:${height}px;column-width:${width}px;column-gap:${COLUMN_GAP}px;column-fill:auto`;
+    return marksOf(body).map(({ rect, ...mark }) => {
+      const page = Math.floor((rect.left + COLUMN_GAP / 2) / (width + COLUMN_GAP));
+      const box = [rect.left - page * (width + COLUMN_GAP), rect.top, rect.width, rect.height];
+      const [left, top, boxWidth, boxHeight] = box.map((pixels) => pixels * POINTS_A_PIXEL);
+      return { ...mark, page, left, top, width: boxWidth, height: boxHeight };
+    });
+  } finally {
+    frame.remove();
+  }
+}

@@ -1,0 +1,159 @@
+import { Problem } from '../utils/problem';
+import { ERASING, FORMAT, JOURNAL, keyOf, parseValue, partsOf } from './keys';
+import { migrate, MIGRATIONS } from './migrations';
+import { createWriter } from './writer';
+
+/** The records in memory, read from storage on demand and saved after every change. */
+export function createRecords(keyValue, migrations = MIGRATIONS) {
+  const formatVersion = migrations.length + 1;
+  const values = new Map();
+  const notLoaded = new Set();
+  /** Raw text by key, or null where even that could not be read. These keys are never written. */
+  const unreadable = new Map();
+  const lists = new Map();
+  const listeners = new Set();
+  let saveError = null;
+
+  const notify = () => listeners.forEach((listener) => listener());
+  const writer = createWriter(keyValue, (error) => {
+    if (error === saveError) return;
+    saveError = error;
+    notify();
+  });
+
+  // One bad row fails a whole read, so a failed read is repeated key by key.
+  async function readEach(keys) {
+    try {
+      return await keyValue.getMany(keys);
+    } catch {
+      const texts = [];
+      for (const key of keys) texts.push((await keyValue.getMany([key]).catch(() => []))[0]);
+      return texts;
+    }
+  }
+
+  function remember(key, value) {
+    notLoaded.delete(key);
+    unreadable.delete(key);
+    lists.delete(partsOf(key).type);
+    if (value === null) values.delete(key);
+    else values.set(key, value);
+  }
+
+  async function loadKeys(wanted) {
+    const keys = wanted.filter((key) => notLoaded.has(key));
+    if (!keys.length) return;
+    (await readEach(keys)).forEach((text, index) => {
+      const key = keys[index];
+      if (!notLoaded.has(key)) return;
+      const value = parseValue(key, text) ?? null;
+      remember(key, value);
+      if (value === null) unreadable.set(key, text ?? null);
+    });
+    notify();
+  }
+
+  const loadTypes = (isWanted) => loadKeys([...notLoaded].filter((key) => isWanted(partsOf(key))));
+
+  function forgetAll() {
+    [values, notLoaded, unreadable, lists].forEach((collection) => collection.clear());
+    saveError = null;
+  }
+
+  /** `removeFiles` runs between the mark and its removal, so a stop at any point is finished at the next start. */
+  async function erase(removeFiles) {
+    await writer.discard();
+    // A full disk may refuse the mark, and must not stand in the way of deleting.
+    await keyValue.set(ERASING, 'true').catch(() => {});
+    forgetAll();
+    await removeFiles();
+    const keys = (await keyValue.keys()).filter((key) => key !== ERASING);
+    if (keys.length) await keyValue.removeMany(keys);
+    await keyValue.removeMany([ERASING]);
+  }
+
+  async function finishJournal() {
+    const [text] = await keyValue.getMany([JOURNAL]);
+    const batch = parseValue(JOURNAL, text) ?? [];
+    const failure = await writer.resume(batch);
+    return { batch, failure };
+  }
+
+  async function open(removeFiles) {
+    forgetAll();
+    const keys = await keyValue.keys();
+    if (keys.includes(ERASING)) return erase(removeFiles);
+    const stored = parseValue(FORMAT, (await keyValue.getMany([FORMAT]))[0]) ?? formatVersion;
+    if (stored > formatVersion) {
+      throw new Problem(
+        'Your data was saved by a newer version of this app. It has been left untouched: update the app to open it.',
+        'newer',
+      );
+    }
+    const { batch, failure } = keys.includes(JOURNAL) ? await finishJournal() : { batch: [] };
+    if (stored < formatVersion) {
+      if (failure) throw failure;
+      await migrate(keyValue, stored, migrations);
+    }
+    [...keys, ...batch.map(([key]) => key)]
+      .filter((key) => key !== JOURNAL)
+      .forEach((key) => notLoaded.add(key));
+    batch.filter(([, value]) => failure || value === null).forEach(([key, value]) => remember(key, value));
+    await loadTypes(({ type, caseId }) => !caseId || type === 'case');
+  }
+
+  function write(key, value) {
+    if (key !== FORMAT && !values.has(FORMAT)) write(FORMAT, formatVersion);
+    if (unreadable.has(key) && !partsOf(key).caseId) {
+      // The app cannot run without its settings, so a change to unreadable ones lasts until it closes.
+      values.set(key, value ?? undefined);
+      return;
+    }
+    remember(key, value);
+    writer.queue(key, value);
+  }
+
+  return {
+    formatVersion,
+    open,
+    erase,
+    flush: writer.flush,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    saveError: () => saveError,
+    get: (type, caseId) => values.get(keyOf(type, caseId)),
+    /** Every loaded record of a type. The same array is returned until one of them changes. */
+    all(type) {
+      if (!lists.has(type)) {
+        const prefix = `${type}/`;
+        lists.set(
+          type,
+          [...values].filter(([key]) => key.startsWith(prefix)).map(([, value]) => value),
+        );
+      }
+      return lists.get(type);
+    },
+    load: (types, caseId) =>
+      caseId
+        ? loadKeys(types.map((type) => keyOf(type, caseId)))
+        : loadTypes(({ type }) => types.includes(type)),
+    isLoaded: (type, caseId) => !notLoaded.has(keyOf(type, caseId)),
+    isUnreadable: (type, caseId) => unreadable.has(keyOf(type, caseId)),
+    unreadableCount: () => unreadable.size,
+    unreadableValues: () => Object.fromEntries(unreadable),
+    /** Applies `[type, caseId, value]` changes together. A null value removes the record. */
+    put(changes) {
+      const keyed = changes.map(([type, caseId, value]) => [keyOf(type, caseId), value]);
+      const isUnread = (key) => partsOf(key).caseId && (unreadable.has(key) || notLoaded.has(key));
+      if (keyed.some(([key, value]) => value !== null && isUnread(key))) {
+        throw new Problem(
+          'That part of your data could not be read, so it has been left as it is. An export includes it.',
+        );
+      }
+      keyed.forEach(([key, value]) => write(key, value));
+      notify();
+    },
+  };
+}
