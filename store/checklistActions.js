@@ -1,0 +1,17 @@
+import { answered, markedUnavailable, newItem, ticked } from '../services/checklist/checklist';
+import { replaceById } from '../utils/lists';
+
+export function createChecklistActions({ device, fileOf, save }) {
+  const setItems = (caseId, change) => save(caseId, { checklist: change(fileOf(caseId).items) });
+  const changing = (change) => (caseId, itemId, value) =>
+    setItems(caseId, (items) => replaceById(items, itemId, (item) => change(item, value)));
+
+  return {
+    tickItem: changing(ticked),
+    markItemUnavailable: changing(markedUnavailable),
+    answerItem: changing(answered),
+    addItem: (caseId, label) =>
+      setItems(caseId, (items) => [...items, newItem(device.newId(), caseId, { label })]),
+    removeItem: (caseId, itemId) => setItems(caseId, (items) => items.filter(({ id }) => id !== itemId)),
+  };
+}

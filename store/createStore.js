@@ -1,0 +1,95 @@
+import { withDefaultCurrency } from '../services/cases/rates';
+import { toDay } from '../utils/dates';
+import { createCaseActions } from './caseActions';
+import { createChecklistActions } from './checklistActions';
+import { createCore } from './core';
+import { createEvidenceActions } from './evidenceActions';
+import { createExportActions } from './exportActions';
+import { createFileJobs } from './fileJobs';
+import { createIntakeActions } from './intakeActions';
+import { createPacketActions } from './packetActions';
+import { createPlanActions } from './planActions';
+import { createSampleActions } from './sampleActions';
+import { createTimelineActions } from './timelineActions';
+
+/** The app without its screens. Storage, the device, billing and the clock are passed in. */
+export function createStore({ records, device, clock, createBilling }) {
+  const core = createCore({ records, device, clock });
+  const { read, setSession, settingsChange } = core;
+  const jobs = createFileJobs(core);
+  const { addFile, resumeInterruptedPick, collectArrivals, ...intake } = createIntakeActions(core, jobs);
+  const cases = createCaseActions(core, jobs);
+  const packets = createPacketActions(core, jobs);
+
+  /** Finishes what the last run left, once the first screen is up. Scratch goes last: a pick may still be in it. */
+  async function tidyUp() {
+    await jobs.sweep();
+    await resumeInterruptedPick().catch(() => {});
+    await collectArrivals();
+    await jobs.enqueue(() => !records.get('pick') && device.files.clearScratch()).catch(() => {});
+  }
+
+  async function open() {
+    setSession({ phase: 'opening' });
+    try {
+      await records.open(device.files.removeAll);
+    } catch (openError) {
+      setSession({ phase: 'failed', openError });
+      return;
+    }
+    setSession({ phase: 'ready' });
+    await tidyUp();
+  }
+
+  /** Deadlines and the plan are read against the clock, so they are refreshed whenever the app is seen again. */
+  function wake() {
+    setSession({ today: toDay(clock()) });
+    return read.session().phase === 'ready' ? collectArrivals() : undefined;
+  }
+
+  const actions = {
+    ...cases,
+    ...packets,
+    ...intake,
+    ...createChecklistActions(core),
+    ...createTimelineActions(core),
+    ...createEvidenceActions(core, jobs),
+    ...createExportActions(core, jobs),
+    ...createPlanActions(core, createBilling),
+    ...createSampleActions(core, jobs, { ...cases, ...packets, addFile }),
+    open,
+    wake,
+    newId: device.newId,
+    uriOf: device.files.uriOf,
+    copyText: device.copyText,
+    openSystemSettings: device.openSettings,
+    cancelJob: jobs.cancel,
+    retrySave: () => records.flush().then(jobs.sweep),
+    updateSettings: (changes) => records.put([settingsChange({ ...read.settings(), ...changes })]),
+    setDefaultCurrency: (currency) =>
+      records.put([settingsChange(withDefaultCurrency(read.settings(), currency))]),
+
+    async deleteAllData() {
+      setSession({ phase: 'opening', refusals: null });
+      jobs.cancel();
+      await jobs
+        .enqueue(() => records.erase(device.files.removeAll))
+        .then(
+          () => setSession({ phase: 'ready' }),
+          (openError) => setSession({ phase: 'failed', openError }),
+        );
+    },
+  };
+
+  return {
+    read,
+    actions,
+    subscribe: core.subscribe,
+    /** Opens the data and starts listening to the device. Returns a function that stops listening. */
+    start() {
+      const stops = [device.arrivals.watch(wake), device.onForeground(wake)];
+      open();
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { linked, unlinked } from '../services/checklist/checklist';
+import { movedTo, renumbered } from '../services/evidence/ordering';
+import { replaceById, without } from '../utils/lists';
+import { Problem } from '../utils/problem';
+import { prepareFile } from './prepareFile';
+
+/** Changes how a file prints: its turn, its look or its pages. The original is never touched. */
+export async function prepareAgain({ device, fileOf, save }, job, caseId, id, changes) {
+  const file = fileOf(caseId).evidence.find((candidate) => candidate.id === id);
+  if (!file) return;
+  if ((await device.files.sizeOf(file.relativePath)) === null) throw missingFile(file);
+  const preparation = await prepareFile({ ...file, ...changes }, device, job);
+  job.check();
+  const isCutAlike = preparation.prepared.parts.length === file.prepared.parts.length;
+  const update = (latest) => ({
+    ...latest,
+    ...changes,
+    ...preparation,
+    omittedParts: isCutAlike ? latest.omittedParts : [],
+  });
+  save(caseId, { evidence: replaceById(fileOf(caseId).evidence, id, update) });
+}
+
+export const missingFile = ({ fileName }) =>
+  new Problem(`${fileName} is missing from this device. Delete it under Evidence and add it again.`);
+
+export function createEvidenceActions(core, jobs) {
+  const { device, fileOf, save } = core;
+  const withFile = (caseId, id, change) => replaceById(fileOf(caseId).evidence, id, change);
+
+  return {
+    updateEvidence: (caseId, id, changes) =>
+      save(caseId, { evidence: withFile(caseId, id, (file) => ({ ...file, ...changes })) }),
+
+    moveEvidence: (caseId, id, index) =>
+      save(caseId, { evidence: movedTo(fileOf(caseId).evidence, id, index) }),
+
+    reshapeEvidence: (caseId, id, changes) =>
+      jobs.run('reshape', [caseId], (job) => {
+        job.report('Preparing the file', 0.5);
+        return prepareAgain(core, job, caseId, id, changes);
+      }),
+
+    /** Linking gives an uncaptioned file the item's name. */
+    linkEvidence(caseId, itemId, id, isLinked) {
+      const { items } = fileOf(caseId);
+      const label = isLinked ? items.find((item) => item.id === itemId).label : '';
+      save(caseId, {
+        checklist: replaceById(items, itemId, (item) => (isLinked ? linked(item, id) : unlinked(item, id))),
+        evidence: withFile(caseId, id, (file) => ({ ...file, caption: file.caption || label })),
+      });
+    },
+
+    deleteEvidence(caseId, id) {
+      const { evidence, items, events } = fileOf(caseId);
+      const parts = {
+        evidence: renumbered(evidence.filter((file) => file.id !== id)),
+        checklist: items.map((item) => unlinked(item, id)),
+        events: events.map((event) => ({
+          ...event,
+          evidenceIds: event.evidenceIds && without(event.evidenceIds, id),
+        })),
+      };
+      save(caseId, parts, [jobs.markChange(caseId)]);
+      return jobs.sweep();
+    },
+
+    async openEvidence(file) {
+      if ((await device.files.sizeOf(file.relativePath)) === null) throw missingFile(file);
+      await device.sharing.openPdf(file.relativePath, 'Exhibit.pdf');
+    },
+  };
+}

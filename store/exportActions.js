@@ -1,0 +1,99 @@
+import { strToU8 } from 'fflate';
+
+import { archiveNames, recordsJson } from '../services/export/manifest';
+import { casesCsv } from '../services/export/spreadsheet';
+import { writeZip } from '../services/export/zip';
+import { INBOX } from '../services/evidence/paths';
+import { ascending, batchesWithin, sum } from '../utils/lists';
+import { CASE_PARTS } from './core';
+import { joining } from './fileJobs';
+
+// A ZIP without the 64-bit extension holds 4 GB and 65,535 entries. Counting each entry as at least
+// 64 kB keeps an archive under both, and whatever is left goes into another.
+const ARCHIVE_BYTES = 3_900_000_000;
+const LEAST_ENTRY_BYTES = 65_000;
+const CHUNK_BYTES = 256 * 1024;
+const BYTES_BETWEEN_PAUSES = 1024 * 1024;
+
+function textEntry(name, text) {
+  const bytes = strToU8(text);
+  return {
+    name,
+    size: bytes.length,
+    *chunks() {
+      for (let at = 0; at < bytes.length; at += CHUNK_BYTES) yield bytes.subarray(at, at + CHUNK_BYTES);
+    },
+  };
+}
+
+export function createExportActions({ records, device, read, now }, jobs) {
+  const { files } = device;
+
+  /** Held shares, and the files of a case whose records cannot be read, go in under their stored names. */
+  async function unnamedPaths(named) {
+    const isUnsorted = (folder) =>
+      folder === INBOX || ['case', 'evidence', 'packets'].some((type) => records.isUnreadable(type, folder));
+    const paths = await Promise.all((await files.folders()).filter(isUnsorted).map(files.list));
+    return paths.flat().filter((path) => !named.has(path));
+  }
+
+  async function entriesOfArchive() {
+    await records.load(CASE_PARTS);
+    const caseFiles = [...read.cases()]
+      .sort((a, b) => ascending(a.createdAt, b.createdAt))
+      .map(({ id }) => read.caseFile(id));
+    const names = new Map(archiveNames(caseFiles));
+    (await unnamedPaths(names)).forEach((path) => names.set(path, `unsorted/${path}`));
+    const stored = await Promise.all(
+      [...names].map(async ([path, name]) => ({
+        path,
+        name,
+        size: await files.sizeOf(path),
+        chunks: () => files.chunksOf(path),
+      })),
+    );
+    const present = stored.filter(({ size }) => size !== null);
+    const json = recordsJson({
+      formatVersion: records.formatVersion,
+      exportedAt: now(),
+      settings: read.settings(),
+      entitlement: read.entitlement(),
+      cases: read.cases(),
+      ...Object.fromEntries(CASE_PARTS.map((part) => [part, records.all(part).flat()])),
+      inbox: read.inbox(),
+      names: present.map(({ path, name }) => [path, name]),
+      missing: stored.filter(({ size }) => size === null).map(({ path }) => path),
+      unreadable: records.unreadableValues(),
+    });
+    return [textEntry('records.json', json), textEntry('cases.csv', casesCsv(caseFiles)), ...present];
+  }
+
+  async function writeArchives(job) {
+    job.report('Gathering your records', 0);
+    const entries = await entriesOfArchive();
+    const total = sum(entries, ({ size }) => size);
+    let written = 0;
+    let pausedAt = 0;
+    async function afterChunk(length) {
+      written += length;
+      if (written - pausedAt < BYTES_BETWEEN_PAUSES) return;
+      pausedAt = written;
+      job.report('Writing the archive', written / total);
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    const volumes = batchesWithin(entries, ARCHIVE_BYTES, ({ size }) => Math.max(size, LEAST_ENTRY_BYTES));
+    const shares = [];
+    for (const [index, volume] of volumes.entries()) {
+      const name = `disputes-${read.session().today}${volumes.length > 1 ? `-part${index + 1}` : ''}.zip`;
+      shares.push(await device.sharing.createArchive(name, (write) => writeZip(volume, write, afterChunk)));
+    }
+    job.check();
+    return shares;
+  }
+
+  return {
+    exportAll: joining(async () => {
+      for (const share of await jobs.run('export', [], writeArchives)) await share();
+    }),
+  };
+}

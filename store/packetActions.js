@@ -1,0 +1,93 @@
+import { packetAccess } from '../services/billing/limits';
+import { isInPacket } from '../services/evidence/ordering';
+import { pathIn, preparedPaths } from '../services/evidence/paths';
+import { packetNames } from '../services/packet/contents';
+import { planPacket } from '../services/packet/plan';
+import { progressOf } from '../services/checklist/checklist';
+import { Problem } from '../utils/problem';
+import { buildPacket } from './buildPacket';
+import { CASE_PARTS } from './core';
+import { prepareAgain } from './evidenceActions';
+import { joining } from './fileJobs';
+
+export function createPacketActions(core, jobs) {
+  const { records, device, read, now, fileOf, save, settingsChange } = core;
+
+  function checkPacketAllowed(caseId) {
+    const access = packetAccess(fileOf(caseId).dispute, read.settings(), read.isPro());
+    if (access === 'needs_pro') throw new Problem('Your free packet was used on another case.', 'needs_pro');
+    return access;
+  }
+
+  /** Working copies can be made again from the original, so a lost one is no reason to fail. */
+  async function restoreWorkingCopies(job, caseId) {
+    const present = new Set(await device.files.list(caseId));
+    const lacking = fileOf(caseId).evidence.filter(
+      (file) => isInPacket(file) && !preparedPaths(file.prepared).every((path) => present.has(path)),
+    );
+    for (const { id } of lacking) await prepareAgain(core, job, caseId, id, {});
+  }
+
+  async function generate(job, caseId) {
+    const access = checkPacketAllowed(caseId);
+    if (CASE_PARTS.some((part) => part !== 'outcome' && records.isUnreadable(part, caseId))) {
+      throw new Problem('Part of this case could not be read, so its packet would be incomplete.');
+    }
+    job.report('Getting ready', 0);
+    await restoreWorkingCopies(job, caseId);
+    const file = fileOf(caseId);
+    const plan = planPacket(file, {
+      businessName: read.settings().businessName,
+      region: read.locale.region,
+      today: read.session().today,
+    });
+    const { review, uploadCopy } = await buildPacket(plan, device, job);
+
+    job.report('Saving', 0.95);
+    const id = device.newId();
+    const [filePath, uploadPath] = ['review', 'upload'].map((copy) => pathIn(caseId, `${id}-${copy}.pdf`));
+    await device.files.write(filePath, review.bytes);
+    await device.files.write(uploadPath, uploadCopy.bytes);
+    job.check();
+
+    const { packets } = fileOf(caseId);
+    const { total, done } = progressOf(file.items);
+    const packet = {
+      id,
+      caseId,
+      version: (packets.at(-1)?.version ?? 0) + 1,
+      filePath,
+      pageCount: review.pageCount,
+      uploadPath,
+      uploadPageCount: uploadCopy.pageCount,
+      uploadByteSize: uploadCopy.bytes.length,
+      names: packetNames(file.dispute),
+      fingerprint: plan.fingerprint,
+      missingRequired: total - done,
+      generatedAt: now(),
+    };
+    const spent = { ...read.settings(), packetWorkflowsUsed: 1, freePacketCaseId: caseId };
+    save(caseId, { packets: [...packets, packet] }, access === 'spends_free' ? [settingsChange(spent)] : []);
+  }
+
+  const withCopy = (hand) => async (packet, copy) => {
+    const path = copy === 'review' ? packet.filePath : packet.uploadPath;
+    if ((await device.files.sizeOf(path)) === null)
+      throw new Problem('That PDF is missing from this device. Generate it again.');
+    await hand(path, packet.names[copy]);
+  };
+
+  return {
+    checkPacketAllowed,
+    generatePacket: joining((caseId) => jobs.run('generate', [caseId], (job) => generate(job, caseId))),
+    /** `copy` is 'review' or 'upload'. */
+    openPacket: withCopy(device.sharing.openPdf),
+    sharePacket: withCopy(device.sharing.sharePdf),
+    deletePacket(caseId, id) {
+      save(caseId, { packets: fileOf(caseId).packets.filter((packet) => packet.id !== id) }, [
+        jobs.markChange(caseId),
+      ]);
+      return jobs.sweep();
+    },
+  };
+}
