@@ -71,8 +71,6 @@ export const CASE_DETAILS = {
   trackingNumber: 'Tracking number',
   otherOrderRef: 'Other order',
   customerNote: 'Customer note',
-  decisionNote: 'Decision note',
-  statement: 'Statement',
 };
 
 export const DISCLAIMER =
@@ -84,3 +82,5 @@ export const PRIVACY =
 export const PACKET_FOOTER = 'Draft for merchant review — not legal advice.';
 
 export const STORE_UNAVAILABLE = 'Store unavailable, try again';
+
+export const NOTHING_TO_RESTORE = 'No active purchase was found.';

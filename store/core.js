@@ -1,4 +1,5 @@
 import { hasPro, NO_ENTITLEMENT } from '../services/billing/limits';
+import { INBOX } from '../services/evidence/paths';
 import { isCurrency } from '../utils/currencies';
 import { toDay } from '../utils/dates';
 import { Problem } from '../utils/problem';
@@ -53,6 +54,7 @@ export function createCore({ records, device, clock }) {
     cases: () => records.all('case'),
     outcomes: () => records.all('outcome'),
     inbox: () => records.get('inbox') ?? NONE,
+    hasRefusedShare: () => session.refusals?.folder === INBOX,
     saveError: records.saveError,
     unreadableCount: records.unreadableCount,
     isUnreadable: records.isUnreadable,

@@ -153,6 +153,6 @@ export function createIntakeActions({ records, device, read, now, fileOf, save, 
       return jobs.sweep();
     },
 
-    dismissRefusals: () => setSession({ refusals: null }),
+    dismissRefusals: (folder) => read.session().refusals?.folder === folder && setSession({ refusals: null }),
   };
 }

@@ -5,11 +5,11 @@ import { Problem } from '../utils/problem';
 
 const THUMBNAIL = { pixels: 240, quality: 70 };
 
-/** Runs `use` on a picture and then frees it, since one photo takes about 50 MB decoded. */
-export async function using(opening, use) {
+/** Runs `work` on a picture and then frees it, since one photo takes about 50 MB decoded. */
+export async function using(opening, work) {
   const picture = await opening;
   try {
-    return await use(picture);
+    return await work(picture);
   } finally {
     picture.release();
   }

@@ -30,4 +30,5 @@ export const typography = {
   label: style(14, 20, 600),
   detail: style(14, 20, 500),
   caption: style(13, 18, 500),
+  badge: style(13, 18, 700),
 };

@@ -4,6 +4,7 @@ import { readDay } from '../../utils/dates';
 import { formatTyped, readMoney } from '../../utils/money';
 import { clip, NOTE_LIMIT, readChoice, readForm, readText } from '../../utils/text';
 import { readRecovered } from './outcome';
+import { lookUpReasonCode } from './reasonCodes';
 
 export const TEXT_LIMITS = {
   title: 80,
@@ -29,6 +30,7 @@ export const blankCaseForm = (currency, today) => ({
   amountMinor: '',
   feeMinor: '',
   reasonCategory: null,
+  chosenReason: null,
   productType: 'physical',
   disputeDate: today,
   dueDate: '',
@@ -41,10 +43,21 @@ export function caseFormOf(dispute, outcome, signs) {
   return {
     ...eachText((name) => dispute[name]),
     ...{ currency, reasonCategory, productType, disputeDate, dueDate, paymentDate },
+    chosenReason: reasonCategory,
     amountMinor: typed(dispute.amountMinor),
     feeMinor: dispute.feeMinor ? typed(dispute.feeMinor) : '',
     ...(outcome && { recoveredMinor: typed(outcome.recoveredMinor) }),
   };
+}
+
+/**
+ * A code with one meaning picks the reason. Otherwise the merchant's own choice stands if the code allows it,
+ * and is cleared if not, so that they are asked and nothing is guessed.
+ */
+export function withReasonCode({ chosenReason }, reasonCode) {
+  const { reasons } = lookUpReasonCode(reasonCode);
+  const allowed = !reasons.length || reasons.includes(chosenReason) ? chosenReason : null;
+  return { reasonCode, reasonCategory: reasons.length === 1 ? reasons[0] : allowed };
 }
 
 export function titleOf({ title, reasonCategory, orderRef }) {

@@ -1,5 +1,3 @@
-import { chosenDefences } from '../checklist/guidance';
-
 const NO_REFUND = 'Do not also refund: the money has already been taken, so you would pay twice.';
 
 const BY_STATUS = {
@@ -9,5 +7,3 @@ const BY_STATUS = {
 };
 
 export const adviceForStatus = ({ status }) => BY_STATUS[status];
-
-export const adviceForDefences = (dispute) => chosenDefences(dispute).flatMap(({ advice }) => advice ?? []);

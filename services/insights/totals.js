@@ -54,8 +54,9 @@ function trendOf(lines) {
 }
 
 /** Null until a case is finished. Money is totalled per currency and never converted. */
-export function insightsOf(cases, outcomeOf) {
-  const lines = cases.flatMap((dispute) => lineOf(dispute, outcomeOf(dispute.id)));
+export function insightsOf(cases, outcomes) {
+  const outcomeOf = new Map(outcomes.map((outcome) => [outcome.caseId, outcome]));
+  const lines = cases.flatMap((dispute) => lineOf(dispute, outcomeOf.get(dispute.id)));
   if (!lines.length) return null;
   const contested = lines.filter(({ result }) => ['won', 'partial', 'lost'].includes(result));
   const won = contested.filter(({ result }) => result === 'won').length;

@@ -3,6 +3,7 @@ import MurmurHash3 from 'imurmurhash';
 import { REASONS } from '../../locales/en';
 import { spelledDay, withTime } from '../../utils/dates';
 import { formatWithCode } from '../../utils/money';
+import { SAMPLE_SHOP } from '../cases/sample';
 import { isPdf } from '../evidence/intake';
 import { isInPacket, letterAt } from '../evidence/ordering';
 import { withDisputeInPlace } from '../timeline/events';
@@ -94,7 +95,7 @@ export function contentsOf(file, businessName, today) {
   });
   return {
     isSample: !dispute.isRealCase,
-    businessName,
+    businessName: dispute.isRealCase ? businessName : SAMPLE_SHOP,
     summary: summaryOf(file, cite, today),
     statement: has('statement') ? (dispute.statement?.text ?? draftStatement(file, today)) : '',
     timeline: has('timeline') ? withDisputeInPlace(events, dispute.disputeDate).map(timelineRow) : [],

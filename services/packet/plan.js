@@ -6,7 +6,7 @@ import { uploadLimitOf } from './uploadLimits';
 
 export const withoutChecklist = (contents) => ({ ...contents, checklist: [] });
 
-/** Everything about a packet that can be known before printing it, with the upload copy's likely size. */
+/** A packet before printing. Its size is the upload copy's: a guess until this very packet has been made. */
 export function planPacket(file, { businessName, region, today }) {
   const contents = contentsOf(file, businessName, today);
   const paper = paperFor(region);
@@ -15,15 +15,17 @@ export function planPacket(file, { businessName, region, today }) {
   const pageCount = guessFrontPages(withoutChecklist(contents), paper) + sheets.length;
   const overhead = guessOverhead(pageCount);
   const { levels, bytes } = fitLevels(contents.exhibits, limit.bytes - overhead);
+  const fingerprint = fingerprintOf(contents, limit);
+  const made = file.packets.findLast((packet) => packet.fingerprint === fingerprint);
   return {
     contents,
     paper,
     limit,
     sheets,
     levels,
-    overhead,
-    pageCount,
-    byteSize: bytes + overhead,
-    fingerprint: fingerprintOf(contents, limit),
+    fingerprint,
+    isMeasured: Boolean(made),
+    pageCount: made?.uploadPageCount ?? pageCount,
+    byteSize: made?.uploadByteSize ?? bytes + overhead,
   };
 }

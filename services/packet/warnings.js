@@ -33,8 +33,8 @@ function cardWarnings({ contents }) {
     }));
 }
 
-/** What is over the limit and which files weigh most, for a planned size or a measured one. */
-export function sizeWarnings({ contents, limit, levels }, { pageCount, byteSize }, evidence) {
+/** What is over the limit and which files weigh most. */
+function sizeWarnings({ contents, limit, levels, pageCount, byteSize }, evidence) {
   function warning(key, title, advice, weightOf, describe) {
     const heaviest = [...contents.exhibits].sort((a, b) => weightOf(b) - weightOf(a)).slice(0, NAMED_FILES);
     const nameOf = (exhibit) =>
@@ -100,7 +100,7 @@ export function warningsOf({ dispute, items, events, evidence }, plan, today) {
           fix: { to: 'editor' },
         }
       : [],
-    sizeWarnings(plan, plan, evidence),
+    sizeWarnings(plan, evidence),
     itemWarning('open', 'Required items are still open', open),
     itemWarning('unavailable', 'Required items are marked not available', unavailable),
     itemWarning(

@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+
+import { isPdf } from '../../services/evidence/intake';
+import { space } from '../../theme/spacing';
+import { plural } from '../../utils/text';
+import { Copy, Grow, Icon, Line, Touch } from '../ui';
+import Thumbnail from './Thumbnail';
+
+export function extentOf(file) {
+  const { pages, pageCount, parts } = file.prepared;
+  const [kept, all, noun] = isPdf(file)
+    ? [pages.length, pageCount, 'page']
+    : [parts.length - file.omittedParts.length, parts.length, 'part'];
+  if (kept < all) return `${kept} of ${plural(all, noun)}`;
+  return isPdf(file) || all > 1 ? plural(all, noun) : '';
+}
+
+export default function EvidenceRow({ file, letter, thumbnailUri, linkedLabels, onPress }) {
+  const place = [letter ? `Exhibit ${letter}` : 'Left out of the packet', extentOf(file)]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Touch
+      testID="evidence-item"
+      label={[file.fileName, place, file.caption].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Thumbnail uri={thumbnailUri} isPdf={isPdf(file)} />
+      <Grow>
+        <Copy variant="badge" color={letter ? 'inkLink' : 'noteInk'}>
+          {place}
+        </Copy>
+        <Copy variant="item" color={file.caption ? 'ink' : 'inkSoft'} numberOfLines={2}>
+          {file.caption || 'No caption yet'}
+        </Copy>
+        <Copy variant="caption" color="inkSoft" numberOfLines={1}>
+          {file.fileName}
+        </Copy>
+        {linkedLabels.length > 0 && (
+          <Line gap="xs">
+            <Icon name="link" size={15} color="goodInk" />
+            <Copy variant="caption" color="goodInk" numberOfLines={2}>
+              {linkedLabels.join(', ')}
+            </Copy>
+          </Line>
+        )}
+      </Grow>
+      <Icon name="chevron-right" color="inkSoft" />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+});

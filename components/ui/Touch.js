@@ -1,0 +1,23 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { targets } from '../../theme/spacing';
+
+/** The one pressable: named, large enough for a thumb, and dimmed while pressed. */
+export default function Touch({ label, role = 'button', disabled, style, onPress, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: targets.least, minWidth: targets.least, justifyContent: 'center' },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,50 @@
+import { createContext, useCallback, useContext, useEffect, useId, useMemo, useState } from 'react';
+
+import { useDialog } from './Dialog';
+
+const Unsaved = createContext({ mark() {}, hasUnsaved: false, confirmLeave: async () => true });
+
+/** Knows whether anything typed on a screen is still unsaved. */
+export function UnsavedProvider({ children }) {
+  const dialog = useDialog();
+  const [owners] = useState(() => new Set());
+  const [hasUnsaved, setHasUnsaved] = useState(false);
+  const mark = useCallback(
+    (owner, isUnsaved) => {
+      owners[isUnsaved ? 'add' : 'delete'](owner);
+      setHasUnsaved(owners.size > 0);
+    },
+    [owners],
+  );
+  const value = useMemo(
+    () => ({
+      mark,
+      hasUnsaved,
+      confirmLeave: async () =>
+        owners.size === 0 ||
+        dialog.confirm({
+          title: 'Discard what you typed?',
+          message: 'It has not been saved.',
+          confirmLabel: 'Discard',
+          cancelLabel: 'Keep editing',
+          isDestructive: true,
+        }),
+    }),
+    [mark, hasUnsaved, owners, dialog],
+  );
+  return <Unsaved value={value}>{children}</Unsaved>;
+}
+
+/** Returns a function that withdraws the claim at once, for a form that saves and leaves in one step. */
+export function useUnsaved(isUnsaved) {
+  const { mark } = useContext(Unsaved);
+  const owner = useId();
+  useEffect(() => {
+    if (!isUnsaved) return undefined;
+    mark(owner, true);
+    return () => mark(owner, false);
+  }, [mark, owner, isUnsaved]);
+  return () => mark(owner, false);
+}
+
+export const useLeaveGuard = () => useContext(Unsaved);

@@ -1,0 +1,17 @@
+export const ROUTES = {
+  notice: 'Notice',
+  home: 'Home',
+  cases: 'Cases',
+  insights: 'Insights',
+  settings: 'Settings',
+  editor: 'CaseEditor',
+  case: 'CaseDetail',
+  event: 'EventEditor',
+  file: 'EvidenceFile',
+  viewer: 'ImageViewer',
+  packet: 'Packet',
+  statement: 'Statement',
+  inbox: 'Inbox',
+  deleteAll: 'DeleteAll',
+  paywall: 'Paywall',
+};

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+
+import FreePacketNote from '../components/packet/FreePacketNote';
+import {
+  Button,
+  DateField,
+  Field,
+  Fold,
+  MoneyField,
+  Page,
+  PageBody,
+  Panel,
+  SectionTitle,
+} from '../components/ui';
+import { useActions, useIsPro, useSettings, useSigns, useToday } from '../context/WorkbenchContext';
+import { useAttempt } from '../hooks/useAttempt';
+import { useForm } from '../hooks/useForm';
+import { CASE_DETAILS } from '../locales/en';
+import { ROUTES } from '../navigation/routes';
+import { packetAccess } from '../services/billing/limits';
+import { blankCaseForm, caseFormOf, readCaseForm, TEXT_LIMITS, titleOf } from '../services/cases/caseForm';
+import { currencyName, readCurrency } from '../utils/currencies';
+import ReasonFields from './parts/ReasonFields';
+import withCaseFile from './parts/withCaseFile';
+
+const PRINTED_DETAILS = ['disputeId', 'customerName', 'carrier', 'trackingNumber', 'otherOrderRef'];
+
+function CaseEditorScreen({ navigation, params, file }) {
+  const { newId, createCase, editCase } = useActions();
+  const settings = useSettings();
+  const isPro = useIsPro();
+  const today = useToday();
+  const signs = useSigns();
+  const [caseId] = useState(() => params.caseId ?? newId());
+  const outcome = file?.dispute.status === 'closed' ? file.outcome : undefined;
+  const { form, field, update, errors, refusals, submit } = useForm(
+    () => (file ? caseFormOf(file.dispute, outcome, signs) : blankCaseForm(settings.defaultCurrency, today)),
+    (typed) => readCaseForm(typed, signs, outcome),
+  );
+  const [attempt] = useAttempt();
+
+  function save() {
+    if (!submit((values) => (file ? editCase : createCase)(caseId, values))) return;
+    if (file || params.returnsAfterSave) navigation.goBack();
+    else navigation.replace(ROUTES.case, { caseId });
+  }
+
+  const currency = readCurrency(form.currency).value;
+  const money = (name) => ({ currency, signs, ...field(name) });
+  const text = (name) => ({ label: CASE_DETAILS[name], limit: TEXT_LIMITS[name], ...field(name) });
+  const access = packetAccess({ id: caseId, isRealCase: true }, settings, isPro);
+
+  return (
+    <Page title={file ? 'Edit case' : 'New case'} onBack={navigation.goBack}>
+      <PageBody
+        refusals={refusals}
+        footer={<Button look="main" label="Save" onPress={() => attempt(save)} />}
+      >
+        {!file && access === 'needs_pro' && <FreePacketNote access={access} />}
+        <SectionTitle title="From the notice" />
+        <Panel>
+          <MoneyField large label="Disputed amount" placeholder="0" {...money('amountMinor')} />
+          <Field
+            label="Currency"
+            hint={currency && currencyName(currency)}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            selectTextOnFocus
+            {...field('currency')}
+          />
+          {outcome && <MoneyField label="Amount recovered" {...money('recoveredMinor')} />}
+          <ReasonFields form={form} field={field} update={update} />
+          <DateField label="Dispute date" {...field('disputeDate')} />
+          <DateField
+            label="Response due date"
+            hint="Copy it from the notice. A missed deadline is a loss."
+            {...field('dueDate')}
+          />
+          <MoneyField label="Dispute fee" hint="Leave it blank if there was none." {...money('feeMinor')} />
+          <Field autoCorrect={false} {...text('orderRef')} />
+        </Panel>
+        <SectionTitle title="For you only" aside="Never printed" />
+        <Panel>
+          <Field {...text('title')} value={titleOf(form)} />
+          <Field placeholder="Card processor A" {...text('processorLabel')} />
+          <Field multiline {...text('customerNote')} />
+        </Panel>
+        <Panel rows>
+          <Fold
+            title="More details for the packet"
+            summary="Dispute ID, customer, payment date, tracking"
+            startsOpen={params.showsDetails}
+            forceOpen={[...PRINTED_DETAILS, 'paymentDate'].some((name) => errors[name])}
+          >
+            {PRINTED_DETAILS.map((name) => (
+              <Field key={name} autoCorrect={false} {...text(name)} />
+            ))}
+            <DateField optional label="Payment date" {...field('paymentDate')} />
+          </Fold>
+        </Panel>
+      </PageBody>
+    </Page>
+  );
+}
+
+export default withCaseFile(CaseEditorScreen);

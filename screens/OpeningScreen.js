@@ -1,0 +1,20 @@
+import { ActivityIndicator } from 'react-native';
+
+import { Button, EmptyState, Page, PageBody } from '../components/ui';
+import { useActions, useRead } from '../context/WorkbenchContext';
+import { colors } from '../theme/colors';
+import { explain } from '../utils/problem';
+
+export default function OpeningScreen() {
+  const { phase, openError } = useRead((read) => read.session());
+  const { open } = useActions();
+  if (phase === 'opening')
+    return <ActivityIndicator aria-label="Opening" size="large" color={colors.bar} style={{ flex: 1 }} />;
+  return (
+    <Page title="Your data">
+      <PageBody footer={<Button look="main" label="Try again" onPress={open} />}>
+        <EmptyState icon="lock-outline" title="Your cases could not be opened." text={explain(openError)} />
+      </PageBody>
+    </Page>
+  );
+}

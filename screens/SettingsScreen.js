@@ -1,0 +1,81 @@
+import { Button, Cells, Copy, Page, PageBody, Panel, SectionTitle, Stat, useDialog } from '../components/ui';
+import { useActions, useIsPro, useRead, useSettings } from '../context/WorkbenchContext';
+import { useAttempt } from '../hooks/useAttempt';
+import { DISCLAIMER, NOTHING_TO_RESTORE } from '../locales/en';
+import { ROUTES } from '../navigation/routes';
+import { FREE_ACTIVE_CASES } from '../services/billing/limits';
+import { fullDay, toDay } from '../utils/dates';
+import BusinessName from './parts/BusinessName';
+import DefaultRate from './parts/DefaultRate';
+import WhileIdle from './parts/WhileIdle';
+
+function planSummary(isPro, { expiresAt }, { packetWorkflowsUsed }) {
+  const day = expiresAt && fullDay(toDay(new Date(expiresAt)));
+  if (isPro) return `Unlimited active cases and packets${day ? ` until ${day}` : ''}.`;
+  const packet = packetWorkflowsUsed
+    ? 'Your free packet has been used.'
+    : 'Your free packet is still unused.';
+  return `${day ? `Pro ended on ${day}. ` : ''}Up to ${FREE_ACTIVE_CASES} active cases. ${packet}`;
+}
+
+export default function SettingsScreen({ navigation }) {
+  const settings = useSettings();
+  const isPro = useIsPro();
+  const entitlement = useRead((read) => read.entitlement());
+  const { restorePurchases, exportAll } = useActions();
+  const [attemptRestore, isRestoring] = useAttempt();
+  const [attemptExport, isExporting] = useAttempt();
+  const dialog = useDialog();
+
+  const restore = async () =>
+    dialog.tell({ title: (await restorePurchases()) ? 'Pro is active.' : NOTHING_TO_RESTORE });
+
+  return (
+    <Page title="Settings">
+      <PageBody>
+        <SectionTitle title="Your business" />
+        <Panel>
+          <BusinessName />
+          <DefaultRate />
+        </Panel>
+        <SectionTitle title="Subscription" />
+        <Panel>
+          <Stat label="Your plan" value={isPro ? 'Pro' : 'Free'} testID="plan" />
+          <Copy variant="detail" color="inkSoft">
+            {planSummary(isPro, entitlement, settings)}
+          </Copy>
+          <Cells>
+            {!isPro && (
+              <Button look="main" label="Upgrade" onPress={() => navigation.navigate(ROUTES.paywall)} />
+            )}
+            <Button label="Restore purchases" busy={isRestoring} onPress={() => attemptRestore(restore)} />
+          </Cells>
+        </Panel>
+        <SectionTitle title="Your data" />
+        <Panel>
+          <Copy variant="detail" color="inkSoft">
+            Your data is on this device only, and is left out of phone backups. If you lose the phone, an
+            export is your only copy.
+          </Copy>
+          <WhileIdle>
+            <Button
+              icon="archive"
+              label="Export all data"
+              busy={isExporting}
+              onPress={() => attemptExport(exportAll)}
+            />
+          </WhileIdle>
+          <Button
+            look="dangerLink"
+            icon="delete-forever"
+            label="Delete all data"
+            onPress={() => navigation.navigate(ROUTES.deleteAll)}
+          />
+        </Panel>
+        <Copy variant="caption" color="inkSoft">
+          {DISCLAIMER}
+        </Copy>
+      </PageBody>
+    </Page>
+  );
+}

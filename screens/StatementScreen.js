@@ -1,0 +1,62 @@
+import { Button, Field, Page, PageBody, Panel, useDialog } from '../components/ui';
+import { useActions, useToday } from '../context/WorkbenchContext';
+import { useForm } from '../hooks/useForm';
+import { lettersOf } from '../services/evidence/ordering';
+import { draftStatement } from '../services/packet/statement';
+import { NOTE_LIMIT, readForm, readText } from '../utils/text';
+import withCaseFile from './parts/withCaseFile';
+
+const readStatementForm = ({ text }) =>
+  readForm({ text: readText(text, NOTE_LIMIT, 'Write a statement, or untick it in the preview.') });
+
+function StatementScreen({ navigation, params: { caseId }, file }) {
+  const { editCase } = useActions();
+  const dialog = useDialog();
+  const draft = draftStatement(file, useToday());
+  const edited = file.dispute.statement;
+  const { field, submit, release } = useForm(() => ({ text: edited?.text ?? draft }), readStatementForm);
+
+  function save({ text }) {
+    editCase(caseId, {
+      statement: text === draft ? null : { text, exhibitIds: [...lettersOf(file.evidence).keys()] },
+    });
+  }
+
+  async function returnToDraft() {
+    if (
+      !(await dialog.confirm({
+        title: 'Replace your statement with the draft?',
+        confirmLabel: 'Replace',
+        isDestructive: true,
+      }))
+    )
+      return;
+    save({ text: draft });
+    release();
+    navigation.goBack();
+  }
+
+  return (
+    <Page title="Statement" onBack={navigation.goBack}>
+      <PageBody
+        footer={<Button look="main" label="Save" onPress={() => submit(save) && navigation.goBack()} />}
+      >
+        <Panel>
+          <Field
+            multiline
+            tall
+            label="Statement"
+            hint="Keep it short, factual and in English, with no links. Once you edit it, it stops updating with the case."
+            limit={NOTE_LIMIT}
+            {...field('text')}
+          />
+        </Panel>
+        {edited && (
+          <Button look="link" icon="undo" label="Go back to the drafted statement" onPress={returnToDraft} />
+        )}
+      </PageBody>
+    </Page>
+  );
+}
+
+export default withCaseFile(StatementScreen);

@@ -1,0 +1,53 @@
+import AttachButtons from '../../components/evidence/AttachButtons';
+import EvidenceRow from '../../components/evidence/EvidenceRow';
+import { EmptyState, PageBody, Panel, SectionTitle } from '../../components/ui';
+import { useActions } from '../../context/WorkbenchContext';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useFileUri } from '../../hooks/useFileUri';
+import { ROUTES } from '../../navigation/routes';
+import { itemsLinkedTo } from '../../services/checklist/checklist';
+import { MAX_FILES } from '../../services/evidence/intake';
+import { lettersOf } from '../../services/evidence/ordering';
+import { thumbnailPath } from '../../services/evidence/paths';
+import RefusedFiles from '../parts/RefusedFiles';
+import PreviewButton from './PreviewButton';
+
+function RowWithThumbnail(props) {
+  return <EvidenceRow thumbnailUri={useFileUri(thumbnailPath(props.file.prepared))} {...props} />;
+}
+
+export default function EvidencePane({ file: { dispute, items, evidence }, navigation }) {
+  const { pickEvidence } = useActions();
+  const [attempt, isBusy] = useAttempt();
+  const letters = lettersOf(evidence);
+  const caseId = dispute.id;
+
+  return (
+    <PageBody footer={<PreviewButton caseId={caseId} navigation={navigation} />}>
+      <AttachButtons disabled={isBusy} onPick={(picker) => attempt(() => pickEvidence(caseId, picker))} />
+      <RefusedFiles folder={caseId} />
+      {evidence.length === 0 ? (
+        <EmptyState
+          icon="attach-file"
+          title="No evidence yet."
+          text="Add PDFs, photos and screenshots of up to 25 MB each. You can also share files to this app from another one."
+        />
+      ) : (
+        <>
+          <SectionTitle title="In packet order" aside={`${evidence.length} of ${MAX_FILES} files`} />
+          <Panel rows>
+            {evidence.map((file) => (
+              <RowWithThumbnail
+                key={file.id}
+                file={file}
+                letter={letters.get(file.id)}
+                linkedLabels={itemsLinkedTo(items, file.id).map(({ label }) => label)}
+                onPress={() => navigation.navigate(ROUTES.file, { caseId, evidenceId: file.id })}
+              />
+            ))}
+          </Panel>
+        </>
+      )}
+    </PageBody>
+  );
+}

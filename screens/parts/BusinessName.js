@@ -1,0 +1,16 @@
+import { LiveText } from '../../components/ui';
+import { useActions, useSettings } from '../../context/WorkbenchContext';
+
+export default function BusinessName() {
+  const { businessName } = useSettings();
+  const { updateSettings } = useActions();
+  return (
+    <LiveText
+      label="Business name"
+      hint="Printed at the top of every packet."
+      limit={80}
+      value={businessName}
+      onCommit={(name) => updateSettings({ businessName: name })}
+    />
+  );
+}
