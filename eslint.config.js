@@ -99,6 +99,12 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.web.js'], rules: { 'no-restricted-globals': ['error', ...networkGlobals] } },
+  // The preset would check a phone adapter's imports against their browser twins.
+  {
+    files: ['device/*.js'],
+    ignores: ['**/*.web.js'],
+    settings: { 'import/resolver': { node: { extensions: ['.js'] }, typescript: { extensions: ['.js'] } } },
+  },
   { files: ['theme/colors.js'], rules: { 'no-restricted-syntax': 'off' } },
   forbidImports(
     ['navigation', 'screens', 'hooks', 'components', 'context', 'theme'],

@@ -55,12 +55,12 @@ function Sheet({ title, message, choices, cancelLabel = 'Cancel', answer }) {
 export function DialogProvider({ children }) {
   const [request, setRequest] = useState(null);
   const dialog = useMemo(() => {
-    let dismissCurrent;
+    const unanswered = [];
     const choose = (question) =>
       new Promise((resolve) => {
         Keyboard.dismiss();
-        dismissCurrent?.();
-        dismissCurrent = resolve;
+        unanswered.pop()?.();
+        unanswered.push(resolve);
         const asked = {
           ...question,
           answer(value) {

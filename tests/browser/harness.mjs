@@ -1,0 +1,56 @@
+import { createServer } from 'node:http';
+import path from 'node:path';
+import { after, before } from 'node:test';
+
+import { chromium } from 'playwright-core';
+import sirv from 'sirv';
+
+import { findChromium, ROOT } from '../../scripts/tools.mjs';
+import { Merchant } from './merchant.mjs';
+
+export const TODAY = '2027-03-08';
+
+/** Serves the static build on the loopback address and starts Chromium. */
+export async function launch() {
+  const server = createServer(sirv(path.join(ROOT, 'dist')));
+  await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const origin = `http://127.0.0.1:${server.address().port}`;
+  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-quic'] });
+  return {
+    browser,
+    origin,
+    /** A fresh install on a phone-sized screen. */
+    async install({ now = `${TODAY}T18:00:00Z`, ...options } = {}) {
+      const context = await browser.newContext({
+        viewport: { width: 390, height: 844 },
+        locale: 'en-US',
+        timezoneId: 'UTC',
+        ...options,
+      });
+      context.setDefaultTimeout(60_000);
+      if (now) await context.clock.setSystemTime(now);
+      const merchant = new Merchant(await context.newPage());
+      await merchant.page.goto(origin);
+      return merchant;
+    },
+    async close() {
+      await browser.close();
+      server.close();
+    },
+  };
+}
+
+/** For a test file: returns a function that installs the app for one test, which then fails on any page error. */
+export function installer() {
+  let lab;
+  before(async () => (lab = await launch()));
+  after(() => lab.close());
+  return async (test, options) => {
+    const merchant = await lab.install(options);
+    test.after(async () => {
+      await merchant.page.context().close();
+      if (merchant.pageErrors.length) throw merchant.pageErrors[0];
+    });
+    return merchant;
+  };
+}
