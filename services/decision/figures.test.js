@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatMoney, readMoney } from '../../utils/money';
 import { ENGLISH_SIGNS } from '../../utils/numbers';
