@@ -1,6 +1,15 @@
-module.exports = {
-  projects: ['ios', 'android'].map((platform) => ({
+function projectFor(platform) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  return {
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/services/**/*.test.js'],
-  })),
-};
+    testMatch: ['<rootDir>/**/*.test.js'],
+    setupFiles: ['./tests/phone/fakeNatives.js'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(image-dimensions|@cantoo|culori|fflate|'),
+    ),
+    moduleNameMapper: { '^sharp$': require.resolve('sharp') },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(projectFor) };
