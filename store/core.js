@@ -58,6 +58,9 @@ export function createCore({ records, device, clock }) {
     saveError: records.saveError,
     unreadableCount: records.unreadableCount,
     isUnreadable: records.isUnreadable,
+    /** Whether a record that names this case's files is unreadable. */
+    hasUnknownFiles: (caseId) =>
+      ['case', 'evidence', 'packets'].some((type) => records.isUnreadable(type, caseId)),
   };
 
   return {

@@ -31,8 +31,7 @@ export function createExportActions({ records, device, read, now }, jobs) {
 
   /** Held shares, and the files of a case whose records cannot be read, go in under their stored names. */
   async function unnamedPaths(named) {
-    const isUnsorted = (folder) =>
-      folder === INBOX || ['case', 'evidence', 'packets'].some((type) => records.isUnreadable(type, folder));
+    const isUnsorted = (folder) => folder === INBOX || read.hasUnknownFiles(folder);
     const paths = await Promise.all((await files.folders()).filter(isUnsorted).map(files.list));
     return paths.flat().filter((path) => !named.has(path));
   }

@@ -19,7 +19,7 @@ export function createFileJobs({ records, device: { files }, read, setSession })
   /** The paths to keep, or null when an unreadable record means that nothing may be removed. */
   function pathsToKeep(folder) {
     if (folder === INBOX) return records.isUnreadable('inbox') ? null : read.inbox().map(({ path }) => path);
-    if (['case', 'evidence', 'packets'].some((type) => records.isUnreadable(type, folder))) return null;
+    if (read.hasUnknownFiles(folder)) return null;
     return pathsInUse(records.get('evidence', folder) ?? [], records.get('packets', folder) ?? []);
   }
 
