@@ -1,6 +1,7 @@
 function projectFor(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.js'],
     setupFiles: ['./tests/phone/fakeNatives.js'],

@@ -1,0 +1,32 @@
+import { REASONS } from '../../locales/en';
+import { withReasonCode } from './caseForm';
+import { lookUpReasonCode } from './reasonCodes';
+import CODES from './reasonCodes.json';
+
+test.each([
+  ...['13.1', ' 13 . 1 ', '13,1', '1310', 'Visa 13.1', 'Reason code: 13.1 - Merchandise not received'],
+  ...['C08', 'c 08', 'AMEX C-08', 'Ｃ０８', 'product_not_received', 'Product Not Received'],
+])('%j picks Not received', (code) => {
+  expect(withReasonCode({ chosenReason: 'fraud' }, code).reasonCategory).toBe('not_received');
+});
+
+test('a code that spans several reasons asks, unless the merchant has already chosen one of them', () => {
+  expect(lookUpReasonCode('4853').reasons.length).toBeGreaterThan(1);
+  const picked = [null, 'fraud', 'not_as_described'].map(
+    (chosenReason) => withReasonCode({ chosenReason }, '4853').reasonCategory,
+  );
+  expect(picked).toEqual([null, null, 'not_as_described']);
+});
+
+test('an unknown code leaves the merchant’s choice alone', () => {
+  expect(withReasonCode({ chosenReason: 'fraud' }, 'ZZ99').reasonCategory).toBe('fraud');
+});
+
+test('every listed code is found under its source’s name, and maps to real reasons', () => {
+  for (const [source, codes] of Object.entries(CODES)) {
+    for (const [code, reasons] of Object.entries(codes)) {
+      expect([code, lookUpReasonCode(`${source} ${code}`).reasons]).toEqual([code, reasons]);
+      expect(Object.keys(REASONS)).toEqual(expect.arrayContaining(reasons));
+    }
+  }
+});
