@@ -1,5 +1,6 @@
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const openedUrls = new Set();
 
@@ -15,6 +16,19 @@ function sharedPayloads() {
     // iOS throws when the build has no App Group, as in Expo Go. Nothing can have been shared then.
     return [];
   }
+}
+
+const sourceAt = (uri) => ({ uri, name: decodeURIComponent(uri.split('/').at(-1)) });
+
+/**
+ * Resolving a shared link would fetch it. iOS has already copied its files and may send a link beside them,
+ * so it is never asked to resolve. Android copies on resolving, and sends a link only by itself.
+ */
+async function sharedFiles(payloads) {
+  const files = payloads.filter(({ shareType }) => shareType !== 'url' && shareType !== 'text');
+  if (Platform.OS === 'ios') return files.map(({ value }) => sourceAt(value));
+  const copies = files.length ? await getResolvedSharedPayloadsAsync() : [];
+  return copies.map(({ contentUri, originalName }) => ({ uri: contentUri, name: originalName }));
 }
 
 /** Files that come from the share sheet or, on iOS, from "Open in". */
@@ -33,20 +47,11 @@ export const arrivals = {
   /** Hands the waiting files to `keep`, and forgets them only once it has succeeded. */
   async collect(keep) {
     const payloads = sharedPayloads();
-    // Resolving a shared link would fetch it, so anything but files is dropped unread.
-    const areFiles =
-      payloads.length > 0 && payloads.every(({ shareType }) => shareType !== 'url' && shareType !== 'text');
-    const shared = areFiles ? await getResolvedSharedPayloadsAsync() : [];
     const opened = [...openedUrls];
-    const sources = [
-      ...shared.map(({ contentUri, originalName }) => ({
-        uri: contentUri,
-        name: originalName ?? 'Shared file',
-      })),
-      ...opened.map((uri) => ({ uri, name: decodeURIComponent(uri.split('/').at(-1)) })),
-    ];
+    const sources = [...(await sharedFiles(payloads)), ...opened.map(sourceAt)];
     if (sources.length) await keep(sources);
     opened.forEach((uri) => openedUrls.delete(uri));
-    if (payloads.length) clearSharedPayloads();
+    // A share that came in meanwhile has replaced these, and is left for the next collection.
+    if (payloads.length && sharedPayloads()[0]?.value === payloads[0].value) clearSharedPayloads();
   },
 };

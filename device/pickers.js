@@ -6,6 +6,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { Platform } from 'react-native';
 import { Problem } from '../utils/problem';
 
 // Quality 1 hands over the file as it is, without encoding it again.
@@ -32,7 +33,8 @@ export const pickers = {
       await getDocumentAsync({
         type: ['application/pdf', 'image/*'],
         multiple: true,
-        copyToCacheDirectory: true,
+        // iOS hands over a copy of its own, which a second copy would leave behind.
+        copyToCacheDirectory: Platform.OS !== 'ios',
       }),
       'File',
     ),

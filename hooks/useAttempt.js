@@ -36,7 +36,7 @@ export function useAttempt() {
       } else if (error?.code === 'camera_denied') {
         const message =
           'Allow the camera in your phone’s settings to scan paper. Choose image and Open file work without it.';
-        if (await dialog.confirm({ title: 'Camera access is off', message, confirmLabel: 'Open settings' }))
+        if (await dialog.confirm('Open settings', { title: 'Camera access is off', message }))
           await run(actions.openSystemSettings);
       } else if (error?.code !== 'cancelled') {
         await dialog.tell({ title: 'That did not work', message: explain(error) });

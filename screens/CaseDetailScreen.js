@@ -56,13 +56,8 @@ function CaseDetailScreen({ navigation, params: { caseId, pane = 'decision', ite
     ];
     const choice = await dialog.choose({ title: dispute.title, choices });
     if (choice === 'edit') navigation.navigate(ROUTES.editor, { caseId });
-    const question = {
-      title: 'Delete this case?',
-      message: 'Its files and PDFs are deleted with it. This cannot be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    };
-    if (choice === 'delete' && (await dialog.confirm(question))) {
+    const loss = 'Its files and PDFs are deleted with it. This cannot be undone.';
+    if (choice === 'delete' && (await dialog.confirmLoss('Delete', 'Delete this case?', loss))) {
       deleteCase(caseId);
       navigation.goBack();
     }

@@ -38,8 +38,7 @@ function EventEditorScreen({
   const save = () => submit((values) => saveEvent(caseId, id, values)) && navigation.goBack();
 
   async function remove() {
-    if (!(await dialog.confirm({ title: 'Delete this event?', confirmLabel: 'Delete', isDestructive: true })))
-      return;
+    if (!(await dialog.confirmLoss('Delete', 'Delete this event?'))) return;
     deleteEvent(caseId, id);
     release();
     navigation.goBack();
@@ -67,7 +66,7 @@ function EventEditorScreen({
           </Fold>
         </Panel>
         <Panel>
-          <DateField label="Date" {...field('day')} error={errors.occurredAt} />
+          <DateField label="Date" autoFocus={Boolean(starter)} {...field('day')} error={errors.occurredAt} />
           <DateField
             optional
             mode="time"

@@ -59,13 +59,8 @@ function EvidenceFileScreen({ navigation, params, file: { evidence, items } }) {
   );
 
   async function remove() {
-    const question = {
-      title: 'Delete this file?',
-      message: 'It is removed from this case. PDFs that you have already generated keep it.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    };
-    if (!(await dialog.confirm(question))) return;
+    const loss = 'It is removed from this case. PDFs that you have already generated keep it.';
+    if (!(await dialog.confirmLoss('Delete', 'Delete this file?', loss))) return;
     await deleteEvidence(caseId, id);
     navigation.goBack();
   }

@@ -32,14 +32,7 @@ export default function InboxScreen({ navigation }) {
   }
 
   async function discard() {
-    if (
-      !(await dialog.confirm({
-        title: 'Discard the shared files?',
-        confirmLabel: 'Discard',
-        isDestructive: true,
-      }))
-    )
-      return;
+    if (!(await dialog.confirmLoss('Discard', 'Discard the shared files?'))) return;
     await discardInbox();
     navigation.goBack();
   }

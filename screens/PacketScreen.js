@@ -56,9 +56,8 @@ function PacketScreen({ navigation, params: { caseId }, file }) {
     const question = {
       title: 'Generate with these warnings?',
       message: warnings.map(({ title }) => `• ${title}`),
-      confirmLabel: 'Generate anyway',
     };
-    if (!warnings.length || (await dialog.confirm(question))) await generatePacket(caseId);
+    if (!warnings.length || (await dialog.confirm('Generate anyway', question))) await generatePacket(caseId);
   }
 
   const footer = (

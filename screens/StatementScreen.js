@@ -23,14 +23,7 @@ function StatementScreen({ navigation, params: { caseId }, file }) {
   }
 
   async function returnToDraft() {
-    if (
-      !(await dialog.confirm({
-        title: 'Replace your statement with the draft?',
-        confirmLabel: 'Replace',
-        isDestructive: true,
-      }))
-    )
-      return;
+    if (!(await dialog.confirmLoss('Replace', 'Replace your statement with the draft?'))) return;
     save({ text: draft });
     release();
     navigation.goBack();

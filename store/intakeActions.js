@@ -91,6 +91,15 @@ export function createIntakeActions({ records, device, read, now, fileOf, save, 
       job.check();
       records.put([['inbox', null, [...read.inbox(), { path, name: source.name }]]]);
     });
+  }
+
+  /** A cancelled share is let go, or it would come back the next time the app is seen. */
+  async function keepShared(sources) {
+    await jobs
+      .run('import', [INBOX], (job) => holdShared(job, sources))
+      .catch((error) => {
+        if (error.code !== 'cancelled') throw error;
+      });
     await discardAll(sources);
   }
 
@@ -121,14 +130,13 @@ export function createIntakeActions({ records, device, read, now, fileOf, save, 
 
     /** A share wakes the app twice, by link and by foreground, so collections take turns. */
     collectArrivals() {
-      const collect = () =>
-        device.arrivals.collect((sources) => jobs.run('import', [INBOX], (job) => holdShared(job, sources)));
-      collecting = collecting.then(collect).catch((error) => {
-        if (error.code !== 'cancelled')
+      collecting = collecting
+        .then(() => device.arrivals.collect(keepShared))
+        .catch((error) =>
           setSession({
             refusals: { folder: INBOX, refused: [{ name: 'Shared files', cause: explain(error) }] },
-          });
-      });
+          }),
+        );
       return collecting;
     },
 

@@ -12,7 +12,7 @@ const FIX_LABELS = {
 
 export default function Warnings({ warnings, onFix }) {
   return warnings.map(({ key, title, lines, fix }) => (
-    <Banner key={key} tone="caution" title={title} text={lines}>
+    <Banner key={key} testID={`warning-${key}`} tone="caution" title={title} text={lines}>
       <Button look="link" icon="arrow-forward" label={FIX_LABELS[fix.to]} onPress={() => onFix(fix)} />
     </Banner>
   ));

@@ -16,6 +16,7 @@ export default function Banner({
   title,
   text = [],
   alert = false,
+  testID,
   children,
 }) {
   const { ink, wash, edge } = tones[tone];
@@ -23,6 +24,7 @@ export default function Banner({
   useAnnouncement(alert && [title, ...lines].filter(Boolean).join('. '));
   return (
     <View
+      testID={testID}
       role={alert ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: wash, borderColor: edge }]}
     >

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { colors } from '../../theme/colors';
@@ -32,16 +32,34 @@ const MODES = {
 };
 
 /** Holds a day ("2027-03-10") or a time ("14:30"), and "" for none. */
-export default function DateField({ label, value, onChange, error, hint, mode = 'date', optional = false }) {
+export default function DateField({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  mode = 'date',
+  optional = false,
+  autoFocus = false,
+}) {
   const { icon, empty, display, show, read, parse } = MODES[mode];
+  const startDate = () => (value ? parse(value) : new Date());
   // On iOS the picker opens in the page, and this is the date that it shows.
-  const [shown, setShown] = useState(null);
+  const [shown, setShown] = useState(() => (autoFocus && Platform.OS === 'ios' ? startDate() : null));
+
+  const openDialog = () =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: startDate(),
+      onValueChange: (_, date) => onChange(read(date)),
+    });
+  const onAppear = useEffectEvent(() => autoFocus && Platform.OS === 'android' && openDialog());
+  useEffect(() => void onAppear(), []);
 
   function open() {
     Keyboard.dismiss();
-    const start = value ? parse(value) : new Date();
-    if (Platform.OS === 'ios') setShown(shown ? null : start);
-    else DateTimePickerAndroid.open({ mode, value: start, onValueChange: (_, date) => onChange(read(date)) });
+    if (Platform.OS === 'ios') setShown(shown ? null : startDate());
+    else openDialog();
   }
 
   function turnTo(_, date) {

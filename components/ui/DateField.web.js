@@ -21,13 +21,14 @@ const INPUT = {
 };
 
 /** The date picker draws nothing in a browser, whose own input holds the same text. */
-export default function DateField({ label, value, onChange, error, hint, mode = 'date' }) {
+export default function DateField({ label, value, onChange, error, hint, mode = 'date', autoFocus }) {
   const [isFocused, setFocused] = useState(false);
   return (
     <Labelled label={label} error={error} hint={hint} isFocused={isFocused}>
       <View style={boxStyle(error, isFocused)}>
         <input
           type={mode}
+          autoFocus={autoFocus}
           aria-label={label}
           aria-invalid={Boolean(error)}
           max={mode === 'date' ? '2099-12-31' : undefined}

@@ -71,16 +71,15 @@ export function DialogProvider({ children }) {
         };
         setRequest(asked);
       });
+    const confirm = async (label, question, look = 'main') =>
+      Boolean(await choose({ ...question, choices: [{ label, look, value: true }] }));
     return {
       choose,
+      confirm,
       tell: (notice) => choose({ ...notice, choices: [], cancelLabel: 'OK' }),
-      confirm: async ({ confirmLabel, isDestructive, ...question }) =>
-        Boolean(
-          await choose({
-            ...question,
-            choices: [{ label: confirmLabel, value: true, look: isDestructive ? 'danger' : 'main' }],
-          }),
-        ),
+      /** For what cannot be undone. */
+      confirmLoss: (label, title, message, cancelLabel) =>
+        confirm(label, { title, message, cancelLabel }, 'danger'),
     };
   }, []);
 

@@ -22,13 +22,7 @@ export function UnsavedProvider({ children }) {
       hasUnsaved,
       confirmLeave: async () =>
         owners.size === 0 ||
-        dialog.confirm({
-          title: 'Discard what you typed?',
-          message: 'It has not been saved.',
-          confirmLabel: 'Discard',
-          cancelLabel: 'Keep editing',
-          isDestructive: true,
-        }),
+        dialog.confirmLoss('Discard', 'Discard what you typed?', 'It has not been saved.', 'Keep editing'),
     }),
     [mark, hasUnsaved, owners, dialog],
   );

@@ -23,13 +23,8 @@ export default function ItemWork({ file: { dispute, evidence }, item }) {
   const linkedFiles = evidence.filter((file) => item.evidenceIds.includes(file.id));
 
   async function remove() {
-    const question = {
-      title: 'Remove this item?',
-      message: 'Its files stay under Evidence.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    };
-    if (await dialog.confirm(question)) removeItem(caseId, id);
+    if (await dialog.confirmLoss('Remove', 'Remove this item?', 'Its files stay under Evidence.'))
+      removeItem(caseId, id);
   }
 
   return (

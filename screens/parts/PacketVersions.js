@@ -15,13 +15,8 @@ export default function PacketVersions({ file: { dispute, packets }, fingerprint
   if (!latest) return null;
 
   async function remove({ id, version }) {
-    const question = {
-      title: `Delete version ${version}?`,
-      message: 'Both of its PDFs are deleted.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    };
-    if (await dialog.confirm(question)) await deletePacket(dispute.id, id);
+    if (await dialog.confirmLoss('Delete', `Delete version ${version}?`, 'Both of its PDFs are deleted.'))
+      await deletePacket(dispute.id, id);
   }
 
   const panelOf = (packet, children) => (

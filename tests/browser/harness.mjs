@@ -6,7 +6,7 @@ import { chromium } from 'playwright-core';
 import sirv from 'sirv';
 
 import { findChromium, ROOT } from '../../scripts/tools.mjs';
-import { Merchant } from './merchant.mjs';
+import { BrowserMerchant, PATIENCE } from './BrowserMerchant.mjs';
 
 export const TODAY = '2027-03-08';
 
@@ -27,9 +27,9 @@ export async function launch() {
         timezoneId: 'UTC',
         ...options,
       });
-      context.setDefaultTimeout(60_000);
+      context.setDefaultTimeout(PATIENCE);
       if (now) await context.clock.setSystemTime(now);
-      const merchant = new Merchant(await context.newPage());
+      const merchant = new BrowserMerchant(await context.newPage());
       await merchant.page.goto(origin);
       return merchant;
     },

@@ -1,0 +1,62 @@
+import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
+import { Merchant } from '../support/Merchant.mjs';
+
+export const PATIENCE = Number(process.env.PATIENCE ?? 120_000);
+
+export class BrowserMerchant extends Merchant {
+  patience = PATIENCE;
+  pageErrors = [];
+  requests = [];
+
+  constructor(page) {
+    super();
+    this.page = page;
+    page.on('pageerror', (error) => this.pageErrors.push(error));
+    page.context().on('request', (request) => this.requests.push(request.url()));
+  }
+
+  control = (role, name, state) =>
+    this.page.getByRole(role, { name, exact: typeof name === 'string', ...state });
+  field = (name) => this.page.getByLabel(name, { exact: true }).filter({ visible: true });
+
+  press = (name, role) => this.control(role, name).last().click();
+  fill = (name, text) => this.field(name).fill(text);
+  setDate = (name, day) => this.fill(name, day);
+
+  shows = async (text) => (await this.page.getByText(text).filter({ visible: true }).count()) > 0;
+  offers = async (name, role = 'button') => (await this.control(role, name, { disabled: false }).count()) > 0;
+  values = (testId) => this.page.getByTestId(testId).filter({ visible: true }).allInnerTexts();
+  screenText = () => this.page.locator('body').innerText();
+  pause = () => setTimeout(20);
+  setOnline = (isOnline) => this.page.context().setOffline(!isOnline);
+
+  async restart() {
+    await this.until(async () => !(await this.stored()).keys.includes('journal'));
+    await this.page.reload();
+  }
+
+  async chooseFiles(files, openPicker) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);
+    await chooser.setFiles(files);
+  }
+
+  async receive(share) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), share()]);
+    return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+  }
+
+  /** Every record's key and every file's path, from the preview's two databases. */
+  stored() {
+    return this.page.evaluate(async () => {
+      const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const existing = (await indexedDB.databases()).map(({ name }) => name);
+      async function keysIn(table) {
+        if (!existing.includes(`dispute-${table}`)) return [];
+        const database = await done(indexedDB.open(`dispute-${table}`));
+        return done(database.transaction(table).objectStore(table).getAllKeys());
+      }
+      return { keys: await keysIn('records'), files: await keysIn('files') };
+    });
+  }
+}

@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import App from '../../App';
+import { toDate } from '../../utils/dates';
+import { TODAY } from '../support/cases';
+import { Merchant } from '../support/Merchant.mjs';
+import { allFiles, phone, resetPhone } from './phone';
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+const controls = (name, role) => screen.queryAllByRole(role, { name, disabled: false });
+
+export class PhoneMerchant extends Merchant {
+  patience = Number(process.env.PATIENCE ?? 60_000);
+  now = toDate(`${TODAY}T12:00`);
+
+  /** A fresh phone. `prepare` may set the scene before the first launch. */
+  static async install({ prepare, ...appProps } = {}) {
+    await resetPhone();
+    await prepare?.();
+    const merchant = Object.assign(new PhoneMerchant(), { appProps });
+    await merchant.launch();
+    return merchant;
+  }
+
+  async launch() {
+    render(<App clock={() => this.now} {...this.appProps} />);
+    await this.pause();
+  }
+
+  async restart() {
+    await this.pause();
+    screen.unmount();
+    await this.launch();
+  }
+
+  async press(name, role, times = 1) {
+    await this.until(() => this.offers(name, role), `the ${role} ${name}`);
+    const control = controls(name, role).at(-1);
+    // Not awaited: a press that opens a dialog ends only when the dialog is answered.
+    await act(async () => Array.from({ length: times }, () => void fireEvent.press(control)));
+    await this.pause();
+  }
+
+  doubleTap = (name) => this.press(name, 'button', 2);
+
+  async fill(name, text) {
+    await this.until(() => screen.queryByLabelText(name), `the field ${name}`);
+    await act(async () => fireEvent.changeText(screen.getByLabelText(name), text));
+  }
+
+  async setDate(name, day, { isOpen } = {}) {
+    if (!isOpen) await this.press(name, 'button');
+    const { onValueChange } =
+      Platform.OS === 'ios'
+        ? screen.UNSAFE_getByType('DateTimePicker').props
+        : DateTimePickerAndroid.open.mock.lastCall[0];
+    act(() => onValueChange({}, toDate(day)));
+    DateTimePickerAndroid.open.mockClear();
+    if (Platform.OS === 'ios') await this.press('Done', 'button');
+  }
+
+  shows = (text) => screen.queryAllByText(text, { exact: false }).length > 0;
+  offers = (name, role = 'button') => controls(name, role).length > 0;
+  values = (testId) => screen.queryAllByTestId(testId).map(textOf);
+  screenText = () => screen.queryAllByText(/\w/).map(textOf).join(' | ');
+  pause = () => act(() => new Promise((resolve) => setTimeout(resolve, 5)));
+  setOnline = (isOnline) => (phone.isOnline = isOnline);
+  stored = async () => ({ keys: await AsyncStorage.getAllKeys(), files: allFiles().map(({ uri }) => uri) });
+
+  async chooseFiles(files, openPicker) {
+    phone.picked = files;
+    await openPicker();
+  }
+
+  async receive(share) {
+    const count = phone.handedOut.length;
+    await share();
+    await this.until(() => phone.handedOut.length > count);
+    return phone.handedOut.at(-1);
+  }
+
+  /** Opens the running app with a link, as the share sheet and "Open in" do. */
+  openWith = (url) => act(async () => phone.urlListeners.forEach((listener) => listener({ url })));
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Directory, File, Paths } from 'expo-file-system';
+
+const FRESH = () => ({
+  isOnline: true,
+  allowsCamera: true,
+  /** 'outline' makes blank pages at once; 'chromium' really prints. */
+  printer: 'outline',
+  /** The next picker's files, as { name, buffer }; null backs out. */
+  picked: null,
+  /** A pick that Android finished after closing the app. */
+  pendingPick: null,
+  /** Shared in, as { name, buffer }, { link }, or { name } for a file that cannot be copied. */
+  sharedIn: [],
+  launchUrl: null,
+  urlListeners: new Set(),
+  /** Handed to another app, as { how, name, bytes }. */
+  handedOut: [],
+  hasPdfViewer: true,
+  settingsOpened: 0,
+  fetchedLinks: [],
+  liveImages: 0,
+});
+
+/** What the fake native modules see and do. A test sets the scene here, and reads the results. */
+export const phone = FRESH();
+
+// Where iOS keeps its own copies for the app: outside both the documents and the cache.
+export const SYSTEM = new Directory(Paths.bundle, 'system');
+const ROOTS = [Paths.document, Paths.cache, SYSTEM];
+
+export function writeFile(bytes, ...path) {
+  const file = new File(...path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  file.write(new Uint8Array(bytes));
+  return file.uri;
+}
+
+/** Leaves bytes in a folder of the cache, as a native module does with its result. */
+export const cached = (folder, bytes) => writeFile(bytes, Paths.cache, folder, randomUUID());
+
+const filesUnder = (folder) =>
+  folder.exists ? folder.list().flatMap((entry) => (entry instanceof File ? entry : filesUnder(entry))) : [];
+
+export const allFiles = () => ROOTS.flatMap(filesUnder);
+
+export async function resetPhone() {
+  Object.assign(phone, FRESH());
+  ROOTS.filter(({ exists }) => exists).forEach((folder) => folder.list().forEach((entry) => entry.delete()));
+  await AsyncStorage.clear();
+}
