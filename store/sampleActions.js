@@ -5,7 +5,7 @@ import { joining } from './fileJobs';
 export function createSampleActions(
   { device, read, fileOf, save },
   jobs,
-  { createCase, deleteCase, addFile, generatePacket },
+  { createCase, moveCase, deleteCase, addFile, generatePacket },
 ) {
   async function addPapers(job, caseId, papers) {
     for (const [index, { name, proves, html }] of papers.entries()) {
@@ -25,6 +25,7 @@ export function createSampleActions(
       const { details, events, papers } = sampleCase(read.session().today);
       const caseId = device.newId();
       createCase(caseId, details);
+moveCase(caseId, 'fighting');
       save(caseId, { events: events.map((event) => ({ ...event, id: device.newId(), caseId })) });
       try {
         await jobs.run('import', [caseId], (job) => addPapers(job, caseId, papers));

@@ -4,6 +4,7 @@ import { Banner, Button } from '../ui';
 export default function Refusals({ refused, onDismiss }) {
   return (
     <Banner
+      testID="refusals"
       alert
       tone="bad"
       title={`${plural(refused.length, 'file')} not added`}

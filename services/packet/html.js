@@ -37,14 +37,18 @@ export function frontHtml(
   ]);
 }
 
+// A small picture blown up to fill a sheet only looks blurred.
+const MOST_POINTS_A_PIXEL = 2;
+
 const percent = (part, whole) => `${((100 * part) / whole).toFixed(2)}%`;
 
 // Widths are shares of the page, because iOS and Android disagree on the size of a CSS point.
 function tileMarkup(tile, source, inner) {
   const { exhibit, label, room, width, height } = tile;
+  const printedWidth = Math.min(containedIn(tile, room).width, width * MOST_POINTS_A_PIXEL);
   const image =
     !exhibit.isPdf &&
-    markup`<img alt="" src="${source}" style="width:${percent(containedIn(tile, room).width, room.width)};aspect-ratio:${width}/${height}">`;
+    markup`<img alt="" src="${source}" style="width:${percent(printedWidth, room.width)};aspect-ratio:${width}/${height}">`;
   return markup`<div class="tile" style="width:${percent(room.width, inner.width)}"><div class="heading"><b>Exhibit ${exhibit.letter}</b>${label && `, ${label}`}<div><bdi>${exhibit.caption}</bdi></div></div>${image}</div>`;
 }
 

@@ -1,4 +1,5 @@
 // Evidence files made from a seed, so the repository holds none.
+import { readFile } from 'node:fs/promises';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 
@@ -100,3 +101,19 @@ export const screenshots = (count, options) =>
   times(count, async (n) => named(`chat-${n}.png`, await screenshot({ seed: n, ...options })));
 export const invoices = (count) =>
   times(count, async (n) => named(`invoice-${n}.pdf`, await textPdf(`Invoice ${n}`)));
+
+/** Drawn for this project and kept as a file, because sharp cannot write HEIC. */
+export const heicPhotos = (count) =>
+  times(count, async (n) => named(`IMG_${n}.HEIC`, await readFile('tests/fixtures/mug.heic')));
+
+export const paper = async (title, ...rest) => named(`${title}.pdf`, await textPdf(title, ...rest));
+
+/** A PDF whose pages are each one JPEG, as a scanner makes. */
+export const scannedPdf = (jpegs) =>
+  textPdf('Scan', jpegs.length, async (pdf) => {
+    for (const [index, page] of pdf.getPages().entries())
+      page.drawImage(await pdf.embedJpg(new Uint8Array(jpegs[index])), { ...page.getSize(), height: 700 });
+  });
+
+/** The typical case: 8 twelve-megapixel photos, half of them rotated, and 6 screenshots. */
+export const typicalImages = async (from = 0) => [...(await photos(8, from)), ...(await screenshots(6))];

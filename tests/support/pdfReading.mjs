@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { inflateSync } from 'node:zlib';
 
 const tool = (name, args, input) =>
   execFileSync(name, args, {
@@ -25,7 +26,18 @@ export const pagesOf = (pdf) =>
         .trim(),
     );
 
-export const infoOf = (pdf) => tool('pdfinfo', ['-'], pdf).toString();
+/** All that is in the file, shown or not: its bytes, every stream inflated, and every hex string decoded. */
+export function everythingIn(pdf) {
+  const raw = pdf.toString('latin1');
+  const streams = [...raw.matchAll(/stream\r?\n(x.*?)endstream/gs)].map(([, body]) =>
+    inflateSync(Buffer.from(body, 'latin1')).toString('latin1'),
+  );
+  const text = [raw, ...streams].join('\n');
+  const strings = [...text.matchAll(/<([0-9A-F]+)>/gi)].map(([, hex]) =>
+    Buffer.from(hex, 'hex').toString('latin1').replaceAll('\0', ''),
+  );
+  return [text, ...strings].join('\n');
+}
 
 export const renderPage = (pdf, page, dpi = 60) =>
   tool('pdftoppm', ['-png', '-r', dpi, '-f', page, '-l', page, '-'].map(String), pdf);
