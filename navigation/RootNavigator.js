@@ -43,6 +43,14 @@ const APP_SCREENS = {
   [ROUTES.paywall]: PaywallScreen,
 };
 
+/** A second tap, on a screen that is already leaving, must not go back once more. */
+const goingBackOnce = (router) => ({
+  getStateForAction(state, action, options) {
+    const hasLeft = action.source && !state.routes.some(({ key }) => key === action.source);
+    return action.type === 'GO_BACK' && hasLeft ? state : router.getStateForAction(state, action, options);
+  },
+});
+
 const SAVE_NOTICE = <SaveNotice />;
 
 export default function RootNavigator({ onShown }) {
@@ -58,6 +66,7 @@ export default function RootNavigator({ onShown }) {
     <PageNotices value={SAVE_NOTICE}>
       <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
         <Stack.Navigator
+          UNSTABLE_router={goingBackOnce}
           screenOptions={{ headerShown: false }}
           screenLayout={(props) => <ScreenGuard {...props} />}
         >

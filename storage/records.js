@@ -103,7 +103,7 @@ export function createRecords(keyValue, migrations = MIGRATIONS) {
   }
 
   function write(key, value) {
-    if (key !== FORMAT && !values.has(FORMAT)) write(FORMAT, formatVersion);
+    if (value !== null && key !== FORMAT && !values.has(FORMAT)) write(FORMAT, formatVersion);
     if (unreadable.has(key) && !partsOf(key).caseId) {
       // The app cannot run without its settings, so a change to unreadable ones lasts until it closes.
       values.set(key, value ?? undefined);

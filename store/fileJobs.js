@@ -74,6 +74,8 @@ export function createFileJobs({ records, device: { files }, read, setSession })
   function run(kind, folders, work) {
     const job = createJob(kind, folders);
     waiting.add(job);
+    // Work that starts while all data is being deleted would write some of it back.
+    if (read.session().phase !== 'ready') job.cancel();
     return enqueue(async () => {
       try {
         job.check();

@@ -25,7 +25,7 @@ export function createSampleActions(
       const { details, events, papers } = sampleCase(read.session().today);
       const caseId = device.newId();
       createCase(caseId, details);
-moveCase(caseId, 'fighting');
+      moveCase(caseId, 'fighting');
       save(caseId, { events: events.map((event) => ({ ...event, id: device.newId(), caseId })) });
       try {
         await jobs.run('import', [caseId], (job) => addPapers(job, caseId, papers));

@@ -13,7 +13,7 @@ function CaseRow({ dispute, today, signs, onPress }) {
   const deadline = deadlineOf(dispute, today);
   const amount = formatMoney(dispute.amountMinor, dispute.currency, signs);
   const detail = [dispute.processorLabel, `Due ${shortDay(dispute.dueDate)}`].filter(Boolean).join(' · ');
-  const label = [dispute.title, amount, detail, deadline?.label ?? STATUSES[dispute.status]].join(', ');
+  const label = [dispute.title, amount, detail, deadline?.label ?? STATUSES[dispute.status]];
   return (
     <Touch label={label} onPress={() => onPress(dispute.id)}>
       <Panel style={{ gap: space.xs, paddingVertical: space.md }}>

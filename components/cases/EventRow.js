@@ -6,12 +6,12 @@ import { fullDay, withTime } from '../../utils/dates';
 import { Copy, Grow, Icon, Line, Panel, Touch } from '../ui';
 
 export default function EventRow({ event, exhibits, onPress }) {
-  const when = withTime(fullDay, event.occurredAt);
+  const when = [withTime(fullDay, event.occurredAt), exhibits].filter(Boolean).join(' · ');
   const card = (
     <Panel lead={event.isDispute} style={styles.card}>
       <Grow>
         <Copy variant="caption" color="inkSoft">
-          {[when, exhibits].filter(Boolean).join(' · ')}
+          {when}
         </Copy>
         <Copy variant="item">{event.description}</Copy>
       </Grow>
@@ -25,7 +25,7 @@ export default function EventRow({ event, exhibits, onPress }) {
         {event.isDispute ? (
           card
         ) : (
-          <Touch label={`${event.description}, ${when}`} onPress={onPress}>
+          <Touch label={[when, event.description]} onPress={onPress}>
             {card}
           </Touch>
         )}

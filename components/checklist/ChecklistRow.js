@@ -22,12 +22,19 @@ function noteOf(item, files) {
     : { text: guidanceFor(item).hint ?? 'Your own item' };
 }
 
+function badgeOf(item) {
+  if (item.state !== 'open') return null;
+  if (item.required) return { label: 'Missing', tone: 'caution' };
+  return guidanceFor(item).strong ? { label: 'Strong', tone: 'good' } : null;
+}
+
 /** The box ticks; the rest of the row opens the item's guidance and files in place. */
 export default function ChecklistRow({ item, evidence, isOpen, onTick, onToggleOpen, children }) {
   const note = noteOf(
     item,
     evidence.filter(({ id }) => item.evidenceIds.includes(id)),
   );
+  const badge = badgeOf(item);
   const isDone = item.state === 'done';
   return (
     <View>
@@ -42,8 +49,7 @@ export default function ChecklistRow({ item, evidence, isOpen, onTick, onToggleO
           <Icon size={26} {...BOXES[item.state]} />
         </Touch>
         <Touch
-          label={`Details: ${item.label}`}
-          accessibilityHint={note.text}
+          label={[`Details: ${item.label}`, note.text, badge?.label]}
           aria-expanded={isOpen}
           onPress={onToggleOpen}
           style={styles.opener}
@@ -58,10 +64,7 @@ export default function ChecklistRow({ item, evidence, isOpen, onTick, onToggleO
                 </Copy>
               </Line>
             </View>
-            {item.state === 'open' && item.required && <Badge label="Missing" tone="caution" />}
-            {item.state === 'open' && !item.required && guidanceFor(item).strong && (
-              <Badge label="Strong" tone="good" />
-            )}
+            {badge && <Badge {...badge} />}
           </Spread>
           <Icon name={isOpen ? 'expand-less' : 'expand-more'} size={24} color="inkSoft" />
         </Touch>

@@ -19,10 +19,11 @@ export default function EvidenceRow({ file, letter, thumbnailUri, linkedLabels, 
   const place = [letter ? `Exhibit ${letter}` : 'Left out of the packet', extentOf(file)]
     .filter(Boolean)
     .join(' · ');
+  const caption = file.caption || 'No caption yet';
   return (
     <Touch
       testID="evidence-item"
-      label={[file.fileName, place, file.caption].filter(Boolean).join(', ')}
+      label={[place, caption, file.fileName, ...linkedLabels]}
       onPress={onPress}
       style={styles.row}
     >
@@ -32,7 +33,7 @@ export default function EvidenceRow({ file, letter, thumbnailUri, linkedLabels, 
           {place}
         </Copy>
         <Copy variant="item" color={file.caption ? 'ink' : 'inkSoft'} numberOfLines={2}>
-          {file.caption || 'No caption yet'}
+          {caption}
         </Copy>
         <Copy variant="caption" color="inkSoft" numberOfLines={1}>
           {file.fileName}

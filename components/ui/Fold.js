@@ -14,7 +14,12 @@ export default function Fold({ title, summary, startsOpen = false, forceOpen = f
   if (forceOpen && !isChosen) setChosen(true);
   return (
     <View>
-      <Touch label={title} aria-expanded={isOpen} onPress={() => setChosen(!isOpen)} style={styles.head}>
+      <Touch
+        label={[title, summary]}
+        aria-expanded={isOpen}
+        onPress={() => setChosen(!isOpen)}
+        style={styles.head}
+      >
         <Grow>
           <Copy variant="item">{title}</Copy>
           {Boolean(summary) && (

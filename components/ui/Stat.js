@@ -4,7 +4,7 @@ import Copy from './Copy';
 
 export default function Stat({ label, value, color, variant = 'stat', testID }) {
   return (
-    <View accessible>
+    <View accessible style={{ maxWidth: '100%' }}>
       <Copy variant="detail" color="inkSoft">
         {label}
       </Copy>

@@ -2,12 +2,15 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { targets } from '../../theme/spacing';
 
-/** The one pressable: named, large enough for a thumb, and dimmed while pressed. */
+/**
+ * The one pressable: named, large enough for a thumb, and dimmed while pressed.
+ * A row with several texts gives them all as its `label`, in order, so that a screen reader misses none.
+ */
 export default function Touch({ label, role = 'button', disabled, style, onPress, ...props }) {
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={[label].flat().filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}

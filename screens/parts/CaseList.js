@@ -12,7 +12,12 @@ import { plural } from '../../utils/text';
 function FinishedToggle({ count, isOpen, onPress }) {
   return (
     <Panel rows>
-      <Touch label="Closed and accepted" aria-expanded={isOpen} onPress={onPress} style={styles.toggle}>
+      <Touch
+        label={['Closed and accepted', plural(count, 'case')]}
+        aria-expanded={isOpen}
+        onPress={onPress}
+        style={styles.toggle}
+      >
         <Grow>
           <Copy variant="item">Closed and accepted</Copy>
         </Grow>

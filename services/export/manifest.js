@@ -3,7 +3,7 @@ import { EXTENSIONS } from '../evidence/intake';
 
 /** A name that no file system reads as a path, a device or an option. */
 const safeName = (text) =>
-  clip(text.replace(/[\x00-\x1F\x7F<>:"/\\|?*\u202A-\u202E\u2066-\u2069]+/g, ' '), 40).replace(
+  clip(text.replace(/[\s\x00-\x1F\x7F<>:"/\\|?*\u202A-\u202E\u2066-\u2069]+/g, ' '), 40).replace(
     /^[\s.-]+|[\s.]+$/g,
     '',
   ) || 'untitled';

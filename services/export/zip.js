@@ -1,5 +1,8 @@
 import { Zip, ZipDeflate } from 'fflate';
 
+// Marked as made on DOS, which is the default, non-Latin names come out garbled from Info-ZIP's unzip.
+const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
+
 /**
  * Streams entries of `{ name, chunks() }` into `write`, holding one chunk at a time.
  * Level 0 skips compression, which PDFs and photos do not need, yet unlike a stored entry
@@ -11,7 +14,7 @@ export async function writeZip(entries, write, afterChunk) {
     write(bytes);
   });
   for (const { name, chunks } of entries) {
-    const entry = new ZipDeflate(name, { level: 0 });
+    const entry = Object.assign(new ZipDeflate(name, { level: 0 }), UNIX_FILE);
     zip.add(entry);
     for await (const chunk of chunks()) {
       entry.push(chunk);

@@ -114,7 +114,7 @@ test('nothing private reaches either PDF, and the upload copy has no checklist s
 
 test('markup, emoji, Japanese and Arabic print as typed, and a card number is warned of', async (t) => {
   const app = await caseWith(t, [await paper('Receipt')], { 'Order reference': '<script>1</script>' });
-  await app.tap(/^Receipt\.pdf/);
+  await app.tap(/Receipt\.pdf/);
   await app.type('Caption', 'Mug <XL> & lid 📦');
   await app.tapEach('Done', 'Preview packet', 'Names and references');
   await app.typeEach({
@@ -152,7 +152,7 @@ test('a 62-page PDF is counted and named, and the pages left out are absent from
 
 test('the ninth of 14 screenshots, moved to the top, prints first', async (t) => {
   const app = await caseWith(t, await screenshots(14));
-  await app.tap(/^chat-9\.png/);
+  await app.tap(/chat-9\.png/);
   await app.tapEach('Move to top', 'Done');
   const pdf = await packetOf(app);
   assert.equal(imagesIn(pdf).length, 14);
@@ -163,7 +163,7 @@ test('deleting exhibit B dates the packet, and the next lists A and B with true 
   const app = await caseWith(t, [await paper('One', 2), await paper('Two'), await paper('Three', 3)]);
   await packetOf(app);
   await app.back();
-  await app.tap(/^Two\.pdf/);
+  await app.tap(/Two\.pdf/);
   await app.tapEach('Delete file', 'Delete', 'Preview packet');
   await app.sees('Out of date');
   await app.generate(2);

@@ -113,7 +113,7 @@ test('C: a yen subscription has no decimals, and turns on which of two dates cam
 
   await app.back();
   await app.tab('Timeline');
-  await app.tap(/^Customer canceled/);
+  await app.tap(/, Customer canceled/);
   await app.pickDate('Date', '2027-02-26');
   await app.tap('Save');
   await app.tab('Decision');

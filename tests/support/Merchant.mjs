@@ -1,3 +1,7 @@
+/** A control's name, or the first of the texts that make it up. */
+export const nameLike = (name) =>
+  typeof name === 'string' ? new RegExp(`^${name.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}(, |$)`) : name;
+
 /**
  * Uses the app by its accessible names, and counts taps: a press, a field focus or a picker's confirmation.
  * A subclass supplies the hands and eyes for a browser or a phone: press, fill, setDate, chooseFiles,

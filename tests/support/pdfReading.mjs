@@ -40,7 +40,7 @@ export function everythingIn(pdf) {
 }
 
 export const renderPage = (pdf, page, dpi = 60) =>
-  tool('pdftoppm', ['-png', '-r', dpi, '-f', page, '-l', page, '-'].map(String), pdf);
+  tool('pdftoppm', ['-png', '-cropbox', '-r', dpi, '-f', page, '-l', page, '-'].map(String), pdf);
 
 export const readByOcr = (pdf, page) =>
   tool('tesseract', ['-', '-', '--psm', '11'], renderPage(pdf, page, 220))

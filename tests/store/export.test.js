@@ -1,0 +1,80 @@
+import Papa from 'papaparse';
+import { phone } from '../phone/phone';
+import { DETAILS, eventOf } from '../support/cases';
+import { named, paper, photo } from '../support/makeFiles.mjs';
+import { unzipped } from '../support/unzipped.mjs';
+import { addFiles, privateFile, snapshot, storeWithCase } from './openStore';
+
+async function archiveOf({ actions }) {
+  await actions.exportAll();
+  return unzipped(phone.handedOut.at(-1).bytes);
+}
+
+test('an export holds every record, and every original and packet byte for byte', async () => {
+  const store = await storeWithCase({ title: '../山田: a/b?' });
+  const originals = [
+    named('../../parcel.png', await photo({ width: 1600, height: 1200 })),
+    await paper('Receipt'),
+  ];
+  await addFiles(store, originals);
+  store.actions.saveEvent('a', 'first', eventOf('ordered', '2027-02-10'));
+  store.actions.saveOutcome('a', {
+    result: 'won',
+    recoveredMinor: 20_000,
+    actualHours: 1,
+    rootCause: 'other',
+    notes: '',
+  });
+  await store.actions.generatePacket('a');
+
+  const archive = await archiveOf(store);
+  const folder = 'cases/0001 山田 a b';
+  expect(Object.keys(archive)).toEqual([
+    'cases.csv',
+    `${folder}/evidence/01 parcel.jpg`,
+    `${folder}/evidence/02 Receipt.pdf`,
+    `${folder}/packets/v1 review draft.pdf`,
+    `${folder}/packets/v1 upload copy.pdf`,
+    'records.json',
+  ]);
+  const json = JSON.parse(archive['records.json']);
+  for (const [path, name] of Object.entries(json.files))
+    expect(archive[name].equals(privateFile(path).bytesSync())).toBe(true);
+  expect(
+    json.evidenceItems.map(({ relativePath }, index) =>
+      archive[json.files[relativePath]].equals(originals[index].buffer),
+    ),
+  ).toEqual([true, true]);
+
+  // What a restore would write is exactly what is stored.
+  const { records } = await snapshot();
+  expect(Object.fromEntries(Object.entries(records).map(([key, text]) => [key, JSON.parse(text)]))).toEqual({
+    format: json.formatVersion,
+    settings: json.settings,
+    'case/a': json.cases[0],
+    'checklist/a': json.checklistItems,
+    'events/a': json.timelineEvents,
+    'evidence/a': json.evidenceItems,
+    'packets/a': json.packets,
+    'outcome/a': json.outcomes[0],
+  });
+});
+
+test.each([
+  ['=HYPERLINK("x")', `'=HYPERLINK("x")`],
+  ['+1 555', "'+1 555"],
+  ['-2+3', "'-2+3"],
+  ['@SUM(A1)', "'@SUM(A1)"],
+  ['00123', "'00123"],
+  ['1E5', "'1E5"],
+  ['Mug, "XL"\nand lid', 'Mug, "XL"\nand lid'],
+])('the title %j stays text in the spreadsheet', async (title, cell) => {
+  const store = await storeWithCase({ title });
+  store.actions.createCase('b', { ...DETAILS, currency: 'JPY', amountMinor: 2980 });
+  const csv = (await archiveOf(store))['cases.csv'].toString();
+  expect(csv[0]).toBe('\uFEFF');
+  expect(Papa.parse(csv, { header: true, skipEmptyLines: true }).data).toMatchObject([
+    { title: cell, amount: '200.00' },
+    { currency: 'JPY', amount: '2980' },
+  ]);
+});
