@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import FreePacketNote from '../components/packet/FreePacketNote';
 import {
@@ -11,6 +12,7 @@ import {
   PageBody,
   Panel,
   SectionTitle,
+  Spread,
 } from '../components/ui';
 import { useActions, useIsPro, useSettings, useSigns, useToday } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
@@ -59,15 +61,21 @@ function CaseEditorScreen({ navigation, params, file }) {
         {!file && access === 'needs_pro' && <FreePacketNote access={access} />}
         <SectionTitle title="From the notice" />
         <Panel>
-          <MoneyField large label="Disputed amount" placeholder="0" {...money('amountMinor')} />
-          <Field
-            label="Currency"
-            hint={currency && currencyName(currency)}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            selectTextOnFocus
-            {...field('currency')}
-          />
+          <Spread style={{ alignItems: 'flex-start' }}>
+            <View style={{ flexGrow: 9, flexBasis: 180 }}>
+              <MoneyField large label="Disputed amount" {...money('amountMinor')} />
+            </View>
+            <View style={{ flexGrow: 1, flexBasis: 96 }}>
+              <Field
+                label="Currency"
+                hint={currency && currencyName(currency)}
+                autoCapitalize="characters"
+                autoCorrect={false}
+                selectTextOnFocus
+                {...field('currency')}
+              />
+            </View>
+          </Spread>
           {outcome && <MoneyField label="Amount recovered" {...money('recoveredMinor')} />}
           <ReasonFields form={form} field={field} update={update} />
           <DateField label="Dispute date" {...field('disputeDate')} />
@@ -82,7 +90,7 @@ function CaseEditorScreen({ navigation, params, file }) {
         <SectionTitle title="For you only" aside="Never printed" />
         <Panel>
           <Field {...text('title')} value={titleOf(form)} />
-          <Field placeholder="Card processor A" {...text('processorLabel')} />
+          <Field hint="Any name, such as Card processor A." {...text('processorLabel')} />
           <Field multiline {...text('customerNote')} />
         </Panel>
         <Panel rows>

@@ -11,7 +11,7 @@ export default function Briefing({ dispute, onEdit }) {
         <Copy variant="detail" color="inkSoft">
           {claim}
         </Copy>
-        <Copy variant="label">You must prove: {prove.charAt(0).toLowerCase() + prove.slice(1)}</Copy>
+        <Copy variant="label">{prove}</Copy>
       </Stack>
       <Fold title="Common mistakes">
         {mistakes.map((mistake) => (

@@ -28,8 +28,13 @@ export default function PacketPanel({ packet, isCurrent, onOpen, onShare, onDele
       <Cells>
         <Button look="small" icon="visibility" label="Open" onPress={onOpen} />
         <Button look="small" icon="ios-share" label="Share review draft" onPress={() => onShare('review')} />
-        <Button look="small" icon="ios-share" label="Share upload copy" onPress={() => onShare('upload')} />
       </Cells>
+      <Button
+        look={isCurrent ? 'main' : 'small'}
+        icon="ios-share"
+        label="Share upload copy"
+        onPress={() => onShare('upload')}
+      />
     </Panel>
   );
 }

@@ -58,7 +58,12 @@ export default function Field({
           multiline={multiline}
           autoComplete="off"
           placeholderTextColor={colors.inkHint}
-          style={[styles.input, large && styles.large, multiline && styles.multiline, tall && styles.tall]}
+          style={[
+            styles.input,
+            large && styles.large,
+            multiline && styles.multiline,
+            tall && styles[isFocused ? 'tallForTyping' : 'tall'],
+          ]}
           {...input}
         />
         {affix(suffix, 'detail')}
@@ -90,6 +95,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     textAlignVertical: 'top',
   },
-  tall: { minHeight: 220 },
+  tall: { minHeight: 480, maxHeight: 480 },
+  // Short enough to show whole above the keyboard.
+  tallForTyping: { minHeight: 220 },
   affix: { flexShrink: 0 },
 });

@@ -22,7 +22,7 @@ export default function DefaultRate() {
       <LiveMoney
         label="Labor rate"
         suffix="per hour"
-        hint="What an hour of your time is worth. New cases start from it."
+        hint="What an hour of your time is worth, for new cases."
         currency={defaultCurrency}
         signs={signs}
         value={laborRateMinor}

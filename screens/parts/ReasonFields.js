@@ -4,7 +4,7 @@ import { TEXT_LIMITS, withReasonCode } from '../../services/cases/caseForm';
 import { lookUpReasonCode } from '../../services/cases/reasonCodes';
 
 function hintFor(code) {
-  if (!code.trim()) return 'Optional. Type it from the notice and the reason is picked for you.';
+  if (!code.trim()) return 'Optional. A code such as 13.1 or C08 picks the reason.';
   const names = lookUpReasonCode(code).reasons.map((reason) => REASONS[reason]);
   if (names.length > 1)
     return `This code covers several reasons: ${names.join(', ')}. Which does the notice describe?`;
@@ -18,7 +18,7 @@ export default function ReasonFields({ form, field, update }) {
     <>
       <Field
         label={CASE_DETAILS.reasonCode}
-        placeholder="13.1, 4853, C08…"
+
         hint={hintFor(form.reasonCode)}
         limit={TEXT_LIMITS.reasonCode}
         autoCapitalize="none"

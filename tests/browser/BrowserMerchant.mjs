@@ -45,16 +45,24 @@ export class BrowserMerchant extends Merchant {
     return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
   }
 
-  /** Writes records' texts by key, and restarts on them. */
-  async seed(records) {
-    await this.page.evaluate(async (entries) => {
-      const database = await new Promise(
-        (resolve) => (indexedDB.open('dispute-records').onsuccess = ({ target }) => resolve(target.result)),
-      );
-      const transaction = database.transaction('records', 'readwrite');
-      entries.forEach(([key, text]) => transaction.objectStore('records').put(text, key));
-      await new Promise((resolve) => (transaction.oncomplete = resolve));
-    }, Object.entries(records));
+  /** Writes records' texts by key and files' base64 by path, and restarts on them. */
+  async seed({ records, files = {} }) {
+    await this.page.evaluate(async (json) => {
+      for (const [table, values] of Object.entries(JSON.parse(json))) {
+        const opening = indexedDB.open(`dispute-${table}`);
+        opening.onupgradeneeded = () => opening.result.createObjectStore(table);
+        await new Promise((resolve) => (opening.onsuccess = resolve));
+        const transaction = opening.result.transaction(table, 'readwrite');
+        const asStored = (text) =>
+          table === 'files'
+            ? new Blob([Uint8Array.from(atob(text), (letter) => letter.charCodeAt(0))])
+            : text;
+        Object.entries(values).forEach(([key, text]) =>
+          transaction.objectStore(table).put(asStored(text), key),
+        );
+        await new Promise((resolve) => (transaction.oncomplete = resolve));
+      }
+    }, JSON.stringify({ records, files }));
     await this.restart();
   }
 

@@ -11,11 +11,14 @@ import { BrowserMerchant, PATIENCE } from './BrowserMerchant.mjs';
 export const TODAY = '2027-03-08';
 
 /** Serves the static build on the loopback address and starts Chromium. */
-export async function launch() {
+export async function launch(flags = []) {
   const server = createServer(sirv(path.join(ROOT, 'dist')));
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   const origin = `http://127.0.0.1:${server.address().port}`;
-  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-quic'] });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-quic', ...flags],
+  });
   return {
     browser,
     origin,

@@ -102,7 +102,9 @@ export async function tour(app, visit) {
   await visit('delete-all');
 
   // Nothing can be shared into a browser, so a held file is put straight into its records.
-  await app.seed({ inbox: JSON.stringify([{ path: 'inbox/1.pdf', name: 'Delivery confirmation.pdf' }]) });
+  await app.seed({
+    records: { inbox: JSON.stringify([{ path: 'inbox/1.pdf', name: 'Delivery confirmation.pdf' }]) },
+  });
   await app.sees('Which case is this for?');
   await visit('inbox');
   await app.tapEach('Back', /^Ceramic/);
