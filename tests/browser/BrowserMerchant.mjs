@@ -1,4 +1,7 @@
-import { readFile } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { mkdtemp, readFile, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { Merchant, nameLike } from '../support/Merchant.mjs';
 
@@ -37,7 +40,11 @@ export class BrowserMerchant extends Merchant {
 
   async chooseFiles(files, openPicker) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);
-    await chooser.setFiles(files);
+    // By path, as a person's files are: Playwright would copy buffers through the page, and only up to 50 MB.
+    const folder = await mkdtemp(path.join(tmpdir(), 'picked-'));
+    this.page.once('close', () => rmSync(folder, { recursive: true }));
+    await Promise.all(files.map(({ name, buffer }) => writeFile(path.join(folder, name), buffer)));
+    await chooser.setFiles(files.map(({ name }) => path.join(folder, name)));
   }
 
   async receive(share) {

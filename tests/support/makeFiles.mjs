@@ -89,7 +89,7 @@ export async function textPdf(title, pageCount = 1, change = () => {}) {
   return Buffer.from(await pdf.save({ updateFieldAppearances: false }));
 }
 
-export const named = (name, buffer) => ({ name, mimeType: 'application/octet-stream', buffer });
+export const named = (name, buffer) => ({ name, buffer });
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index + 1)));
 
