@@ -6,8 +6,10 @@ import { createCore } from './core';
 import { createEvidenceActions } from './evidenceActions';
 import { createExportActions } from './exportActions';
 import { createFileJobs } from './fileJobs';
-import { createIntakeActions } from './intakeActions';
+import { createInboxActions } from './inboxActions';
+import { createIntake } from './intake';
 import { createPacketActions } from './packetActions';
+import { createPickActions } from './pickActions';
 import { createPlanActions } from './planActions';
 import { createSampleActions } from './sampleActions';
 import { createTimelineActions } from './timelineActions';
@@ -17,7 +19,9 @@ export function createStore({ records, device, clock, createBilling }) {
   const core = createCore({ records, device, clock });
   const { read, setSession, settingsChange } = core;
   const jobs = createFileJobs(core);
-  const { addFile, resumeInterruptedPick, collectArrivals, ...intake } = createIntakeActions(core, jobs);
+  const intake = createIntake(core);
+  const { pickEvidence, resumeInterruptedPick } = createPickActions(core, jobs, intake);
+  const { collectArrivals, ...inbox } = createInboxActions(core, jobs, intake);
   const cases = createCaseActions(core, jobs);
   const packets = createPacketActions(core, jobs);
 
@@ -52,13 +56,14 @@ export function createStore({ records, device, clock, createBilling }) {
   const actions = {
     ...cases,
     ...packets,
-    ...intake,
+    ...inbox,
     ...createChecklistActions(core),
     ...createTimelineActions(core),
     ...createEvidenceActions(core, jobs),
     ...createExportActions(core, jobs),
     ...createPlanActions(core, createBilling),
-    ...createSampleActions(core, jobs, { ...cases, ...packets, addFile }),
+    ...createSampleActions(core, jobs, { ...cases, ...packets, ...intake }),
+    pickEvidence,
     open,
     wake,
     newId: device.newId,
@@ -66,6 +71,7 @@ export function createStore({ records, device, clock, createBilling }) {
     copyText: device.copyText,
     openSystemSettings: device.openSettings,
     cancelJob: jobs.cancel,
+    dismissRefusals: (folder) => read.session().refusals?.folder === folder && setSession({ refusals: null }),
     retrySave: () => records.flush().then(jobs.sweep),
     updateSettings: (changes) => records.put([settingsChange({ ...read.settings(), ...changes })]),
     setDefaultCurrency: (currency) =>

@@ -1,28 +1,7 @@
 import { linked, unlinked } from '../services/checklist/checklist';
 import { movedTo, renumbered } from '../services/evidence/ordering';
 import { replaceById, without } from '../utils/lists';
-import { Problem } from '../utils/problem';
-import { prepareFile } from './prepareFile';
-
-/** Changes how a file prints: its turn, its look or its pages. The original is never touched. */
-export async function prepareAgain({ device, fileOf, save }, job, caseId, id, changes) {
-  const file = fileOf(caseId).evidence.find((candidate) => candidate.id === id);
-  if (!file) return;
-  if ((await device.files.sizeOf(file.relativePath)) === null) throw missingFile(file);
-  const preparation = await prepareFile({ ...file, ...changes }, device, job);
-  job.check();
-  const isCutAlike = preparation.prepared.parts.length === file.prepared.parts.length;
-  const update = (latest) => ({
-    ...latest,
-    ...changes,
-    ...preparation,
-    omittedParts: isCutAlike ? latest.omittedParts : [],
-  });
-  save(caseId, { evidence: replaceById(fileOf(caseId).evidence, id, update) });
-}
-
-export const missingFile = ({ fileName }) =>
-  new Problem(`${fileName} is missing from this device. Delete it under Evidence and add it again.`);
+import { missingFile, prepareAgain } from './prepareFile';
 
 export function createEvidenceActions(core, jobs) {
   const { device, fileOf, save } = core;
@@ -36,7 +15,7 @@ export function createEvidenceActions(core, jobs) {
       save(caseId, { evidence: movedTo(fileOf(caseId).evidence, id, index) }),
 
     reshapeEvidence: (caseId, id, changes) =>
-      jobs.run('reshape', [caseId], (job) => {
+      jobs.run([caseId], (job) => {
         job.report('Preparing the file', 0.5);
         return prepareAgain(core, job, caseId, id, changes);
       }),

@@ -6,7 +6,7 @@ import { writeZip } from '../services/export/zip';
 import { INBOX } from '../services/evidence/paths';
 import { ascending, batchesWithin, sum } from '../utils/lists';
 import { CASE_PARTS } from './core';
-import { joining } from './fileJobs';
+import { joining } from './joining';
 
 // A ZIP without the 64-bit extension holds 4 GB and 65,535 entries. Counting each entry as at least
 // 64 kB keeps an archive under both, and whatever is left goes into another.
@@ -92,7 +92,7 @@ export function createExportActions({ records, device, read, now }, jobs) {
 
   return {
     exportAll: joining(async () => {
-      for (const share of await jobs.run('export', [], writeArchives)) await share();
+      for (const share of await jobs.run([], writeArchives)) await share();
     }),
   };
 }

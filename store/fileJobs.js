@@ -48,7 +48,7 @@ export function createFileJobs({ records, device: { files }, read, setSession })
   // A sweep that fails keeps its marks, and is tried again after the next job or start.
   const sweepQuietly = () => sweep().catch(() => {});
 
-  function createJob(kind, folders) {
+  function createJob(folders) {
     let isCancelled = false;
     let stop;
     const stopped = new Promise((resolve) => (stop = resolve));
@@ -64,15 +64,15 @@ export function createFileJobs({ records, device: { files }, read, setSession })
       },
       report(label, fraction) {
         check();
-        setSession({ job: { kind, caseId: folders[0], label, fraction } });
+        setSession({ job: { caseId: folders[0], label, fraction } });
       },
       /** Stops waiting on cancel, since a WebView that hangs cannot be told to stop. */
       unlessCancelled: (promise) => Promise.race([promise, stopped.then(check)]),
     };
   }
 
-  function run(kind, folders, work) {
-    const job = createJob(kind, folders);
+  function run(folders, work) {
+    const job = createJob(folders);
     waiting.add(job);
     // Work that starts while all data is being deleted would write some of it back.
     if (read.session().phase !== 'ready') job.cancel();
@@ -98,18 +98,5 @@ export function createFileJobs({ records, device: { files }, read, setSession })
     sweep: () => enqueue(sweepQuietly),
     /** Cancels the jobs on one folder, or all of them. */
     cancel: (folder) => waiting.forEach((job) => (!folder || job.folders.includes(folder)) && job.cancel()),
-  };
-}
-
-/** A second call with the same key, such as a double tap, joins the first instead of repeating it. */
-export function joining(action) {
-  const underWay = new Map();
-  return (key, ...rest) => {
-    if (!underWay.has(key))
-      underWay.set(
-        key,
-        action(key, ...rest).finally(() => underWay.delete(key)),
-      );
-    return underWay.get(key);
   };
 }

@@ -7,8 +7,8 @@ import { progressOf } from '../services/checklist/checklist';
 import { Problem } from '../utils/problem';
 import { buildPacket } from './buildPacket';
 import { CASE_PARTS } from './core';
-import { prepareAgain } from './evidenceActions';
-import { joining } from './fileJobs';
+import { joining } from './joining';
+import { prepareAgain } from './prepareFile';
 
 export function createPacketActions(core, jobs) {
   const { records, device, read, now, fileOf, save, settingsChange } = core;
@@ -79,7 +79,7 @@ export function createPacketActions(core, jobs) {
 
   return {
     checkPacketAllowed,
-    generatePacket: joining((caseId) => jobs.run('generate', [caseId], (job) => generate(job, caseId))),
+    generatePacket: joining((caseId) => jobs.run([caseId], (job) => generate(job, caseId))),
     /** `copy` is 'review' or 'upload'. */
     openPacket: withCopy(device.sharing.openPdf),
     sharePacket: withCopy(device.sharing.sharePdf),

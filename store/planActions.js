@@ -1,5 +1,5 @@
 import { storeUnavailable } from '../services/billing/BillingService';
-import { joining } from './fileJobs';
+import { joining } from './joining';
 
 const STORE_TIMEOUT_MS = 10_000;
 

@@ -1,5 +1,7 @@
 import { isPdf } from '../services/evidence/intake';
 import { pathIn } from '../services/evidence/paths';
+import { replaceById } from '../utils/lists';
+import { Problem } from '../utils/problem';
 import { prepareImage } from './prepareImage';
 import { preparePdf } from './preparePdf';
 
@@ -8,3 +10,23 @@ export function prepareFile(file, device, job, source) {
   const stem = pathIn(file.caseId, device.newId().slice(0, 8));
   return isPdf(file) ? preparePdf(file, stem, device, job) : prepareImage(file, stem, device, source);
 }
+
+/** Changes how a file prints: its turn, its look or its pages. The original is never touched. */
+export async function prepareAgain({ device, fileOf, save }, job, caseId, id, changes) {
+  const file = fileOf(caseId).evidence.find((candidate) => candidate.id === id);
+  if (!file) return;
+  if ((await device.files.sizeOf(file.relativePath)) === null) throw missingFile(file);
+  const preparation = await prepareFile({ ...file, ...changes }, device, job);
+  job.check();
+  const isCutAlike = preparation.prepared.parts.length === file.prepared.parts.length;
+  const update = (latest) => ({
+    ...latest,
+    ...changes,
+    ...preparation,
+    omittedParts: isCutAlike ? latest.omittedParts : [],
+  });
+  save(caseId, { evidence: replaceById(fileOf(caseId).evidence, id, update) });
+}
+
+export const missingFile = ({ fileName }) =>
+  new Problem(`${fileName} is missing from this device. Delete it under Evidence and add it again.`);

@@ -3,7 +3,7 @@ import { damaged } from '../services/evidence/intake';
 import { renditionPath } from '../services/evidence/paths';
 import { pdfTools } from '../services/pdf';
 import { Problem } from '../utils/problem';
-import { encodeClean, using } from './prepareImage';
+import { encodeClean, using } from './pictures';
 
 const MAX_PAGES = 1000;
 

@@ -1,6 +1,6 @@
 import { sampleCase } from '../services/cases/sample';
 import { paperFor } from '../services/packet/paper';
-import { joining } from './fileJobs';
+import { joining } from './joining';
 
 export function createSampleActions(
   { device, read, fileOf, save },
@@ -28,7 +28,7 @@ export function createSampleActions(
       moveCase(caseId, 'fighting');
       save(caseId, { events: events.map((event) => ({ ...event, id: device.newId(), caseId })) });
       try {
-        await jobs.run('import', [caseId], (job) => addPapers(job, caseId, papers));
+        await jobs.run([caseId], (job) => addPapers(job, caseId, papers));
         await generatePacket(caseId);
       } catch (error) {
         if (error.code !== 'cancelled') await deleteCase(caseId);

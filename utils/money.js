@@ -1,7 +1,7 @@
 import { digitsOf, namesCurrency, prefixOf } from './currencies';
 import { ENGLISH_SIGNS, plainDigits, readScaled } from './numbers';
 
-export const MAX_MINOR = 10_000_000;
+const MAX_MINOR = 10_000_000;
 
 /** Digits alone, as a field holds them: "1240.00". */
 export function formatDigits(minor, currency, { decimal, grouping = '' }) {

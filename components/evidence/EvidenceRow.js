@@ -1,19 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { extentOf } from '../../services/evidence/extent';
 import { isPdf } from '../../services/evidence/intake';
 import { space } from '../../theme/spacing';
-import { plural } from '../../utils/text';
 import { Copy, Grow, Icon, Line, Touch } from '../ui';
 import Thumbnail from './Thumbnail';
-
-export function extentOf(file) {
-  const { pages, pageCount, parts } = file.prepared;
-  const [kept, all, noun] = isPdf(file)
-    ? [pages.length, pageCount, 'page']
-    : [parts.length - file.omittedParts.length, parts.length, 'part'];
-  if (kept < all) return `${kept} of ${plural(all, noun)}`;
-  return isPdf(file) || all > 1 ? plural(all, noun) : '';
-}
 
 export default function EvidenceRow({ file, letter, thumbnailUri, linkedLabels, onPress }) {
   const place = [letter ? `Exhibit ${letter}` : 'Left out of the packet', extentOf(file)]

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { PACKET_SECTIONS } from '../../locales/en';
+import { extentOf } from '../../services/evidence/extent';
 import { lettersOf } from '../../services/evidence/ordering';
 import { space } from '../../theme/spacing';
 import { toggled } from '../../utils/lists';
-import { extentOf } from '../evidence/EvidenceRow';
 import PartChecks from '../evidence/PartChecks';
 import { CheckRow, Panel } from '../ui';
 

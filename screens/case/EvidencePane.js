@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import AttachButtons from '../../components/evidence/AttachButtons';
 import EvidenceRow from '../../components/evidence/EvidenceRow';
 import { EmptyState, PageBody, Panel, SectionTitle } from '../../components/ui';
@@ -12,9 +13,18 @@ import { thumbnailPath } from '../../services/evidence/paths';
 import RefusedFiles from '../parts/RefusedFiles';
 import PreviewButton from './PreviewButton';
 
-function RowWithThumbnail(props) {
-  return <EvidenceRow thumbnailUri={useFileUri(thumbnailPath(props.file.prepared))} {...props} />;
-}
+// Kept from drawing again, so that adding the sixtieth file costs what the first did.
+const Row = memo(function Row({ file, letter, items, navigation }) {
+  return (
+    <EvidenceRow
+      file={file}
+      letter={letter}
+      thumbnailUri={useFileUri(thumbnailPath(file.prepared))}
+      linkedLabels={itemsLinkedTo(items, file.id).map(({ label }) => label)}
+      onPress={() => navigation.navigate(ROUTES.file, { caseId: file.caseId, evidenceId: file.id })}
+    />
+  );
+});
 
 export default function EvidencePane({ file: { dispute, items, evidence }, navigation }) {
   const { pickEvidence } = useActions();
@@ -37,12 +47,12 @@ export default function EvidencePane({ file: { dispute, items, evidence }, navig
           <SectionTitle title="In packet order" aside={`${evidence.length} of ${MAX_FILES} files`} />
           <Panel rows>
             {evidence.map((file) => (
-              <RowWithThumbnail
+              <Row
                 key={file.id}
                 file={file}
                 letter={letters.get(file.id)}
-                linkedLabels={itemsLinkedTo(items, file.id).map(({ label }) => label)}
-                onPress={() => navigation.navigate(ROUTES.file, { caseId, evidenceId: file.id })}
+                items={items}
+                navigation={navigation}
               />
             ))}
           </Panel>

@@ -1,7 +1,7 @@
 import { startingGuess } from '../decision/odds';
 import { rateFor } from './rates';
 
-export const NO_EARLIER_PAYMENTS = { first: '', second: '', matches: [] };
+const NO_EARLIER_PAYMENTS = { first: '', second: '', matches: [] };
 
 const BLANK_CASE = {
   processorLabel: '',

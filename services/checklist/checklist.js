@@ -18,7 +18,7 @@ export const newItem = (id, caseId, fields) => ({
 });
 
 export const isOwnItem = (item) => !item.templateKey;
-export const hasProof = (item) => item.evidenceIds.length > 0 || Boolean(item.answer);
+const hasProof = (item) => item.evidenceIds.length > 0 || Boolean(item.answer);
 export const isWorkedOn = (item) => item.state !== 'open' || hasProof(item);
 
 /** The checklist that a case should have now. Work that the template no longer asks for stays, as optional. */

@@ -7,7 +7,8 @@ const BLOCK_BYTES = 0xffff;
 const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
 
 /** What stands before an uncompressed deflate block: whether it is the last, its length, and that inverted. */
-const blockHeader = (length, isLast) => Uint8Array.of(Number(isLast), length, length >> 8, ~length, ~length >> 8);
+const blockHeader = (length, isLast) =>
+  Uint8Array.of(Number(isLast), length, length >> 8, ~length, ~length >> 8);
 
 /**
  * Streams entries of `{ name, chunks() }` into `write`, holding one chunk at a time. PDFs and photos need no

@@ -1,6 +1,6 @@
 import { LINE_HEIGHT, linesIn } from './paper';
 
-export const GUTTER = 16;
+const GUTTER = 16;
 const HEADING_GAP = 8;
 // Left empty at the foot of a sheet, so that no WebView spills it onto a second page.
 const SPARE = 10;

@@ -2,11 +2,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { clearSharedPayloads } from 'expo-sharing';
 import { device } from '../../device';
+import { pathsInUse } from '../../services/evidence/paths';
 import { keyValue } from '../../storage/keyValue';
 import { phone } from '../phone/phone';
 import { DETAILS, eventOf } from '../support/cases';
 import { named, paper, photo } from '../support/makeFiles.mjs';
-import { addFiles, openStore, restore, snapshot, storeWithCase } from './openStore';
+import { addFiles, openStore, privateFile, restore, snapshot, storeWithCase } from './openStore';
 
 const OUTCOME = { result: 'lost', recoveredMinor: 0, actualHours: 1, rootCause: 'other', notes: '' };
 let parcel, start;
@@ -72,6 +73,16 @@ beforeAll(async () => {
   start = await snapshot();
 });
 
+/** The files that records name: none may be missing, and no other may be left. */
+const namedFiles = (read) =>
+  [
+    ...read
+      .cases()
+      .map(({ id }) => read.caseFile(id))
+      .flatMap(({ evidence, packets }) => pathsInUse(evidence, packets)),
+    ...read.inbox().map(({ path }) => path),
+  ].map((path) => privateFile(path).uri);
+
 /** Runs a script from the starting data, with `isRefused(n)` deciding the fate of the nth write. */
 async function runWith(script, isRefused) {
   await restore(start);
@@ -116,7 +127,10 @@ async function runWith(script, isRefused) {
   const wasTold = Boolean(error || refusals || store.read.saveError() || phase === 'failed');
   await store.actions.retrySave();
   const restarted = await openStore();
-  return { writes, wasTold, restarted, data: await snapshot() };
+  const data = await snapshot();
+  expect(Object.keys(data.files).sort()).toEqual(namedFiles(restarted.read).sort());
+  expect(restarted.read.unreadableCount()).toBe(0);
+  return { writes, wasTold, data };
 }
 
 const without = ({ records, files }, caseId) => {
@@ -136,13 +150,12 @@ describe.each(Object.entries(SCRIPTS))('%s', (name, script) => {
       const { writes, data: after } = await runWith(script, () => false);
       expect(after).not.toEqual(start);
       for (let at = 1; at <= writes; at += 1) {
-        const { data, wasTold, restarted } = await runWith(script, faultAt(at));
+        const { data, wasTold } = await runWith(script, faultAt(at));
         // The sample is built in several steps, so any whole step of it may be there.
         const kept = name === 'createSample' ? without(data, '00000001') : data;
         const isAfter = isDeepStrictEqual(data, after);
         expect([at, isAfter ? start : kept]).toEqual([at, start]);
         expect([at, isAfter || wasTold]).toEqual([at, true]);
-        expect(restarted.read.unreadableCount()).toBe(0);
       }
     },
   );

@@ -1,0 +1,39 @@
+import { checkRoom } from '../services/evidence/intake';
+import { CASE_PARTS } from './core';
+
+export function createPickActions(
+  { records, device, fileOf },
+  jobs,
+  { addFile, takeEach, readIncoming, discardAll },
+) {
+  const setPick = (target) => records.put([['pick', null, target]]);
+
+  const addPicked = (target, sources) =>
+    jobs
+      .run([target.caseId], (job) =>
+        takeEach(job, sources, (source) => addFile(job, target, source.name, () => readIncoming(source))),
+      )
+      .finally(() => discardAll(sources));
+
+  return {
+    /** `picker` is 'camera', 'library' or 'document'. With an item, the files are linked to it and captioned. */
+    async pickEvidence(caseId, picker, itemId) {
+      checkRoom(fileOf(caseId).evidence.length);
+      const target = { caseId, picker, itemIds: itemId ? [itemId] : [] };
+      // Android may close the app behind the picker, so note first where the result belongs.
+      setPick(target);
+      await records.flush();
+      const sources = await device.pickers[picker]().finally(() => records.get('pick') && setPick(null));
+      if (sources.length) await addPicked(target, sources);
+    },
+
+    async resumeInterruptedPick() {
+      const target = records.get('pick');
+      if (!target) return;
+      const sources = await device.pickers.interrupted();
+      setPick(null);
+      await records.load(CASE_PARTS, target.caseId);
+      if (sources.length) await addPicked(target, sources);
+    },
+  };
+}
