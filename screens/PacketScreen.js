@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import ContentsPanel from '../components/packet/ContentsPanel';
 import FreePacketNote from '../components/packet/FreePacketNote';
+import SizeLine from '../components/packet/SizeLine';
 import SizePanel from '../components/packet/SizePanel';
 import Warnings from '../components/packet/Warnings';
 import {
@@ -62,6 +63,7 @@ function PacketScreen({ navigation, params: { caseId }, file }) {
 
   const footer = (
     <WhileIdle>
+      {!plan.isMeasured && <SizeLine plan={plan} />}
       <Button
         look={isCurrent ? 'outline' : 'main'}
         icon="picture-as-pdf"

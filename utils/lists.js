@@ -21,6 +21,12 @@ export function groupBy(list, keyOf) {
   return groups;
 }
 
+/** Rising whole numbers, split wherever one is skipped. */
+export const runsOf = (numbers) =>
+  [...groupBy(numbers.entries(), ([index, number]) => number - index).values()].map((run) =>
+    run.map(([, number]) => number),
+  );
+
 /** Splits a list, in order, into runs whose weight stays within a limit. A heavier item gets a run alone. */
 export function batchesWithin(list, limit, weightOf) {
   const batches = [];

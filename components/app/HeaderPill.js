@@ -7,7 +7,7 @@ import { Copy, Icon } from '../ui';
 export default function HeaderPill({ label, icon }) {
   return (
     <View style={[styles.pill, icon && styles.withIcon]}>
-      <Copy variant="badge" maxFontSizeMultiplier={1.5}>
+      <Copy variant="badge" maxFontSizeMultiplier={1.2}>
         {label}
       </Copy>
       {icon && <Icon name={icon} size={20} />}

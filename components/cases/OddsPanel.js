@@ -12,12 +12,10 @@ export default function OddsPanel({ dispute, signs, onChange }) {
     <Panel>
       <View>
         <Spread>
-          <View style={{ flexGrow: 1, flexBasis: 130 }}>
+          <View style={{ maxWidth: '100%' }}>
             <Copy variant="item">Win probability</Copy>
             <Copy variant="caption" color="inkSoft">
-              {dispute.setByMerchant.includes('winProbability')
-                ? 'Your estimate'
-                : 'A starting guess for this reason'}
+              {dispute.setByMerchant.includes('winProbability') ? 'Your estimate' : 'A starting guess'}
             </Copy>
           </View>
           <View style={{ width: 104 }}>

@@ -6,7 +6,7 @@ import { Cells, Choice, Fold, Panel, Stack, Stat } from '../ui';
 const PROCESSORS = Object.fromEntries(Object.entries(UPLOAD_LIMITS).map(([key, { name }]) => [key, name]));
 
 export default function SizePanel({
-  plan: { pageCount, byteSize, limit, isMeasured },
+  plan: { pageCount, byteSize, limit, isMeasured, isOverPages, isOverBytes },
   uploadLimit,
   onChange,
 }) {
@@ -21,12 +21,12 @@ export default function SizePanel({
             label={isMeasured ? 'Pages' : 'Pages, about'}
             testID="planned-pages"
             value={pageCount}
-            color={limit.pages && pageCount > limit.pages ? 'badInk' : 'ink'}
+            color={isOverPages ? 'badInk' : 'ink'}
           />
           <Stat
             label={isMeasured ? 'Size' : 'Size, about'}
             value={formatBytes(byteSize)}
-            color={byteSize > limit.bytes ? 'badInk' : 'ink'}
+            color={isOverBytes ? 'badInk' : 'ink'}
           />
         </Cells>
       </Stack>

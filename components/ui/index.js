@@ -9,6 +9,7 @@ export { DialogProvider, useDialog } from './Dialog';
 export { default as EmptyState } from './EmptyState';
 export { default as Field } from './Field';
 export { default as Fold } from './Fold';
+export { default as FooterNote } from './FooterNote';
 export { default as Icon, iconFont } from './Icon';
 export { default as IconButton } from './IconButton';
 export { Cells, Grow, Line, Spread, Stack } from './layout';

@@ -8,7 +8,16 @@ import VerdictNotes from '../../components/cases/VerdictNotes';
 import VerdictPanel from '../../components/cases/VerdictPanel';
 import AnswerFold from '../../components/checklist/AnswerFold';
 import FreePacketNote from '../../components/packet/FreePacketNote';
-import { Banner, Button, Cells, Copy, LiveText, PageBody, Panel, useLeaveGuard } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  Cells,
+  FooterNote,
+  LiveText,
+  PageBody,
+  Panel,
+  useLeaveGuard,
+} from '../../components/ui';
 import { useActions, useIsPro, useSettings, useSigns, useToday } from '../../context/WorkbenchContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { packetAccess } from '../../services/billing/limits';
@@ -27,11 +36,11 @@ function DecisionButtons({ dispute, navigation, onRecord }) {
   const canAccept = awaitsResponse(dispute);
   return (
     <>
-      <Copy variant="caption" color={hasUnsaved ? 'badInk' : 'inkSoft'} style={{ textAlign: 'center' }}>
+      <FooterNote isProblem={hasUnsaved}>
         {hasUnsaved
           ? 'The figures leave out the field marked in red.'
           : 'An estimate, not legal advice or a guarantee.'}
-      </Copy>
+      </FooterNote>
       {canAccept && (
         <Cells>
           <Button label="Accept" disabled={hasUnsaved} onPress={() => onRecord('accepted')} />

@@ -1,4 +1,4 @@
-import { range } from '../../utils/lists';
+import { range, runsOf } from '../../utils/lists';
 import { plainDigits } from '../../utils/numbers';
 import { plural } from '../../utils/text';
 
@@ -23,11 +23,7 @@ export function readPageRange(typed, pageCount) {
   return pages.size ? { value: [...pages].sort((a, b) => a - b) } : { error: 'Choose at least one page.' };
 }
 
-export function formatPageRange(pages) {
-  const spans = [];
-  for (const page of pages) {
-    if (spans.at(-1)?.last === page - 1) spans.at(-1).last = page;
-    else spans.push({ first: page, last: page });
-  }
-  return spans.map(({ first, last }) => (first === last ? first : `${first}-${last}`)).join(', ');
-}
+export const formatPageRange = (pages) =>
+  runsOf(pages)
+    .map((run) => (run.length > 1 ? `${run[0]}-${run.at(-1)}` : run[0]))
+    .join(', ');

@@ -1,16 +1,20 @@
+import { runsOf } from '../../utils/lists';
 import { listOf } from '../../utils/text';
 import { evidenceOfKeys } from '../checklist/checklist';
-import { lettersOf } from '../evidence/ordering';
+import { isInPacket, letterAt } from '../evidence/ordering';
 import { citedEvidence, inOrder } from '../timeline/events';
 
 const TRACKING_ITEMS = ['proof_of_shipment', 'delivery_verified', 'renewal_shipment'];
 
-/** Functions that name the exhibits behind a fact, as "Exhibits A and C", or "" when there are none. */
+/** Functions that name the exhibits behind a fact, as "Exhibits A and C to F", or "" when there are none. */
 export function citationsOf({ items, events, evidence }) {
-  const letters = lettersOf(evidence);
+  const inPacket = evidence.filter(isInPacket);
   function ofFiles(ids) {
-    const cited = [...letters].filter(([id]) => ids.includes(id)).map(([, letter]) => letter);
-    return cited.length ? `Exhibit${cited.length > 1 ? 's' : ''} ${listOf(cited)}` : '';
+    const cited = inPacket.flatMap(({ id }, index) => (ids.includes(id) ? index : []));
+    const names = runsOf(cited).flatMap((run) =>
+      run.length > 2 ? `${letterAt(run[0])} to ${letterAt(run.at(-1))}` : run.map(letterAt),
+    );
+    return cited.length ? `Exhibit${cited.length > 1 ? 's' : ''} ${listOf(names)}` : '';
   }
   const ofItems = (keys) => ofFiles(evidenceOfKeys(items, keys));
   const ofEvent = (event) => (event ? ofFiles(citedEvidence(event, items)) : '');

@@ -12,11 +12,13 @@ export function planPacket(file, { businessName, region, today }) {
   const paper = paperFor(region);
   const limit = uploadLimitOf(file.dispute);
   const sheets = sheetsOf(contents.exhibits, paper);
-  const pageCount = guessFrontPages(withoutChecklist(contents), paper) + sheets.length;
-  const overhead = guessOverhead(pageCount);
+  const guessedPages = guessFrontPages(withoutChecklist(contents), paper) + sheets.length;
+  const overhead = guessOverhead(guessedPages);
   const { levels, bytes } = fitLevels(contents.exhibits, limit.bytes - overhead);
   const fingerprint = fingerprintOf(contents, limit);
   const made = file.packets.findLast((packet) => packet.fingerprint === fingerprint);
+  const pageCount = made?.uploadPageCount ?? guessedPages;
+  const byteSize = made?.uploadByteSize ?? bytes + overhead;
   return {
     contents,
     paper,
@@ -25,7 +27,9 @@ export function planPacket(file, { businessName, region, today }) {
     levels,
     fingerprint,
     isMeasured: Boolean(made),
-    pageCount: made?.uploadPageCount ?? pageCount,
-    byteSize: made?.uploadByteSize ?? bytes + overhead,
+    pageCount,
+    byteSize,
+    isOverPages: limit.pages !== null && pageCount > limit.pages,
+    isOverBytes: byteSize > limit.bytes,
   };
 }

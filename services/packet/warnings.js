@@ -34,7 +34,7 @@ function cardWarnings({ contents }) {
 }
 
 /** What is over the limit and which files weigh most. */
-function sizeWarnings({ contents, limit, levels, pageCount, byteSize }, evidence) {
+function sizeWarnings({ contents, limit, levels, pageCount, byteSize, isOverPages, isOverBytes }, evidence) {
   function warning(key, title, advice, weightOf, describe) {
     const heaviest = [...contents.exhibits].sort((a, b) => weightOf(b) - weightOf(a)).slice(0, NAMED_FILES);
     const nameOf = (exhibit) =>
@@ -51,7 +51,7 @@ function sizeWarnings({ contents, limit, levels, pageCount, byteSize }, evidence
   }
   const weight = (exhibit) => bytesAt(exhibit, levels.get(exhibit.id));
   return [
-    limit.pages && pageCount > limit.pages
+    isOverPages
       ? warning(
           'pages',
           `${pageCount} pages is over the limit of ${limit.pages} pages`,
@@ -60,7 +60,7 @@ function sizeWarnings({ contents, limit, levels, pageCount, byteSize }, evidence
           ({ tiles, isPdf }) => plural(tiles.length, isPdf ? 'page' : 'part'),
         )
       : [],
-    byteSize > limit.bytes
+    isOverBytes
       ? warning(
           'bytes',
           `${formatBytes(byteSize)} is over the limit of ${formatBytes(limit.bytes)}`,

@@ -31,7 +31,7 @@ export function controlFaults() {
     });
 }
 
-/** Doubles the theme's type sizes, as a phone's largest text setting does. Icons keep their size. */
+/** Doubles the theme's type sizes, as a phone's largest text setting does, within the limits of Copy. */
 export function doubleTextSize() {
   const done = new WeakSet();
   function enlarge() {
@@ -42,8 +42,9 @@ export function doubleTextSize() {
       .map(([element, { fontSize, lineHeight }]) => [element, parseFloat(fontSize), parseFloat(lineHeight)]);
     for (const [element, size, lineHeight] of texts) {
       done.add(element);
-      element.style.setProperty('font-size', `${size * 2}px`);
-      if (lineHeight) element.style.setProperty('line-height', `${lineHeight * 2}px`);
+      const scale = { 44: 1.2, 30: 1.5 }[size] ?? 2;
+      element.style.setProperty('font-size', `${size * scale}px`);
+      if (lineHeight) element.style.setProperty('line-height', `${lineHeight * scale}px`);
     }
   }
   new MutationObserver(enlarge).observe(document, { childList: true, subtree: true });
@@ -70,6 +71,15 @@ export function layoutFaults() {
     Math.min(a.right, b.right) - Math.max(a.left, b.left) > 2 &&
     Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 2;
 
+  function breaksAWord({ firstChild: node }) {
+    const range = document.createRange();
+    return [...(node.data ?? '').matchAll(/[\p{L}\d$.,]{2,14}/gu)].some(({ 0: word, index }) => {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1 && !/\w{15}/.test(node.data);
+    });
+  }
+
   const faults = texts.flatMap(({ element, box, scroller }, index) => {
     const isClipped =
       element.scrollWidth > element.clientWidth + 1 && getComputedStyle(element).textOverflow !== 'ellipsis';
@@ -80,6 +90,7 @@ export function layoutFaults() {
       !scrollerOf(element, 'X') && (box.left < 0 || box.right > innerWidth + 1) && 'runs off the side',
       !scroller && box.bottom > innerHeight + 1 && 'runs off the foot',
       isClipped && 'is cut off',
+      breaksAWord(element) && 'breaks inside a word',
       covered && `covers “${covered.element.innerText}”`,
     ]
       .filter(Boolean)

@@ -1,0 +1,12 @@
+import { formatBytes, plural } from '../../utils/text';
+import { FooterNote } from '../ui';
+
+/** Stays in sight while the merchant leaves things out, further down the page. */
+export default function SizeLine({ plan: { pageCount, byteSize, isOverPages, isOverBytes } }) {
+  const problem = (isOverPages && 'Too long to upload') || (isOverBytes && 'Too large to upload');
+  return (
+    <FooterNote isProblem={problem}>
+      {problem || 'Fits the limit'}: about {plural(pageCount, 'page')}, {formatBytes(byteSize)}
+    </FooterNote>
+  );
+}
