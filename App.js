@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -19,10 +18,14 @@ import { fontFiles } from './theme/typography';
 
 holdSplash();
 
-export default function App({ createBilling = createBillingService, clock = () => new Date() }) {
-  const [store] = useState(() =>
-    createStore({ records: createRecords(keyValue), device, clock, createBilling }),
-  );
+export const createAppStore = ({ createBilling = createBillingService, clock = () => new Date() } = {}) =>
+  createStore({ records: createRecords(keyValue), device, clock, createBilling });
+
+// One store for the life of the process. Android may rebuild the screens while an import is still running,
+// and a second store would write over the first one's records.
+const processStore = createAppStore();
+
+export default function App({ store = processStore }) {
   const hasFonts = useFontsSettled({ ...fontFiles, ...iconFont });
   return (
     <SafeAreaProvider style={styles.window}>

@@ -20,16 +20,19 @@ export function createStore({ records, device, clock, createBilling }) {
   const { read, setSession, settingsChange } = core;
   const jobs = createFileJobs(core);
   const intake = createIntake(core);
-  const { pickEvidence, resumeInterruptedPick } = createPickActions(core, jobs, intake);
+  const { pickEvidence, resumeInterruptedPick, forgetPick } = createPickActions(core, jobs, intake);
   const { collectArrivals, ...inbox } = createInboxActions(core, jobs, intake);
   const cases = createCaseActions(core, jobs);
   const packets = createPacketActions(core, jobs);
 
+  const collectWaitingFiles = () => Promise.allSettled([resumeInterruptedPick(), collectArrivals()]);
+
   /** Finishes what the last run left, once the first screen is up. Scratch goes last: a pick may still be in it. */
   async function tidyUp() {
     await jobs.sweep();
-    await resumeInterruptedPick().catch(() => {});
-    await collectArrivals();
+    const pick = records.get('pick');
+    await collectWaitingFiles();
+    forgetPick(pick);
     await jobs.enqueue(() => !records.get('pick') && device.files.clearScratch()).catch(() => {});
   }
 
@@ -50,7 +53,7 @@ export function createStore({ records, device, clock, createBilling }) {
   /** Deadlines and the plan are read against the clock, so they are refreshed whenever the app is seen again. */
   function wake() {
     setSession({ today: toDay(clock()) });
-    return read.session().phase === 'ready' ? collectArrivals() : undefined;
+    return read.session().phase === 'ready' ? collectWaitingFiles() : undefined;
   }
 
   const actions = {
@@ -89,14 +92,18 @@ export function createStore({ records, device, clock, createBilling }) {
     },
   };
 
+  let hasStarted = false;
+
   return {
     read,
     actions,
     subscribe: core.subscribe,
-    /** Opens the data and starts listening to the device. Returns a function that stops listening. */
+    /** Opens the data, the first time, and listens to the device. Returns a function that stops listening. */
     start() {
       const stops = [device.arrivals.watch(wake), device.onForeground(wake)];
-      open();
+      if (hasStarted) wake();
+      else open();
+      hasStarted = true;
       return () => stops.forEach((stop) => stop());
     },
   };

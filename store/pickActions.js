@@ -8,6 +8,8 @@ export function createPickActions(
 ) {
   const setPick = (target) => records.put([['pick', null, target]]);
 
+  const forgetPick = (target) => target && records.get('pick') === target && setPick(null);
+
   const addPicked = (target, sources) =>
     jobs
       .run([target.caseId], (job) =>
@@ -16,6 +18,8 @@ export function createPickActions(
       .finally(() => discardAll(sources));
 
   return {
+    forgetPick,
+
     /** `picker` is 'camera', 'library' or 'document'. With an item, the files are linked to it and captioned. */
     async pickEvidence(caseId, picker, itemId) {
       checkRoom(fileOf(caseId).evidence.length);
@@ -23,17 +27,17 @@ export function createPickActions(
       // Android may close the app behind the picker, so note first where the result belongs.
       setPick(target);
       await records.flush();
-      const sources = await device.pickers[picker]().finally(() => records.get('pick') && setPick(null));
+      const sources = await device.pickers[picker]().finally(() => forgetPick(target));
       if (sources.length) await addPicked(target, sources);
     },
 
     async resumeInterruptedPick() {
       const target = records.get('pick');
-      if (!target) return;
-      const sources = await device.pickers.interrupted();
-      setPick(null);
+      const sources = target ? await device.pickers.interrupted() : [];
+      if (!sources.length) return;
+      forgetPick(target);
       await records.load(CASE_PARTS, target.caseId);
-      if (sources.length) await addPicked(target, sources);
+      await addPicked(target, sources);
     },
   };
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import App from '../../App';
+import App, { createAppStore } from '../../App';
 import { toDate } from '../../utils/dates';
 import { TODAY } from '../support/cases';
 import { Merchant, nameLike } from '../support/Merchant.mjs';
@@ -16,25 +16,27 @@ export class PhoneMerchant extends Merchant {
   now = toDate(`${TODAY}T12:00`);
 
   /** A fresh phone. `prepare` may set the scene before the first launch. */
-  static async install({ prepare, ...appProps } = {}) {
+  static async install({ prepare, createBilling } = {}) {
     // The app's own timers and promises run between presses, as they do on a phone.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     await resetPhone();
     await prepare?.();
-    const merchant = Object.assign(new PhoneMerchant(), { appProps });
+    const merchant = Object.assign(new PhoneMerchant(), { createBilling });
     await merchant.launch();
     return merchant;
   }
 
-  async launch() {
-    render(<App clock={() => this.now} {...this.appProps} />);
+  async launch(store = createAppStore({ clock: () => this.now, createBilling: this.createBilling })) {
+    this.store = store;
+    render(<App store={store} />);
     await this.pause();
   }
 
-  async restart() {
+  /** With `keepsProcess`, only the screens are made again, as when Android rebuilds the activity. */
+  async restart({ keepsProcess } = {}) {
     await this.pause();
     screen.unmount();
-    await this.launch();
+    await this.launch(keepsProcess ? this.store : undefined);
   }
 
   async press(name, role, times = 1) {

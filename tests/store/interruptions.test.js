@@ -1,4 +1,4 @@
-// Every action that writes is stopped, and then failed, at each of its writes in turn.
+// Every action that writes meets a stop, a failure and a full disk at each of its writes in turn.
 import { isDeepStrictEqual } from 'node:util';
 import { clearSharedPayloads } from 'expo-sharing';
 import { device } from '../../device';
@@ -83,21 +83,22 @@ const namedFiles = (read) =>
     ...read.inbox().map(({ path }) => path),
   ].map((path) => privateFile(path).uri);
 
-/** Runs a script from the starting data, with `isRefused(n)` deciding the fate of the nth write. */
+/** Runs a script from the starting data, with `isRefused(n, needsSpace)` deciding the fate of the nth write. */
 async function runWith(script, isRefused) {
   await restore(start);
   let [writes, ids] = [0, 0];
   const guarded =
     (write, onRefusal) =>
     async (...values) => {
-      if (!isRefused((writes += 1))) return write(...values);
+      if (!isRefused((writes += 1), [keyValue.set, device.files.write].includes(write)))
+        return write(...values);
       await onRefusal?.(...values);
       throw new Error('ENOSPC: no space left on device');
     };
   const { files } = device;
   // iOS neither writes a file nor removes several keys in one step.
   const writeHalf = (path, bytes) =>
-    !isRefused(writes - 1) && files.write(path, bytes.subarray(0, bytes.length / 2));
+    !isRefused(writes - 1, false) && files.write(path, bytes.subarray(0, bytes.length / 2));
   const removeOne = guarded((key) => keyValue.removeMany([key]));
   const store = await openStore({
     keyValue: {
@@ -142,6 +143,7 @@ describe.each(Object.entries(SCRIPTS))('%s', (name, script) => {
   const faults = {
     'a stop': (at) => (write) => write >= at,
     'one failure': (at) => (write) => write === at,
+    'a full disk': (at) => (write, needsSpace) => write >= at && needsSpace,
   };
 
   test.each(Object.entries(faults))(
