@@ -9,7 +9,6 @@ export const colors = {
   ink: '#5E4024',
   inkSoft: '#765636',
   inkLink: '#805414',
-  inkHint: '#8B6744',
   inkInverse: '#FFFFFF',
   inkInverseSoft: '#FFCF71',
   outline: '#A47A50',

@@ -57,7 +57,6 @@ export default function Field({
           }}
           multiline={multiline}
           autoComplete="off"
-          placeholderTextColor={colors.inkHint}
           style={[
             styles.input,
             large && styles.large,
