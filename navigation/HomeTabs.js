@@ -3,13 +3,14 @@ import { useEffect, useRef } from 'react';
 
 import ErrorBoundary from '../components/app/ErrorBoundary';
 import TabBar from '../components/app/TabBar';
-import { useRead } from '../context/WorkbenchContext';
+import { useActions, useRead } from '../context/WorkbenchContext';
 import CasesScreen from '../screens/CasesScreen';
 import InsightsScreen from '../screens/InsightsScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import { ROUTES } from './routes';
 
 const Tabs = createBottomTabNavigator();
+const AFTER_FIRST_LIST_MS = 200;
 
 /** Asks for a case as soon as files are shared in, whichever screen is showing. */
 function useInboxPrompt(navigation) {
@@ -22,7 +23,17 @@ function useInboxPrompt(navigation) {
   }, [heldCount, wasRefused, navigation]);
 }
 
+/** Reads the outcomes once the list has been drawn, so that Insights opens at once. */
+function useOutcomesAhead() {
+  const { loadOutcomes } = useActions();
+  useEffect(() => {
+    const timer = setTimeout(loadOutcomes, AFTER_FIRST_LIST_MS);
+    return () => clearTimeout(timer);
+  }, [loadOutcomes]);
+}
+
 export default function HomeTabs({ navigation }) {
+  useOutcomesAhead();
   useInboxPrompt(navigation);
   return (
     <Tabs.Navigator

@@ -1,11 +1,28 @@
-import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+import { createStore, delMany, keys, promisifyRequest, set } from 'idb-keyval';
+import { groupBy } from '../utils/lists';
+import { partsOf } from './keys';
 
 // In a browser AsyncStorage is localStorage, which fills at about 5 MB: several hundred cases.
 const store = createStore('dispute-records', 'records');
 
+async function entriesSpanning(table, wanted) {
+  const sorted = [...wanted].sort();
+  const span = IDBKeyRange.bound(sorted[0], sorted.at(-1));
+  const [names, texts] = await Promise.all(
+    [table.getAllKeys(span), table.getAll(span)].map(promisifyRequest),
+  );
+  return names.map((name, index) => [name, texts[index]]);
+}
+
 export const keyValue = {
   keys: () => keys(store),
-  getMany: (wanted) => getMany(wanted, store),
+  /** One request for each type of record, since a request for each key is several times slower. */
+  getMany: (wanted) =>
+    store('readonly', async (table) => {
+      const groups = [...groupBy(wanted, (key) => partsOf(key).type).values()];
+      const found = new Map((await Promise.all(groups.map((group) => entriesSpanning(table, group)))).flat());
+      return wanted.map((key) => found.get(key));
+    }),
   set: (key, value) => set(key, value, store),
   removeMany: (unwanted) => delMany(unwanted, store),
 };

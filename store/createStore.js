@@ -46,8 +46,6 @@ export function createStore({ records, device, clock, createBilling }) {
     }
     setSession({ phase: 'ready' });
     await tidyUp();
-    // Read while the merchant looks at the list, so that Insights opens at once.
-    await cases.loadOutcomes();
   }
 
   /** Deadlines and the plan are read against the clock, so they are refreshed whenever the app is seen again. */
