@@ -1,9 +1,13 @@
+// Nothing in these depends on the platform, so one preset is enough.
+const IOS_ONLY = ['<rootDir>/(services|utils)/', 'tests/store/(interruptions|sequences|room)'];
+
 function projectFor(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.js'],
+    testPathIgnorePatterns: ['/node_modules/', ...(platform === 'ios' ? [] : IOS_ONLY)],
     setupFiles: ['./tests/phone/fakeNatives.js'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
