@@ -44,7 +44,12 @@ export const files = {
   uriOf: async (path) => fileAt(path).uri,
   read: (path) => fileAt(path).bytes(),
   readBase64: (path) => fileAt(path).base64(),
-  write: async (path, bytes) => withParent(fileAt(path)).write(bytes),
+  async write(path, bytes) {
+    const file = withParent(fileAt(path));
+    file.write(bytes);
+    // On a disk that fills part-way, Android writes what fits and reports nothing.
+    if (file.size < bytes.length) throw new Error('the device ran out of space');
+  },
   folders: async () => entriesOf(folderAt()).map(({ name }) => name),
   list: async (folder) => entriesOf(folderAt(folder)).map(({ name }) => `${folder}/${name}`),
   /** Null for a missing file. */

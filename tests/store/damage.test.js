@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { device } from '../../device';
 import { renditionPath } from '../../services/evidence/paths';
@@ -54,6 +55,18 @@ test('a row that Android cannot read back hides nothing else', async () => {
   const { read } = await openStore();
   expect(read.isUnreadable('events', 'a')).toBe(Platform.OS === 'android');
   expect(read.caseFile('a').items).not.toEqual([]);
+});
+
+test('a file that is silently written short is refused, and no part of it is kept', async () => {
+  const store = await storeWithCase();
+  const { write } = File.prototype;
+  const disk = jest.spyOn(File.prototype, 'write').mockImplementation(function (bytes) {
+    write.call(this, this.uri.includes('/private/') ? bytes.subarray(1) : bytes);
+  });
+  await addFiles(store, [await paper('Receipt')]);
+  disk.mockRestore();
+  expect(store.read.session().refusals.refused[0].cause).toMatch(/out of storage space/);
+  expect((await snapshot()).files).toEqual({});
 });
 
 test('data from a newer format is left untouched', async () => {
