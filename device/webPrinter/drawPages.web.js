@@ -55,7 +55,7 @@ async function pictureOfWord({ text, size, isBold, family, width, height, isRigh
 /** A word that Helvetica lacks becomes a picture, over unseen text that keeps it searchable. */
 async function drawWord(page, word, box, face) {
   const origin = { x: box.x, y: box.y + word.height * (1 - BASELINE_OF_BOX) };
-  if ([...word.text].every((letter) => face.letters.has(letter.codePointAt(0)))) {
+  if (!word.isRightToLeft && [...word.text].every((letter) => face.letters.has(letter.codePointAt(0)))) {
     page.pushOperators(...textOperators(word.text, word, face, origin, TextRenderingMode.Fill));
     return;
   }

@@ -34,6 +34,10 @@ function piecesOfWord(range, node, start, word) {
   return pieces.filter(({ text }) => text);
 }
 
+/** Punctuation by itself follows its paragraph, where a bracket is drawn mirrored. */
+const runsRightToLeft = (text, { direction }) =>
+  /[\p{L}\p{N}]/u.test(text) ? RIGHT_TO_LEFT.test(text) : direction === 'rtl';
+
 function wordsIn(node, style) {
   const range = node.ownerDocument.createRange();
   const font = {
@@ -43,7 +47,7 @@ function wordsIn(node, style) {
   };
   return [...node.data.matchAll(/\S+/g)]
     .flatMap((match) => piecesOfWord(range, node, match.index, match[0]))
-    .map((piece) => ({ ...piece, ...font, kind: 'word', isRightToLeft: RIGHT_TO_LEFT.test(piece.text) }));
+    .map((piece) => ({ ...piece, ...font, kind: 'word', isRightToLeft: runsRightToLeft(piece.text, style) }));
 }
 
 function marksOf(element) {
