@@ -86,6 +86,14 @@ async function pickBehindRestart(app, keepsProcess) {
 }
 
 const ONLY_HERE = {
+  async 'ios: “Open in” reaches an app that was not running'(app) {
+    phone.launchUrl = writeFile((await paper('Receipt')).buffer, Paths.document, 'Inbox', 'Receipt.pdf');
+    await app.restart();
+    await app.sees('Which case is this for?');
+    await app.tap(/^Walnut organizer/);
+    await expectFiled(app, 'Receipt.pdf');
+  },
+
   async 'ios: “Open in” takes the system’s copy and removes it'(app) {
     await app.openWith(writeFile((await paper('Receipt')).buffer, Paths.document, 'Inbox', 'Reçu 1.pdf'));
     await app.tap(/^Walnut organizer/);
