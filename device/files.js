@@ -25,6 +25,8 @@ function withParent(file) {
   return file;
 }
 
+const sizeIfThere = (file) => (file.exists ? file.size : null);
+
 const entriesOf = (folder) => (folder.exists ? folder.list() : []);
 
 export const outgoingFile = (name) => withParent(new File(Paths.cache, OUTGOING, name));
@@ -53,7 +55,7 @@ export const files = {
   folders: async () => entriesOf(folderAt()).map(({ name }) => name),
   list: async (folder) => entriesOf(folderAt(folder)).map(({ name }) => `${folder}/${name}`),
   /** Null for a missing file. */
-  sizeOf: async (path) => (fileAt(path).exists ? fileAt(path).size : null),
+  sizeOf: async (path) => sizeIfThere(fileAt(path)),
   remove: async (path) => removeIfThere(fileAt(path)),
   removeFolder: async (folder) => removeIfThere(folderAt(folder)),
 
@@ -81,7 +83,7 @@ export const files = {
   /** A picked or shared file, which is a copy that a library made for this app. */
   incoming: {
     /** Null when the copy is not there: Android reports a share even if copying it failed. */
-    sizeOf: async ({ uri }) => (new File(uri).exists ? new File(uri).size : null),
+    sizeOf: async ({ uri }) => sizeIfThere(new File(uri)),
     read: ({ uri }) => new File(uri).bytes(),
     async discard({ uri }) {
       if (uri.startsWith('file:')) removeIfThere(new File(uri));

@@ -1,7 +1,7 @@
 import { linked, unlinked } from '../services/checklist/checklist';
 import { movedTo, renumbered } from '../services/evidence/ordering';
 import { replaceById, without } from '../utils/lists';
-import { missingFile, prepareAgain } from './prepareFile';
+import { checkOriginalExists, prepareAgain } from './prepareFile';
 
 export function createEvidenceActions(core, jobs) {
   const { device, fileOf, save } = core;
@@ -45,7 +45,7 @@ export function createEvidenceActions(core, jobs) {
     },
 
     async openEvidence(file) {
-      if ((await device.files.sizeOf(file.relativePath)) === null) throw missingFile(file);
+      await checkOriginalExists(file, device);
       await device.sharing.openPdf(file.relativePath, 'Exhibit.pdf');
     },
   };

@@ -15,7 +15,7 @@ export function prepareFile(file, device, job, source) {
 export async function prepareAgain({ device, fileOf, save }, job, caseId, id, changes) {
   const file = fileOf(caseId).evidence.find((candidate) => candidate.id === id);
   if (!file) return;
-  if ((await device.files.sizeOf(file.relativePath)) === null) throw missingFile(file);
+  await checkOriginalExists(file, device);
   const preparation = await prepareFile({ ...file, ...changes }, device, job);
   job.check();
   const isCutAlike = preparation.prepared.parts.length === file.prepared.parts.length;
@@ -28,5 +28,7 @@ export async function prepareAgain({ device, fileOf, save }, job, caseId, id, ch
   save(caseId, { evidence: replaceById(fileOf(caseId).evidence, id, update) });
 }
 
-export const missingFile = ({ fileName }) =>
-  new Problem(`${fileName} is missing from this device. Delete it under Evidence and add it again.`);
+export async function checkOriginalExists({ relativePath, fileName }, { files }) {
+  if ((await files.sizeOf(relativePath)) === null)
+    throw new Problem(`${fileName} is missing from this device. Delete it under Evidence and add it again.`);
+}

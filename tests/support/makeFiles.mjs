@@ -1,4 +1,4 @@
-// Evidence files made from a seed, so the repository holds none.
+// Evidence files made from a seed, so the repository holds only one: a small HEIC.
 import { readFile } from 'node:fs/promises';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
