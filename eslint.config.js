@@ -3,25 +3,21 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 // Each folder, and the other folders that it may import.
+const RULES = ['services', 'records', 'utils'];
 const MAY_IMPORT = {
-  navigation: ['screens', 'context', 'components', 'theme', 'locales'],
-  screens: [
-    'components',
-    'context',
-    'hooks',
-    'services',
-    'navigation/routes.js',
-    'theme',
-    'locales',
-    'utils',
-  ],
-  hooks: ['components', 'context', 'services', 'navigation/routes.js', 'locales', 'utils'],
-  components: ['services', 'theme', 'locales', 'utils'],
-  context: ['store', 'services', 'utils'],
-  store: ['services', 'utils'],
-  storage: ['utils'],
-  device: ['utils'],
-  services: ['locales', 'utils'],
+  navigation: ['screens', 'context', 'components', 'constants', 'theme', 'locales'],
+  screens: ['components', 'context', 'hooks', 'constants', 'theme', 'locales', ...RULES],
+  hooks: ['components', 'context', 'constants', 'locales', ...RULES],
+  components: ['constants', 'theme', 'locales', ...RULES],
+  context: ['store', ...RULES],
+  store: ['pipeline', ...RULES],
+  pipeline: ['locales', ...RULES],
+  storage: ['records', 'utils'],
+  device: ['engine', 'utils'],
+  engine: ['utils'],
+  services: ['locales', 'records', 'utils'],
+  records: ['utils'],
+  constants: [],
   theme: [],
   locales: [],
   utils: [],
@@ -98,7 +94,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ...networkSyntax, colorLiteral],
     },
   },
-  { files: ['**/*.web.js'], rules: { 'no-restricted-globals': ['error', ...networkGlobals] } },
+  {
+    files: ['**/*.web.js', 'engine/**/*.js'],
+    rules: { 'no-restricted-globals': ['error', ...networkGlobals] },
+  },
   // The preset would check a phone adapter's imports against their browser twins.
   {
     files: ['device/*.js'],
@@ -110,7 +109,7 @@ module.exports = defineConfig([
     ['navigation', 'screens', 'hooks', 'components', 'context', 'theme'],
     [DEVICE_MODULES, KEY_VALUE],
   ),
-  forbidImports(['services', 'store', 'locales', 'utils'], [DEVICE_MODULES, KEY_VALUE, REACT]),
+  forbidImports(['store', 'pipeline', 'engine', 'locales', ...RULES], [DEVICE_MODULES, KEY_VALUE, REACT]),
   forbidImports(['storage'], [DEVICE_MODULES]),
   forbidImports(['device'], [{ ...KEY_VALUE, group: ['@react-native-async-storage/*'] }]),
   {

@@ -1,5 +1,5 @@
 // Nothing in these depends on the platform, so one preset is enough.
-const IOS_ONLY = ['<rootDir>/(services|utils)/', 'tests/store/(interruptions|sequences|room)'];
+const IOS_ONLY = ['<rootDir>/(records|services|utils)/', 'tests/store/(interruptions|sequences|room)'];
 
 function projectFor(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
@@ -11,7 +11,7 @@ function projectFor(platform) {
     setupFiles: ['./tests/phone/fakeNatives.js'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(image-dimensions|@cantoo|culori|fflate|'),
+      pattern.replace('(?!(', '(?!(image-dimensions|@cantoo|culori|fflate|postal-mime|'),
     ),
     moduleNameMapper: { '^sharp$': require.resolve('sharp') },
   };

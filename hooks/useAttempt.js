@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 
 import { useDialog } from '../components/ui';
 import { useStore } from '../context/WorkbenchContext';
-import { ROUTES } from '../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { explain } from '../utils/problem';
 
 /**

@@ -21,7 +21,7 @@ export function useForm(makeInitial, readAll) {
     errors: shown,
     release,
     /** Changes with each refused save, which makes the page scroll to the first error. */
-    refusals: errors ? attempts : 0,
+    failedSaves: errors ? attempts : 0,
     field: (name) => ({
       value: form[name],
       error: shown[name],

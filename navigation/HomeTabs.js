@@ -7,7 +7,7 @@ import { useActions, useRead } from '../context/WorkbenchContext';
 import CasesScreen from '../screens/CasesScreen';
 import InsightsScreen from '../screens/InsightsScreen';
 import SettingsScreen from '../screens/SettingsScreen';
-import { ROUTES } from './routes';
+import { ROUTES } from '../constants/routes';
 
 const Tabs = createBottomTabNavigator();
 const AFTER_FIRST_LIST_MS = 200;

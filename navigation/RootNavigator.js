@@ -14,12 +14,12 @@ import InboxScreen from '../screens/InboxScreen';
 import NoticeScreen from '../screens/NoticeScreen';
 import OpeningScreen from '../screens/OpeningScreen';
 import PacketScreen from '../screens/PacketScreen';
-import SaveNotice from '../screens/parts/SaveNotice';
+import SaveNotice from '../screens/common/SaveNotice';
 import PaywallScreen from '../screens/PaywallScreen';
 import StatementScreen from '../screens/StatementScreen';
 import { colors } from '../theme/colors';
 import HomeTabs from './HomeTabs';
-import { ROUTES } from './routes';
+import { ROUTES } from '../constants/routes';
 import ScreenGuard from './ScreenGuard';
 
 const Stack = createNativeStackNavigator();
@@ -34,7 +34,7 @@ const APP_SCREENS = {
   [ROUTES.editor]: CaseEditorScreen,
   [ROUTES.case]: CaseDetailScreen,
   [ROUTES.event]: EventEditorScreen,
-  [ROUTES.file]: EvidenceFileScreen,
+  [ROUTES.evidenceFile]: EvidenceFileScreen,
   [ROUTES.viewer]: ImageViewerScreen,
   [ROUTES.packet]: PacketScreen,
   [ROUTES.statement]: StatementScreen,

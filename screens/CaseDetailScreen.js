@@ -3,15 +3,15 @@ import { EmptyState, IconButton, Page, PageBody, Segments, useDialog, useLeaveGu
 import { useActions, useRead, useToday } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { REASONS } from '../locales/en';
-import { ROUTES } from '../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { deadlineOf } from '../services/cases/deadlines';
 import { shortDay } from '../utils/dates';
-import ChecklistPane from './case/ChecklistPane';
-import DecisionPane from './case/DecisionPane';
-import EvidencePane from './case/EvidencePane';
-import OutcomePane from './case/OutcomePane';
-import TimelinePane from './case/TimelinePane';
-import withCaseFile from './parts/withCaseFile';
+import ChecklistPane from './caseDetail/ChecklistPane';
+import DecisionPane from './caseDetail/DecisionPane';
+import EvidencePane from './caseDetail/EvidencePane';
+import OutcomePane from './caseDetail/OutcomePane';
+import TimelinePane from './caseDetail/TimelinePane';
+import withDossier from './common/withDossier';
 
 // `record` is the stored part that a pane cannot work without.
 const PANES = {
@@ -35,8 +35,8 @@ function UnreadablePane() {
   );
 }
 
-function CaseDetailScreen({ navigation, params: { caseId, pane = 'decision', itemId }, file }) {
-  const { dispute } = file;
+function CaseDetailScreen({ navigation, params: { caseId, pane = 'decision', itemId }, dossier }) {
+  const { dispute } = dossier;
   const { moveCase, deleteCase } = useActions();
   const { confirmLeave } = useLeaveGuard();
   const dialog = useDialog();
@@ -83,7 +83,7 @@ function CaseDetailScreen({ navigation, params: { caseId, pane = 'decision', ite
     >
       <Pane
         key={`${caseId}/${itemId}`}
-        file={file}
+        dossier={dossier}
         navigation={navigation}
         showPane={showPane}
         itemId={itemId}
@@ -92,4 +92,4 @@ function CaseDetailScreen({ navigation, params: { caseId, pane = 'decision', ite
   );
 }
 
-export default withCaseFile(CaseDetailScreen);
+export default withDossier(CaseDetailScreen);

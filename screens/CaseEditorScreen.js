@@ -18,32 +18,33 @@ import { useActions, useIsPro, useSettings, useSigns, useToday } from '../contex
 import { useAttempt } from '../hooks/useAttempt';
 import { useForm } from '../hooks/useForm';
 import { CASE_DETAILS } from '../locales/en';
-import { ROUTES } from '../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { packetAccess } from '../services/billing/limits';
 import { blankCaseForm, caseFormOf, readCaseForm, TEXT_LIMITS, titleOf } from '../services/cases/caseForm';
 import { currencyName, readCurrency } from '../utils/currencies';
-import ReasonFields from './parts/ReasonFields';
-import withCaseFile from './parts/withCaseFile';
+import ReasonFields from './caseEditor/ReasonFields';
+import withDossier from './common/withDossier';
 
 const PRINTED_DETAILS = ['disputeId', 'customerName', 'carrier', 'trackingNumber', 'otherOrderRef'];
 
-function CaseEditorScreen({ navigation, params, file }) {
+function CaseEditorScreen({ navigation, params, dossier }) {
   const { newId, createCase, editCase } = useActions();
   const settings = useSettings();
   const isPro = useIsPro();
   const today = useToday();
   const signs = useSigns();
   const [caseId] = useState(() => params.caseId ?? newId());
-  const outcome = file?.dispute.status === 'closed' ? file.outcome : undefined;
-  const { form, field, update, errors, refusals, submit } = useForm(
-    () => (file ? caseFormOf(file.dispute, outcome, signs) : blankCaseForm(settings.defaultCurrency, today)),
+  const outcome = dossier?.dispute.status === 'closed' ? dossier.outcome : undefined;
+  const { form, field, update, errors, failedSaves, submit } = useForm(
+    () =>
+      dossier ? caseFormOf(dossier.dispute, outcome, signs) : blankCaseForm(settings.defaultCurrency, today),
     (typed) => readCaseForm(typed, signs, outcome),
   );
   const [attempt] = useAttempt();
 
   function save() {
-    if (!submit((values) => (file ? editCase : createCase)(caseId, values))) return;
-    if (file || params.returnsAfterSave) navigation.goBack();
+    if (!submit((values) => (dossier ? editCase : createCase)(caseId, values))) return;
+    if (dossier || params.returnsAfterSave) navigation.goBack();
     else navigation.replace(ROUTES.case, { caseId });
   }
 
@@ -53,12 +54,12 @@ function CaseEditorScreen({ navigation, params, file }) {
   const access = packetAccess({ id: caseId, isRealCase: true }, settings, isPro);
 
   return (
-    <Page title={file ? 'Edit case' : 'New case'} onBack={navigation.goBack}>
+    <Page title={dossier ? 'Edit case' : 'New case'} onBack={navigation.goBack}>
       <PageBody
-        refusals={refusals}
+        failedSaves={failedSaves}
         footer={<Button look="main" label="Save" onPress={() => attempt(save)} />}
       >
-        {!file && access === 'needs_pro' && <FreePacketNote access={access} />}
+        {!dossier && access === 'needs_pro' && <FreePacketNote access={access} />}
         <SectionTitle title="From the notice" />
         <Panel>
           <Spread style={{ alignItems: 'flex-start' }}>
@@ -111,4 +112,4 @@ function CaseEditorScreen({ navigation, params, file }) {
   );
 }
 
-export default withCaseFile(CaseEditorScreen);
+export default withDossier(CaseEditorScreen);

@@ -6,11 +6,11 @@ import { Banner, Button, EmptyState, Page, PageFooter, Stack } from '../componen
 import { useActions, useIsPro, useRead, useSigns, useToday } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useWhileFocused } from '../hooks/useWhileFocused';
-import { ROUTES } from '../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { countActive, FREE_ACTIVE_CASES } from '../services/billing/limits';
 import { overviewOf } from '../services/cases/overview';
-import { plural } from '../utils/text';
-import CaseList from './parts/CaseList';
+import { plural } from '../utils/words';
+import CaseList from './cases/CaseList';
 
 const allCases = (read) => read.cases();
 

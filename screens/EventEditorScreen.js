@@ -14,16 +14,16 @@ import {
   withKind,
 } from '../services/timeline/events';
 import { toggled } from '../utils/lists';
-import withCaseFile from './parts/withCaseFile';
+import withDossier from './common/withDossier';
 
 function EventEditorScreen({
   navigation,
   params: { caseId, eventId, starter },
-  file: { events, items, evidence },
+  dossier: { events, items, evidence },
 }) {
   const { newId, saveEvent, deleteEvent } = useActions();
   const [id] = useState(() => eventId ?? newId());
-  const { form, field, update, errors, refusals, submit, release } = useForm(
+  const { form, field, update, errors, failedSaves, submit, release } = useForm(
     () =>
       eventFormOf(
         events.find((event) => event.id === id),
@@ -47,7 +47,7 @@ function EventEditorScreen({
   return (
     <Page title={eventId ? 'Edit event' : 'New event'} onBack={navigation.goBack}>
       <PageBody
-        refusals={refusals}
+        failedSaves={failedSaves}
         footer={<Button look="main" label="Save" onPress={() => attempt(save)} />}
       >
         <Panel rows>
@@ -96,4 +96,4 @@ function EventEditorScreen({
   );
 }
 
-export default withCaseFile(EventEditorScreen);
+export default withDossier(EventEditorScreen);

@@ -19,18 +19,18 @@ import {
 import { useActions } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { IMAGE_LOOKS } from '../locales/en';
-import { ROUTES } from '../navigation/routes';
-import { EVIDENCE_LIMITS, isPdf } from '../services/evidence/intake';
+import { ROUTES } from '../constants/routes';
+import { EVIDENCE_LIMITS, isPdf } from '../services/evidence/fileTypes';
 import { lettersOf } from '../services/evidence/ordering';
-import { formatBytes } from '../utils/text';
-import PageRangeForm from './parts/PageRangeForm';
-import Rendition from './parts/Rendition';
-import WhileIdle from './parts/WhileIdle';
-import withCaseFile from './parts/withCaseFile';
+import { formatBytes } from '../utils/words';
+import PageRangeForm from './evidenceFile/PageRangeForm';
+import Rendition from './evidenceFile/Rendition';
+import WhileIdle from './common/WhileIdle';
+import withDossier from './common/withDossier';
 
 const PREVIEW_HEIGHT = 220;
 
-function EvidenceFileScreen({ navigation, params, file: { evidence, items } }) {
+function EvidenceFileScreen({ navigation, params, dossier: { evidence, items } }) {
   const { caseId, evidenceId: id } = params;
   const { updateEvidence, reshapeEvidence, moveEvidence, linkEvidence, deleteEvidence, openEvidence } =
     useActions();
@@ -165,4 +165,4 @@ function EvidenceFileScreen({ navigation, params, file: { evidence, items } }) {
   );
 }
 
-export default withCaseFile(EvidenceFileScreen);
+export default withDossier(EvidenceFileScreen);

@@ -4,10 +4,10 @@ import PartChecks from '../components/evidence/PartChecks';
 import { Page } from '../components/ui';
 import { useActions } from '../context/WorkbenchContext';
 import { space } from '../theme/spacing';
-import Rendition from './parts/Rendition';
-import withCaseFile from './parts/withCaseFile';
+import Rendition from './evidenceFile/Rendition';
+import withDossier from './common/withDossier';
 
-function ImageViewerScreen({ navigation, params: { caseId, evidenceId }, file: { evidence } }) {
+function ImageViewerScreen({ navigation, params: { caseId, evidenceId }, dossier: { evidence } }) {
   const { updateEvidence } = useActions();
   const file = evidence.find(({ id }) => id === evidenceId);
   const isSliced = file.prepared.parts.length > 1;
@@ -40,4 +40,4 @@ function ImageViewerScreen({ navigation, params: { caseId, evidenceId }, file: {
   );
 }
 
-export default withCaseFile(ImageViewerScreen);
+export default withDossier(ImageViewerScreen);

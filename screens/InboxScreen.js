@@ -3,23 +3,23 @@ import { useEffect, useMemo } from 'react';
 import { Button, Cells, Copy, Page, PageFooter, Panel, Stack, useDialog } from '../components/ui';
 import { useActions, useRead } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
-import { ROUTES } from '../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { overviewOf } from '../services/cases/overview';
 import { INBOX } from '../services/evidence/paths';
-import { plural } from '../utils/text';
-import CaseList from './parts/CaseList';
-import RefusedFiles from './parts/RefusedFiles';
-import WhileIdle from './parts/WhileIdle';
+import { plural } from '../utils/words';
+import CaseList from './cases/CaseList';
+import FilesNotAdded from './common/FilesNotAdded';
+import WhileIdle from './common/WhileIdle';
 
 /** Files shared into the app wait here until the merchant picks their case. */
 export default function InboxScreen({ navigation }) {
   const held = useRead((read) => read.inbox());
   const cases = useRead((read) => read.cases());
   const overview = useMemo(() => overviewOf(cases), [cases]);
-  const { fileInbox, discardInbox, checkRoomForCase, dismissRefusals } = useActions();
+  const { fileInbox, discardInbox, checkRoomForCase, dismissNotAdded } = useActions();
   const [attempt] = useAttempt();
   const dialog = useDialog();
-  useEffect(() => () => void dismissRefusals(INBOX), [dismissRefusals]);
+  useEffect(() => () => void dismissNotAdded(INBOX), [dismissNotAdded]);
 
   async function addTo(caseId) {
     await fileInbox(caseId);
@@ -39,7 +39,7 @@ export default function InboxScreen({ navigation }) {
 
   const header = (
     <Stack>
-      <RefusedFiles folder={INBOX} />
+      <FilesNotAdded folder={INBOX} />
       {held.length > 0 && (
         <Panel lead>
           <Copy variant="title">Which case {held.length > 1 ? 'are these' : 'is this'} for?</Copy>

@@ -1,7 +1,7 @@
 import { Button, Copy, Icon, Line, Page, PageBody, Panel, useLeaveGuard } from '../components/ui';
 import { useActions } from '../context/WorkbenchContext';
 import { DISCLAIMER, PRIVACY } from '../locales/en';
-import DefaultRate from './parts/DefaultRate';
+import DefaultRate from './common/DefaultRate';
 
 const PROMISES = { lock: PRIVACY, balance: DISCLAIMER };
 

@@ -17,17 +17,17 @@ import {
 } from '../components/ui';
 import { useActions, useIsPro, useSettings, useStore, useToday } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
-import { ROUTES } from '../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { packetAccess } from '../services/billing/limits';
 import { planPacket } from '../services/packet/plan';
 import { warningsOf } from '../services/packet/warnings';
-import FirstPage from './parts/FirstPage';
-import PacketVersions from './parts/PacketVersions';
-import WhileIdle from './parts/WhileIdle';
-import withCaseFile from './parts/withCaseFile';
+import FirstPage from './packet/FirstPage';
+import PacketVersions from './packet/PacketVersions';
+import WhileIdle from './common/WhileIdle';
+import withDossier from './common/withDossier';
 
-function PacketScreen({ navigation, params: { caseId }, file }) {
-  const { dispute, packets } = file;
+function PacketScreen({ navigation, params: { caseId }, dossier }) {
+  const { dispute, packets } = dossier;
   const { editCase, updateEvidence, checkPacketAllowed, generatePacket } = useActions();
   const settings = useSettings();
   const isPro = useIsPro();
@@ -37,10 +37,10 @@ function PacketScreen({ navigation, params: { caseId }, file }) {
   const [attempt, isBusy] = useAttempt();
   const dialog = useDialog();
   const plan = useMemo(
-    () => planPacket(file, { businessName: settings.businessName, region, today }),
-    [file, settings.businessName, region, today],
+    () => planPacket(dossier, { businessName: settings.businessName, region, today }),
+    [dossier, settings.businessName, region, today],
   );
-  const warnings = useMemo(() => warningsOf(file, plan, today), [file, plan, today]);
+  const warnings = useMemo(() => warningsOf(dossier, plan, today), [dossier, plan, today]);
   const latest = packets.at(-1);
   const isCurrent = latest?.fingerprint === plan.fingerprint;
   const onEdit = (changes) => editCase(caseId, changes);
@@ -78,7 +78,7 @@ function PacketScreen({ navigation, params: { caseId }, file }) {
     <Page title="Packet preview" subtitle={dispute.title} onBack={navigation.goBack}>
       {/* A new version returns the page to its top, where that version appears. */}
       <PageBody key={latest?.id} footer={footer}>
-        <PacketVersions file={file} fingerprint={plan.fingerprint} />
+        <PacketVersions dossier={dossier} fingerprint={plan.fingerprint} />
         <Banner
           icon="cloud-upload"
           text="Review the draft, then upload it yourself on your processor’s site. There is usually only one submission."
@@ -98,7 +98,7 @@ function PacketScreen({ navigation, params: { caseId }, file }) {
         />
         <SectionTitle title="What to include" aside="The cover always prints" />
         <ContentsPanel
-          file={file}
+          dossier={dossier}
           onEdit={onEdit}
           onUpdateFile={(id, changes) => updateEvidence(caseId, id, changes)}
         />
@@ -107,4 +107,4 @@ function PacketScreen({ navigation, params: { caseId }, file }) {
   );
 }
 
-export default withCaseFile(PacketScreen);
+export default withDossier(PacketScreen);

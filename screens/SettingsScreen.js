@@ -2,12 +2,12 @@ import { Button, Cells, Copy, Page, PageBody, Panel, SectionTitle, Stat, useDial
 import { useActions, useIsPro, useRead, useSettings } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { DISCLAIMER, NOTHING_TO_RESTORE } from '../locales/en';
-import { ROUTES } from '../navigation/routes';
+import { ROUTES } from '../constants/routes';
 import { FREE_ACTIVE_CASES } from '../services/billing/limits';
 import { fullDay, toDay } from '../utils/dates';
-import BusinessName from './parts/BusinessName';
-import DefaultRate from './parts/DefaultRate';
-import WhileIdle from './parts/WhileIdle';
+import BusinessName from './common/BusinessName';
+import DefaultRate from './common/DefaultRate';
+import WhileIdle from './common/WhileIdle';
 
 function planSummary(isPro, { expiresAt }, { packetWorkflowsUsed }) {
   const day = expiresAt && fullDay(toDay(new Date(expiresAt)));

@@ -3,22 +3,23 @@ import { useActions, useToday } from '../context/WorkbenchContext';
 import { useForm } from '../hooks/useForm';
 import { lettersOf } from '../services/evidence/ordering';
 import { draftStatement } from '../services/packet/statement';
-import { NOTE_LIMIT, readForm, readText } from '../utils/text';
-import withCaseFile from './parts/withCaseFile';
+import { NOTE_LIMIT } from '../records/fields';
+import { readForm, readText } from '../utils/forms';
+import withDossier from './common/withDossier';
 
 const readStatementForm = ({ text }) =>
   readForm({ text: readText(text, NOTE_LIMIT, 'Write a statement, or untick it in the preview.') });
 
-function StatementScreen({ navigation, params: { caseId }, file }) {
+function StatementScreen({ navigation, params: { caseId }, dossier }) {
   const { editCase } = useActions();
   const dialog = useDialog();
-  const draft = draftStatement(file, useToday());
-  const edited = file.dispute.statement;
+  const draft = draftStatement(dossier, useToday());
+  const edited = dossier.dispute.statement;
   const { field, submit, release } = useForm(() => ({ text: edited?.text ?? draft }), readStatementForm);
 
   function save({ text }) {
     editCase(caseId, {
-      statement: text === draft ? null : { text, exhibitIds: [...lettersOf(file.evidence).keys()] },
+      statement: text === draft ? null : { text, exhibitIds: [...lettersOf(dossier.evidence).keys()] },
     });
   }
 
@@ -52,4 +53,4 @@ function StatementScreen({ navigation, params: { caseId }, file }) {
   );
 }
 
-export default withCaseFile(StatementScreen);
+export default withDossier(StatementScreen);

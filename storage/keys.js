@@ -1,8 +1,12 @@
+import { RECORD_TYPES } from '../records';
+
 export const FORMAT = 'format';
 /** Holds a change to several keys until all of them are written. */
 export const JOURNAL = 'journal';
 /** Present while Delete all data is under way. */
 export const ERASING = 'erasing';
+/** The keys whose values are still in an earlier format, each with that format. */
+export const OUTDATED = 'outdated';
 
 /** Types that grow with cases have one key a case, because Android cannot read back a value over about 2 MB. */
 export const keyOf = (type, caseId) => (caseId ? `${type}/${caseId}` : type);
@@ -12,40 +16,20 @@ export function partsOf(key) {
   return { type, caseId };
 }
 
-const has = (value, fields) =>
-  Object.entries(fields).every(([field, type]) => typeof value?.[field] === type);
-const record = (fields) => (value) => has(value, fields);
-const list = (fields) => (value) => Array.isArray(value) && value.every(record(fields));
+const BOOKKEEPING = { sweep: Array.isArray, [JOURNAL]: Array.isArray, [FORMAT]: Number.isInteger };
 
-// Enough of each shape to tell a record from other JSON.
-const SHAPES = {
-  case: record({
-    id: 'string',
-    title: 'string',
-    status: 'string',
-    currency: 'string',
-    amountMinor: 'number',
-    dueDate: 'string',
-  }),
-  checklist: list({ id: 'string', label: 'string', evidenceIds: 'object' }),
-  events: list({ id: 'string', occurredAt: 'string' }),
-  evidence: list({ id: 'string', relativePath: 'string', prepared: 'object' }),
-  packets: list({ id: 'string', filePath: 'string' }),
-  outcome: record({ result: 'string', recoveredMinor: 'number' }),
-  settings: record({ defaultCurrency: 'string', laborRateMinor: 'number' }),
-  entitlement: record({ isPro: 'boolean' }),
-  inbox: list({ path: 'string' }),
-  sweep: Array.isArray,
-  [JOURNAL]: Array.isArray,
-  [FORMAT]: Number.isInteger,
-};
-
-/** The stored value, or undefined when the text is not one. */
-export function parseValue(key, text) {
+export function parseJson(text) {
   try {
-    const value = JSON.parse(text);
-    return SHAPES[partsOf(key).type]?.(value) === false ? undefined : value;
+    return JSON.parse(text) ?? undefined;
   } catch {
     return undefined;
   }
+}
+
+/** The stored value with its defaults, or undefined when the text is not one. */
+export function parseValue(key, text) {
+  const { type } = partsOf(key);
+  const value = parseJson(text);
+  if (RECORD_TYPES[type]) return RECORD_TYPES[type].read(value);
+  return BOOKKEEPING[type]?.(value) === false ? undefined : value;
 }

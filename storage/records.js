@@ -1,17 +1,19 @@
+import { RECORD_TYPES } from '../records';
+import { FORMAT_VERSION } from '../records/migrations';
 import { Problem } from '../utils/problem';
-import { ERASING, FORMAT, JOURNAL, keyOf, parseValue, partsOf } from './keys';
-import { migrate, MIGRATIONS } from './migrations';
+import { ERASING, FORMAT, JOURNAL, keyOf, OUTDATED, parseValue, partsOf } from './keys';
+import { migrate } from './migrate';
 import { createWriter } from './writer';
 
 /** The records in memory, read from storage on demand and saved after every change. */
-export function createRecords(keyValue, migrations = MIGRATIONS) {
-  const formatVersion = migrations.length + 1;
+export function createRecords(keyValue) {
   const values = new Map();
   const notLoaded = new Set();
   /** Raw text by key, or null where even that could not be read. These keys are never written. */
   const unreadable = new Map();
   const lists = new Map();
   const listeners = new Set();
+  let outdated = new Map();
   let saveError = null;
 
   const notify = () => listeners.forEach((listener) => listener());
@@ -46,7 +48,7 @@ export function createRecords(keyValue, migrations = MIGRATIONS) {
     (await readEach(keys)).forEach((text, index) => {
       const key = keys[index];
       if (!notLoaded.has(key)) return;
-      const value = parseValue(key, text) ?? null;
+      const value = outdated.has(key) ? null : (parseValue(key, text) ?? null);
       remember(key, value);
       if (value === null) unreadable.set(key, text ?? null);
     });
@@ -56,7 +58,7 @@ export function createRecords(keyValue, migrations = MIGRATIONS) {
   const loadTypes = (isWanted) => loadKeys([...notLoaded].filter((key) => isWanted(partsOf(key))));
 
   function forgetAll() {
-    [values, notLoaded, unreadable, lists].forEach((collection) => collection.clear());
+    [values, notLoaded, unreadable, lists, outdated].forEach((collection) => collection.clear());
     saveError = null;
   }
 
@@ -72,6 +74,7 @@ export function createRecords(keyValue, migrations = MIGRATIONS) {
     await keyValue.removeMany([ERASING]);
   }
 
+  /** Resolves to the changes that the journal held, and to the failure if they could not be saved. */
   async function finishJournal() {
     const [text] = await keyValue.getMany([JOURNAL]);
     const batch = parseValue(JOURNAL, text) ?? [];
@@ -79,31 +82,34 @@ export function createRecords(keyValue, migrations = MIGRATIONS) {
     return { batch, failure };
   }
 
+  async function readFormat() {
+    const format = parseValue(FORMAT, (await keyValue.getMany([FORMAT]))[0]) ?? FORMAT_VERSION;
+    if (format <= FORMAT_VERSION) return format;
+    throw new Problem(
+      'Your data was saved by a newer version of this app. It has been left untouched: update the app to open it.',
+      'newer',
+    );
+  }
+
   async function open(removeFiles) {
     forgetAll();
-    const keys = await keyValue.keys();
+    let keys = await keyValue.keys();
     if (keys.includes(ERASING)) return erase(removeFiles);
-    const stored = parseValue(FORMAT, (await keyValue.getMany([FORMAT]))[0]) ?? formatVersion;
-    if (stored > formatVersion) {
-      throw new Problem(
-        'Your data was saved by a newer version of this app. It has been left untouched: update the app to open it.',
-        'newer',
-      );
-    }
+    let storedFormat = await readFormat();
     const { batch, failure } = keys.includes(JOURNAL) ? await finishJournal() : { batch: [] };
-    if (stored < formatVersion) {
+    if (batch.length && !failure) [keys, storedFormat] = [await keyValue.keys(), await readFormat()];
+    if (storedFormat < FORMAT_VERSION || keys.includes(OUTDATED)) {
       if (failure) throw failure;
-      await migrate(keyValue, stored, migrations);
+      outdated = await migrate({ keys, storedFormat, readEach, writer });
     }
-    [...keys, ...batch.map(([key]) => key)]
-      .filter((key) => key !== JOURNAL)
-      .forEach((key) => notLoaded.add(key));
-    batch.filter(([, value]) => failure || value === null).forEach(([key, value]) => remember(key, value));
+    keys.filter((key) => key !== JOURNAL && key !== OUTDATED).forEach((key) => notLoaded.add(key));
+    if (failure)
+      batch.forEach(([key, value]) => remember(key, parseValue(key, JSON.stringify(value)) ?? null));
     await loadTypes(({ type, caseId }) => !caseId || type === 'case');
   }
 
   function write(key, value) {
-    if (value !== null && key !== FORMAT && !values.has(FORMAT)) write(FORMAT, formatVersion);
+    if (value !== null && key !== FORMAT && !values.has(FORMAT)) write(FORMAT, FORMAT_VERSION);
     if (unreadable.has(key) && !partsOf(key).caseId) {
       // The app cannot run without its settings, so a change to unreadable ones lasts until it closes.
       values.set(key, value ?? undefined);
@@ -111,10 +117,10 @@ export function createRecords(keyValue, migrations = MIGRATIONS) {
     }
     remember(key, value);
     writer.queue(key, value);
+    if (outdated.delete(key)) writer.queue(OUTDATED, Object.fromEntries(outdated));
   }
 
   return {
-    formatVersion,
     open,
     erase,
     flush: writer.flush,
@@ -145,6 +151,7 @@ export function createRecords(keyValue, migrations = MIGRATIONS) {
     unreadableValues: () => Object.fromEntries(unreadable),
     /** Applies `[type, caseId, value]` changes together. A null value removes the record. */
     put(changes) {
+      changes.forEach(([type, , value]) => value !== null && RECORD_TYPES[type]?.check(value));
       const keyed = changes.map(([type, caseId, value]) => [keyOf(type, caseId), value]);
       const isUnread = (key) => partsOf(key).caseId && (unreadable.has(key) || notLoaded.has(key));
       if (keyed.some(([key, value]) => value !== null && isUnread(key))) {

@@ -1,28 +1,30 @@
-import { hasRoomForCase } from '../services/billing/limits';
-import { editedCase, newCase } from '../services/cases/caseRecord';
+import { caseRecord } from '../records/case';
+import { outcomeRecord } from '../records/outcome';
+import { FREE_ACTIVE_CASES, hasRoomForCase } from '../services/billing/limits';
+import { editedCase, newCase } from '../services/cases/caseChanges';
 import { withRate } from '../services/cases/rates';
 import { isActive, moved } from '../services/cases/status';
 import { fitChecklist } from '../services/checklist/checklist';
 import { Problem } from '../utils/problem';
-import { CASE_PARTS } from './core';
+import { CASE_PARTS } from '../records';
 
 const SHAPES_CHECKLIST = ['reasonCategory', 'productType', 'defences'];
 
 export function createCaseActions(core, jobs) {
-  const { records, device, read, now, fileOf, save, settingsChange } = core;
+  const { records, device, read, now, dossierOf, save, settingsChange } = core;
 
   const touched = (dispute) => ({ ...dispute, updatedAt: now() });
 
   function checkRoomForCase() {
     if (!hasRoomForCase(read.cases(), read.isPro()))
-      throw new Problem('The free plan holds 3 active cases.', 'needs_pro');
+      throw new Problem(`The free plan holds ${FREE_ACTIVE_CASES} active cases.`, 'needs_pro');
   }
 
-  function withChecklist(file, dispute) {
-    const isReshaped = SHAPES_CHECKLIST.some((field) => dispute[field] !== file.dispute[field]);
+  function withChecklist(dossier, dispute) {
+    const isReshaped = SHAPES_CHECKLIST.some((field) => dispute[field] !== dossier.dispute[field]);
     return {
       case: touched(dispute),
-      ...(isReshaped && { checklist: fitChecklist(file.items, dispute, device.newId) }),
+      ...(isReshaped && { checklist: fitChecklist(dossier.items, dispute, device.newId) }),
     };
   }
 
@@ -42,21 +44,21 @@ export function createCaseActions(core, jobs) {
     },
 
     editCase(id, { recoveredMinor, ...details }) {
-      const file = fileOf(id);
-      const dispute = editedCase(file.dispute, details, read.settings());
+      const dossier = dossierOf(id);
+      const dispute = editedCase(dossier.dispute, details, read.settings());
       const outcome = recoveredMinor !== undefined && {
-        ...file.outcome,
+        ...dossier.outcome,
         recoveredMinor,
         currency: dispute.currency,
       };
-      save(id, { ...withChecklist(file, dispute), ...(outcome && { outcome }) });
+      save(id, { ...withChecklist(dossier, dispute), ...(outcome && { outcome }) });
     },
 
     setDecisionInput(id, field, value) {
-      const { dispute } = fileOf(id);
+      const { dispute } = dossierOf(id);
       const edited = {
         ...dispute,
-        [field]: value,
+        ...caseRecord.allow({ [field]: value }),
         setByMerchant: [...new Set([...dispute.setByMerchant, field])],
       };
       const remembersRate = field === 'laborRateMinor' && dispute.asksForRate;
@@ -69,7 +71,7 @@ export function createCaseActions(core, jobs) {
 
     /** Closing goes through saveOutcome, which has the result to record. */
     moveCase(id, status) {
-      const { dispute } = fileOf(id);
+      const { dispute } = dossierOf(id);
       if (dispute.status === status) return;
       if (status === 'closed') throw new Problem('Save an outcome to close this case.');
       const next = moved(dispute, status, now());
@@ -78,12 +80,12 @@ export function createCaseActions(core, jobs) {
     },
 
     saveOutcome(id, values) {
-      const { dispute, outcome } = fileOf(id);
+      const { dispute, outcome } = dossierOf(id);
       const isCorrection = dispute.status === 'closed';
       save(id, {
         case: touched(isCorrection ? dispute : moved(dispute, 'closed', now())),
         outcome: {
-          ...values,
+          ...outcomeRecord.allow(values),
           caseId: id,
           currency: dispute.currency,
           closedAt: (isCorrection && outcome?.closedAt) || now(),

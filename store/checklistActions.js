@@ -1,8 +1,8 @@
 import { answered, markedUnavailable, newItem, ticked } from '../services/checklist/checklist';
 import { replaceById } from '../utils/lists';
 
-export function createChecklistActions({ device, fileOf, save }) {
-  const setItems = (caseId, change) => save(caseId, { checklist: change(fileOf(caseId).items) });
+export function createChecklistActions({ device, dossierOf, save }) {
+  const setItems = (caseId, change) => save(caseId, { checklist: change(dossierOf(caseId).items) });
   const changing = (change) => (caseId, itemId, value) =>
     setItems(caseId, (items) => replaceById(items, itemId, (item) => change(item, value)));
 

@@ -1,10 +1,10 @@
+import { CASE_PARTS } from '../records';
+import { settingsRecord } from '../records/settings';
 import { hasPro, NO_ENTITLEMENT } from '../services/billing/limits';
 import { INBOX } from '../services/evidence/paths';
 import { isCurrency } from '../utils/currencies';
 import { toDay } from '../utils/dates';
 import { Problem } from '../utils/problem';
-
-export const CASE_PARTS = ['checklist', 'events', 'evidence', 'packets', 'outcome'];
 
 const NONE = Object.freeze([]);
 
@@ -14,25 +14,19 @@ export function createCore({ records, device, clock }) {
   const listeners = new Set();
   const notify = () => listeners.forEach((listener) => listener());
   records.subscribe(notify);
-  let session = { phase: 'opening', openError: null, today: toDay(clock()), job: null, refusals: null };
-  let lastFile = {};
+  let session = { phase: 'opening', openError: null, today: toDay(clock()), job: null, notAdded: null };
+  let lastDossier = {};
 
-  const defaults = {
-    laborRateMinor: 0,
+  const defaults = settingsRecord.create({
     defaultCurrency: isCurrency(locale.currency) ? locale.currency : 'USD',
-    otherRates: {},
-    businessName: '',
-    disclaimerAccepted: false,
-    packetWorkflowsUsed: 0,
-    freePacketCaseId: null,
-  };
+  });
 
   /** A case with all its records; undefined until loaded. The same object is returned until one changes. */
-  function caseFile(id) {
+  function dossier(id) {
     const dispute = records.get('case', id);
     if (!dispute || !CASE_PARTS.every((part) => records.isLoaded(part, id))) return undefined;
     const list = (part) => records.get(part, id) ?? NONE;
-    const file = {
+    const current = {
       dispute,
       items: list('checklist'),
       events: list('events'),
@@ -40,13 +34,13 @@ export function createCore({ records, device, clock }) {
       packets: list('packets'),
       outcome: records.get('outcome', id),
     };
-    if (Object.keys(file).some((part) => file[part] !== lastFile[part])) lastFile = file;
-    return lastFile;
+    if (Object.keys(current).some((part) => current[part] !== lastDossier[part])) lastDossier = current;
+    return lastDossier;
   }
 
   const read = {
     locale,
-    caseFile,
+    dossier,
     session: () => session,
     settings: () => records.get('settings') ?? defaults,
     entitlement: () => records.get('entitlement') ?? NO_ENTITLEMENT,
@@ -54,7 +48,7 @@ export function createCore({ records, device, clock }) {
     cases: () => records.all('case'),
     outcomes: () => records.all('outcome'),
     inbox: () => records.get('inbox') ?? NONE,
-    hasRefusedShare: () => session.refusals?.folder === INBOX,
+    hasRefusedShare: () => session.notAdded?.folder === INBOX,
     saveError: records.saveError,
     unreadableCount: records.unreadableCount,
     isUnreadable: records.isUnreadable,
@@ -77,10 +71,10 @@ export function createCore({ records, device, clock }) {
       session = { ...session, ...changes };
       notify();
     },
-    fileOf(id) {
-      const file = caseFile(id);
-      if (!file) throw new Problem('That case no longer exists.', 'cancelled');
-      return file;
+    dossierOf(id) {
+      const found = dossier(id);
+      if (!found) throw new Problem('That case no longer exists.', 'cancelled');
+      return found;
     },
     /** Saves new values for some of a case's parts, and any other changes, as one. */
     save: (caseId, parts, others = []) =>

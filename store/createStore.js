@@ -1,3 +1,4 @@
+import { settingsRecord } from '../records/settings';
 import { withDefaultCurrency } from '../services/cases/rates';
 import { toDay } from '../utils/dates';
 import { createCaseActions } from './caseActions';
@@ -5,9 +6,9 @@ import { createChecklistActions } from './checklistActions';
 import { createCore } from './core';
 import { createEvidenceActions } from './evidenceActions';
 import { createExportActions } from './exportActions';
-import { createFileJobs } from './fileJobs';
+import { createFileJobs } from '../pipeline/fileJobs';
 import { createInboxActions } from './inboxActions';
-import { createIntake } from './intake';
+import { createIntake } from '../pipeline/evidence/intake';
 import { createPacketActions } from './packetActions';
 import { createPickActions } from './pickActions';
 import { createPlanActions } from './planActions';
@@ -72,14 +73,15 @@ export function createStore({ records, device, clock, createBilling }) {
     copyText: device.copyText,
     openSystemSettings: device.openSettings,
     cancelJob: jobs.cancel,
-    dismissRefusals: (folder) => read.session().refusals?.folder === folder && setSession({ refusals: null }),
+    dismissNotAdded: (folder) => read.session().notAdded?.folder === folder && setSession({ notAdded: null }),
     retrySave: () => records.flush().then(jobs.sweep),
-    updateSettings: (changes) => records.put([settingsChange({ ...read.settings(), ...changes })]),
+    updateSettings: (changes) =>
+      records.put([settingsChange({ ...read.settings(), ...settingsRecord.allow(changes) })]),
     setDefaultCurrency: (currency) =>
       records.put([settingsChange(withDefaultCurrency(read.settings(), currency))]),
 
     async deleteAllData() {
-      setSession({ phase: 'opening', refusals: null });
+      setSession({ phase: 'opening', notAdded: null });
       jobs.cancel();
       await jobs
         .enqueue(() => records.erase(device.files.removeAll))

@@ -1,18 +1,21 @@
+import { evidenceItem } from '../records/evidenceItem';
 import { linked, unlinked } from '../services/checklist/checklist';
 import { movedTo, renumbered } from '../services/evidence/ordering';
 import { replaceById, without } from '../utils/lists';
-import { checkOriginalExists, prepareAgain } from './prepareFile';
+import { checkOriginalExists, prepareAgain } from '../pipeline/evidence/prepareFile';
 
 export function createEvidenceActions(core, jobs) {
-  const { device, fileOf, save } = core;
-  const withFile = (caseId, id, change) => replaceById(fileOf(caseId).evidence, id, change);
+  const { device, dossierOf, save } = core;
+  const withFile = (caseId, id, change) => replaceById(dossierOf(caseId).evidence, id, change);
 
   return {
     updateEvidence: (caseId, id, changes) =>
-      save(caseId, { evidence: withFile(caseId, id, (file) => ({ ...file, ...changes })) }),
+      save(caseId, {
+        evidence: withFile(caseId, id, (file) => ({ ...file, ...evidenceItem.allow(changes) })),
+      }),
 
     moveEvidence: (caseId, id, index) =>
-      save(caseId, { evidence: movedTo(fileOf(caseId).evidence, id, index) }),
+      save(caseId, { evidence: movedTo(dossierOf(caseId).evidence, id, index) }),
 
     reshapeEvidence: (caseId, id, changes) =>
       jobs.run([caseId], (job) => {
@@ -22,7 +25,7 @@ export function createEvidenceActions(core, jobs) {
 
     /** Linking gives an uncaptioned file the item's name. */
     linkEvidence(caseId, itemId, id, isLinked) {
-      const { items } = fileOf(caseId);
+      const { items } = dossierOf(caseId);
       const label = isLinked ? items.find((item) => item.id === itemId).label : '';
       save(caseId, {
         checklist: replaceById(items, itemId, (item) => (isLinked ? linked(item, id) : unlinked(item, id))),
@@ -31,7 +34,7 @@ export function createEvidenceActions(core, jobs) {
     },
 
     deleteEvidence(caseId, id) {
-      const { evidence, items, events } = fileOf(caseId);
+      const { evidence, items, events } = dossierOf(caseId);
       const parts = {
         evidence: renumbered(evidence.filter((file) => file.id !== id)),
         checklist: items.map((item) => unlinked(item, id)),

@@ -1,11 +1,12 @@
 import { strToU8 } from 'fflate';
 
+import { FORMAT_VERSION } from '../records/migrations';
 import { archiveNames, recordsJson } from '../services/export/manifest';
 import { casesCsv } from '../services/export/spreadsheet';
 import { writeZip } from '../services/export/zip';
 import { INBOX } from '../services/evidence/paths';
 import { ascending, batchesWithin, sum } from '../utils/lists';
-import { CASE_PARTS } from './core';
+import { CASE_PARTS } from '../records';
 import { joining } from './joining';
 
 // A ZIP without the 64-bit extension holds 4 GB and 65,535 entries. Counting each entry as at least
@@ -38,10 +39,10 @@ export function createExportActions({ records, device, read, now }, jobs) {
 
   async function entriesOfArchive() {
     await records.load(CASE_PARTS);
-    const caseFiles = [...read.cases()]
+    const dossiers = [...read.cases()]
       .sort((a, b) => ascending(a.createdAt, b.createdAt))
-      .map(({ id }) => read.caseFile(id));
-    const names = new Map(archiveNames(caseFiles));
+      .map(({ id }) => read.dossier(id));
+    const names = new Map(archiveNames(dossiers));
     (await unnamedPaths(names)).forEach((path) => names.set(path, `unsorted/${path}`));
     const stored = await Promise.all(
       [...names].map(async ([path, name]) => ({
@@ -53,7 +54,7 @@ export function createExportActions({ records, device, read, now }, jobs) {
     );
     const present = stored.filter(({ size }) => size !== null);
     const json = recordsJson({
-      formatVersion: records.formatVersion,
+      formatVersion: FORMAT_VERSION,
       exportedAt: now(),
       settings: read.settings(),
       entitlement: read.entitlement(),
@@ -64,7 +65,7 @@ export function createExportActions({ records, device, read, now }, jobs) {
       missing: stored.filter(({ size }) => size === null).map(({ path }) => path),
       unreadable: records.unreadableValues(),
     });
-    return [textEntry('records.json', json), textEntry('cases.csv', casesCsv(caseFiles)), ...present];
+    return [textEntry('records.json', json), textEntry('cases.csv', casesCsv(dossiers)), ...present];
   }
 
   async function writeArchives(job) {

@@ -1,8 +1,8 @@
-import { EXTENSIONS, identify } from '../services/evidence/intake';
+import { EXTENSIONS, identify } from '../services/evidence/fileTypes';
 import { INBOX, pathIn } from '../services/evidence/paths';
 import { without } from '../utils/lists';
 import { explain } from '../utils/problem';
-import { CASE_PARTS } from './core';
+import { CASE_PARTS } from '../records';
 
 /** Files shared into the app are held in the inbox until the merchant picks their case. */
 export function createInboxActions(
@@ -32,7 +32,7 @@ export function createInboxActions(
   }
 
   const report = (error) =>
-    setSession({ refusals: { folder: INBOX, refused: [{ name: 'Shared files', cause: explain(error) }] } });
+    setSession({ notAdded: { folder: INBOX, refused: [{ name: 'Shared files', cause: explain(error) }] } });
 
   return {
     /** A share wakes the app twice, by link and by foreground, so collections take turns. */

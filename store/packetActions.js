@@ -5,16 +5,16 @@ import { packetNames } from '../services/packet/contents';
 import { planPacket } from '../services/packet/plan';
 import { progressOf } from '../services/checklist/checklist';
 import { Problem } from '../utils/problem';
-import { buildPacket } from './buildPacket';
-import { CASE_PARTS } from './core';
+import { buildPacket } from '../pipeline/packet/buildPacket';
+import { CASE_PARTS } from '../records';
 import { joining } from './joining';
-import { prepareAgain } from './prepareFile';
+import { prepareAgain } from '../pipeline/evidence/prepareFile';
 
 export function createPacketActions(core, jobs) {
-  const { records, device, read, now, fileOf, save, settingsChange } = core;
+  const { records, device, read, now, dossierOf, save, settingsChange } = core;
 
   function checkPacketAllowed(caseId) {
-    const access = packetAccess(fileOf(caseId).dispute, read.settings(), read.isPro());
+    const access = packetAccess(dossierOf(caseId).dispute, read.settings(), read.isPro());
     if (access === 'needs_pro') throw new Problem('Your free packet was used on another case.', 'needs_pro');
     return access;
   }
@@ -22,7 +22,7 @@ export function createPacketActions(core, jobs) {
   /** Working copies can be made again from the original, so a lost one is no reason to fail. */
   async function restoreWorkingCopies(job, caseId) {
     const present = new Set(await device.files.list(caseId));
-    const lacking = fileOf(caseId).evidence.filter(
+    const lacking = dossierOf(caseId).evidence.filter(
       (file) => isInPacket(file) && !preparedPaths(file.prepared).every((path) => present.has(path)),
     );
     for (const { id } of lacking) await prepareAgain(core, job, caseId, id, {});
@@ -35,8 +35,8 @@ export function createPacketActions(core, jobs) {
     }
     job.report('Getting ready', 0);
     await restoreWorkingCopies(job, caseId);
-    const file = fileOf(caseId);
-    const plan = planPacket(file, {
+    const dossier = dossierOf(caseId);
+    const plan = planPacket(dossier, {
       businessName: read.settings().businessName,
       region: read.locale.region,
       today: read.session().today,
@@ -50,8 +50,8 @@ export function createPacketActions(core, jobs) {
     await device.files.write(uploadPath, uploadCopy.bytes);
     job.check();
 
-    const { packets } = fileOf(caseId);
-    const { total, done } = progressOf(file.items);
+    const { packets } = dossierOf(caseId);
+    const { total, done } = progressOf(dossier.items);
     const packet = {
       id,
       caseId,
@@ -61,7 +61,7 @@ export function createPacketActions(core, jobs) {
       uploadPath,
       uploadPageCount: uploadCopy.pageCount,
       uploadByteSize: uploadCopy.bytes.length,
-      names: packetNames(file.dispute),
+      names: packetNames(dossier.dispute),
       fingerprint: plan.fingerprint,
       missingRequired: total - done,
       generatedAt: now(),
@@ -84,7 +84,7 @@ export function createPacketActions(core, jobs) {
     openPacket: withCopy(device.sharing.openPdf),
     sharePacket: withCopy(device.sharing.sharePdf),
     deletePacket(caseId, id) {
-      save(caseId, { packets: fileOf(caseId).packets.filter((packet) => packet.id !== id) }, [
+      save(caseId, { packets: dossierOf(caseId).packets.filter((packet) => packet.id !== id) }, [
         jobs.markChange(caseId),
       ]);
       return jobs.sweep();

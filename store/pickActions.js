@@ -1,8 +1,8 @@
-import { checkRoom } from '../services/evidence/intake';
-import { CASE_PARTS } from './core';
+import { checkRoom } from '../services/evidence/fileTypes';
+import { CASE_PARTS } from '../records';
 
 export function createPickActions(
-  { records, device, fileOf },
+  { records, device, dossierOf },
   jobs,
   { addFile, takeEach, readIncoming, discardAll },
 ) {
@@ -22,7 +22,7 @@ export function createPickActions(
 
     /** `picker` is 'camera', 'library' or 'document'. With an item, the files are linked to it and captioned. */
     async pickEvidence(caseId, picker, itemId) {
-      checkRoom(fileOf(caseId).evidence.length);
+      checkRoom(dossierOf(caseId).evidence.length);
       const target = { caseId, picker, itemIds: itemId ? [itemId] : [] };
       // Android may close the app behind the picker, so note first where the result belongs.
       setPick(target);

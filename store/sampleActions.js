@@ -3,7 +3,7 @@ import { paperFor } from '../services/packet/paper';
 import { joining } from './joining';
 
 export function createSampleActions(
-  { device, read, fileOf, save },
+  { device, read, dossierOf, save },
   jobs,
   { createCase, moveCase, deleteCase, addFile, generatePacket },
 ) {
@@ -11,7 +11,7 @@ export function createSampleActions(
     for (const [index, { name, proves, html }] of papers.entries()) {
       job.report('Making the sample', index / papers.length);
       const itemIds = proves.map(
-        (key) => fileOf(caseId).items.find(({ templateKey }) => templateKey === key).id,
+        (key) => dossierOf(caseId).items.find(({ templateKey }) => templateKey === key).id,
       );
       await addFile(job, { caseId, itemIds }, name, () =>
         job.unlessCancelled(device.print(html, paperFor(read.locale.region))),

@@ -1,14 +1,15 @@
+import { timelineEvent } from '../records/timelineEvent';
 import { MAX_EVENTS } from '../services/timeline/events';
 import { Problem } from '../utils/problem';
 
-export function createTimelineActions({ fileOf, save }) {
-  const othersThan = (caseId, id) => fileOf(caseId).events.filter((event) => event.id !== id);
+export function createTimelineActions({ dossierOf, save }) {
+  const othersThan = (caseId, id) => dossierOf(caseId).events.filter((event) => event.id !== id);
 
   return {
     saveEvent(caseId, id, values) {
       const others = othersThan(caseId, id);
       if (others.length >= MAX_EVENTS) throw new Problem(`A case holds at most ${MAX_EVENTS} events.`);
-      save(caseId, { events: [...others, { ...values, id, caseId }] });
+      save(caseId, { events: [...others, timelineEvent.create({ ...values, id, caseId })] });
     },
     deleteEvent: (caseId, id) => save(caseId, { events: othersThan(caseId, id) }),
   };

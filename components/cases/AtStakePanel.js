@@ -5,7 +5,7 @@ import { colors } from '../../theme/colors';
 import { space } from '../../theme/spacing';
 import { weekDay } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
-import { plural } from '../../utils/text';
+import { plural } from '../../utils/words';
 import { Cells, Panel, Spread, Stat } from '../ui';
 
 export default function AtStakePanel({ overview: { atStake, nextDue, undecided }, today, signs }) {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { extentOf } from '../../services/evidence/extent';
-import { isPdf } from '../../services/evidence/intake';
+import { isPdf } from '../../services/evidence/fileTypes';
 import { space } from '../../theme/spacing';
 import { Copy, Grow, Icon, Line, Touch } from '../ui';
 import Thumbnail from './Thumbnail';

@@ -11,7 +11,7 @@ import { CheckRow, Panel } from '../ui';
 const ROW = { paddingHorizontal: space.lg, paddingVertical: space.xs };
 
 /** What goes into the packet, down to the parts of a tall screenshot. */
-export default function ContentsPanel({ file: { dispute, evidence }, onEdit, onUpdateFile }) {
+export default function ContentsPanel({ dossier: { dispute, evidence }, onEdit, onUpdateFile }) {
   const letters = lettersOf(evidence);
   return (
     <Panel rows>

@@ -1,5 +1,5 @@
 import { fullDay, toDay } from '../../utils/dates';
-import { formatBytes, plural } from '../../utils/text';
+import { formatBytes, plural } from '../../utils/words';
 import { Badge, Button, Cells, Copy, IconButton, Grow, Line, Panel, Spread } from '../ui';
 
 /** One generated version: its real size, and the ways to open and share it. */

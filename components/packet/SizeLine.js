@@ -1,4 +1,4 @@
-import { formatBytes, plural } from '../../utils/text';
+import { formatBytes, plural } from '../../utils/words';
 import { FooterNote } from '../ui';
 
 /** Stays in sight while the merchant leaves things out, further down the page. */

@@ -1,6 +1,6 @@
 import { LIMITS_AS_OF, UPLOAD_LIMITS } from '../../services/packet/uploadLimits';
 import { space } from '../../theme/spacing';
-import { formatBytes, plural } from '../../utils/text';
+import { formatBytes, plural } from '../../utils/words';
 import { Cells, Choice, Fold, Panel, Stack, Stat } from '../ui';
 
 const PROCESSORS = Object.fromEntries(Object.entries(UPLOAD_LIMITS).map(([key, { name }]) => [key, name]));

@@ -7,7 +7,7 @@ const FIX_LABELS = {
   editor: 'Edit the case',
   statement: 'Edit the statement',
   settings: 'Open Settings',
-  file: 'Open that file',
+  evidenceFile: 'Open that file',
 };
 
 export default function Warnings({ warnings, onFix }) {

@@ -4,7 +4,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { space, targets } from '../../theme/spacing';
 import { typography } from '../../theme/typography';
-import { lengthOf, readText } from '../../utils/text';
+import { lengthOf } from '../../utils/text';
+import { readText } from '../../utils/forms';
 import Copy from './Copy';
 import Labelled, { boxStyle } from './Labelled';
 

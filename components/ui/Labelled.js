@@ -10,12 +10,12 @@ import { useAnnouncement } from './useAnnouncement';
 /** A control with its label above and its error, or else its hint, below. */
 export default function Labelled({ label, error, hint, isFocused = false, children }) {
   const view = useRef(null);
-  const { refusals, revealError, keepInView } = useContext(Scrolling);
+  const { failedSaves, revealError, keepInView } = useContext(Scrolling);
   const hasError = Boolean(error);
   useAnnouncement(error && `${label}: ${error}`);
   useEffect(() => {
-    if (refusals && hasError) revealError(view.current);
-  }, [refusals, hasError, revealError]);
+    if (failedSaves && hasError) revealError(view.current);
+  }, [failedSaves, hasError, revealError]);
   useEffect(() => (isFocused ? keepInView(view.current) : undefined), [isFocused, keepInView]);
 
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { formatTyped, readMoney } from '../../utils/money';
-import { readText } from '../../utils/text';
+import { readText } from '../../utils/forms';
 import Field from './Field';
 import MoneyField from './MoneyField';
 import { useUnsaved } from './unsaved';

@@ -16,8 +16,8 @@ export function PageFooter({ aboveTabs = false, children }) {
   );
 }
 
-/** A page's scrolling content and its footer. It scrolls to the first error whenever `refusals` goes up. */
-export default function PageBody({ footer, refusals = 0, children }) {
+/** A page's scrolling content and its footer. It scrolls to the first error whenever `failedSaves` goes up. */
+export default function PageBody({ footer, failedSaves = 0, children }) {
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef(null);
   const content = useRef(null);
@@ -52,12 +52,12 @@ export default function PageBody({ footer, refusals = 0, children }) {
   const scrolling = useMemo(() => {
     function revealError(view) {
       // Fields report in page order, so the first to report after a refusal is the one to show.
-      if (viewport.current.revealed === refusals) return;
-      viewport.current.revealed = refusals;
+      if (viewport.current.revealed === failedSaves) return;
+      viewport.current.revealed = failedSaves;
       measure(view, (top) => scroller.current?.scrollTo({ y: Math.max(0, top - space.xl) }));
     }
-    return { refusals, revealError, keepInView };
-  }, [refusals, measure, keepInView]);
+    return { failedSaves, revealError, keepInView };
+  }, [failedSaves, measure, keepInView]);
 
   return (
     <>

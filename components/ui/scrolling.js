@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
 /** How a field asks the page around it to bring it into view. */
-export const Scrolling = createContext({ refusals: 0, revealError() {}, keepInView() {} });
+export const Scrolling = createContext({ failedSaves: 0, revealError() {}, keepInView() {} });

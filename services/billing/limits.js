@@ -1,8 +1,9 @@
+import { entitlementRecord } from '../../records/entitlement';
 import { isActive } from '../cases/status';
 
 export const FREE_ACTIVE_CASES = 3;
 
-export const NO_ENTITLEMENT = { isPro: false, productId: null, expiresAt: null, checkedAt: null };
+export const NO_ENTITLEMENT = entitlementRecord.create({});
 
 export const hasPro = ({ isPro, expiresAt }, now) =>
   isPro && (expiresAt === null || new Date(expiresAt) > now);

@@ -1,26 +1,29 @@
-import { PRODUCT_TYPES, REASONS } from '../../locales/en';
+import { REASONS } from '../../locales/en';
 import { readCurrency } from '../../utils/currencies';
 import { readDay } from '../../utils/dates';
 import { formatTyped, readMoney } from '../../utils/money';
-import { clip, NOTE_LIMIT, readChoice, readForm, readText } from '../../utils/text';
+import { clip } from '../../utils/text';
+import { caseRecord, PRODUCT_TYPE_KEYS, REASON_KEYS } from '../../records/case';
+import { readChoice, readForm, readText } from '../../utils/forms';
 import { readRecovered } from './outcome';
 import { lookUpReasonCode } from './reasonCodes';
 
-export const TEXT_LIMITS = {
-  title: 80,
-  processorLabel: 40,
-  orderRef: 60,
-  reasonCode: 60,
-  disputeId: 60,
-  customerName: 80,
-  carrier: 40,
-  trackingNumber: 60,
-  otherOrderRef: 60,
-  customerNote: NOTE_LIMIT,
-};
+export const TEXT_LIMITS = caseRecord.limits;
 
-const eachText = (valueOf) =>
-  Object.fromEntries(Object.keys(TEXT_LIMITS).map((name) => [name, valueOf(name)]));
+const TEXTS = [
+  'title',
+  'processorLabel',
+  'orderRef',
+  'reasonCode',
+  'disputeId',
+  'customerName',
+  'carrier',
+  'trackingNumber',
+  'otherOrderRef',
+  'customerNote',
+];
+
+const eachText = (valueOf) => Object.fromEntries(TEXTS.map((name) => [name, valueOf(name)]));
 
 /** A null title follows the reason and order until the merchant types one. */
 export const blankCaseForm = (currency, today) => ({
@@ -84,8 +87,8 @@ export function readCaseForm(form, signs, outcome) {
     currency,
     amountMinor,
     feeMinor: money(form.feeMinor),
-    reasonCategory: readChoice(form.reasonCategory, REASONS, 'Choose the reason given on the notice.'),
-    productType: readChoice(form.productType, PRODUCT_TYPES, 'Choose what you sold.'),
+    reasonCategory: readChoice(form.reasonCategory, REASON_KEYS, 'Choose the reason given on the notice.'),
+    productType: readChoice(form.productType, PRODUCT_TYPE_KEYS, 'Choose what you sold.'),
     disputeDate,
     dueDate: refusing(
       readDay(form.dueDate, 'Copy the due date from the notice.'),

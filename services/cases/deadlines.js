@@ -1,5 +1,5 @@
 import { daysBetween } from '../../utils/dates';
-import { plural } from '../../utils/text';
+import { plural } from '../../utils/words';
 import { awaitsResponse } from './status';
 
 const URGENT_DAYS = 3;

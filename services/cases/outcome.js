@@ -1,7 +1,7 @@
-import { RESULTS, ROOT_CAUSES } from '../../locales/en';
+import { outcomeRecord, RESULT_KEYS, ROOT_CAUSE_KEYS } from '../../records/outcome';
 import { formatMoney, formatTyped, readMoney } from '../../utils/money';
 import { formatDecimal, readHours } from '../../utils/numbers';
-import { NOTE_LIMIT, readChoice, readForm, readText } from '../../utils/text';
+import { readChoice, readForm, readText } from '../../utils/forms';
 
 export function readRecovered(text, result, { amountMinor, currency }, signs) {
   const { value, error } = readMoney(text, currency, signs);
@@ -36,9 +36,9 @@ export const outcomeFormOf = (dispute, outcome, signs) => ({
 
 export const readOutcomeForm = (form, dispute, signs) =>
   readForm({
-    result: readChoice(form.result, RESULTS, 'Choose how it ended.'),
+    result: readChoice(form.result, RESULT_KEYS, 'Choose how it ended.'),
     recoveredMinor: readRecovered(form.recoveredMinor, form.result, dispute, signs),
     actualHours: readHours(form.actualHours, signs),
-    rootCause: readChoice(form.rootCause, ROOT_CAUSES, 'Choose the cause that fits best.'),
-    notes: readText(form.notes, NOTE_LIMIT),
+    rootCause: readChoice(form.rootCause, ROOT_CAUSE_KEYS, 'Choose the cause that fits best.'),
+    notes: readText(form.notes, outcomeRecord.limits.notes),
   });

@@ -1,21 +1,10 @@
 import { without } from '../../utils/lists';
-import { NOTE_LIMIT } from '../../utils/text';
+import { checklistItem } from '../../records/checklistItem';
 import { guidanceFor, templateFor } from './guidance';
 
-export const ITEM_LIMITS = { label: 80, unavailableReason: 200, answer: NOTE_LIMIT };
+export const ITEM_LIMITS = checklistItem.limits;
 
-export const newItem = (id, caseId, fields) => ({
-  id,
-  caseId,
-  templateKey: '',
-  reason: '',
-  required: false,
-  state: 'open',
-  unavailableReason: '',
-  answer: '',
-  evidenceIds: [],
-  ...fields,
-});
+export const newItem = (id, caseId, fields) => checklistItem.create({ id, caseId, ...fields });
 
 export const isOwnItem = (item) => !item.templateKey;
 const hasProof = (item) => item.evidenceIds.length > 0 || Boolean(item.answer);
@@ -25,7 +14,7 @@ export const isWorkedOn = (item) => item.state !== 'open' || hasProof(item);
 export function fitChecklist(items, dispute, newId) {
   const template = templateFor(dispute);
   const fitted = template.map(({ templateKey, label, required }) => ({
-    ...(items.find((item) => item.templateKey === templateKey) ?? newItem(newId(), dispute.id)),
+    ...(items.find((item) => item.templateKey === templateKey) ?? newItem(newId(), dispute.id, { label })),
     templateKey,
     reason: dispute.reasonCategory,
     label,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { PRODUCT_TYPES, REASONS } from '../../locales/en';
-import { caseFileWith, disputeWith } from '../../tests/support/cases';
+import { dossierWith, disputeWith } from '../../tests/support/cases';
 import {
   answered,
   fitChecklist,
@@ -14,7 +14,7 @@ import {
   unlinked,
 } from './checklist';
 
-const [receipt] = caseFileWith().items;
+const [receipt] = dossierWith().items;
 
 test('linking a file ticks an item, and removing its last file reopens it', () => {
   const withTwo = linked(linked(receipt, 'a'), 'b');

@@ -1,4 +1,4 @@
-import { listOf } from '../../utils/text';
+import { listOf } from '../../utils/words';
 import { isWorkedOn, progressOf } from '../checklist/checklist';
 import { chosenAcceptSituations, chosenDefences, fitsProduct } from '../checklist/guidance';
 import ODDS from './odds.json';

@@ -1,19 +1,19 @@
 import * as fc from 'fast-check';
 import { PRODUCT_TYPES, REASONS } from '../../locales/en';
-import { caseFileWith, disputeWith, SETTINGS, TODAY } from '../../tests/support/cases';
-import { editedCase } from '../cases/caseRecord';
+import { disputeWith, dossierWith, SETTINGS, TODAY } from '../../tests/support/cases';
+import { editedCase } from '../cases/caseChanges';
 import { templateFor } from '../checklist/guidance';
 import { findingsOf } from '../timeline/findings';
 import { suggestOdds } from './odds';
 import ODDS from './odds.json';
 
 function suggestionFor(details) {
-  const { dispute, items, events } = caseFileWith(details);
+  const { dispute, items, events } = dossierWith(details);
   return suggestOdds(dispute, items, findingsOf(dispute, events, TODAY));
 }
 
 function withAllRequired({ done = [], ...details }) {
-  const required = templateFor(disputeWith(details)).filter((item) => item.required);
+  const required = templateFor(dossierWith(details).dispute).filter((item) => item.required);
   return { ...details, done: [...done, ...required.map(({ templateKey }) => templateKey)] };
 }
 

@@ -1,5 +1,5 @@
-import { plural } from '../../utils/text';
-import { isPdf } from './intake';
+import { plural } from '../../utils/words';
+import { isPdf } from './fileTypes';
 
 /** How much of a file prints, as "3 of 62 pages" or "4 parts". Empty for a whole picture. */
 export function extentOf(file) {

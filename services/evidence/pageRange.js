@@ -1,6 +1,6 @@
 import { range, runsOf } from '../../utils/lists';
 import { plainDigits } from '../../utils/numbers';
-import { plural } from '../../utils/text';
+import { plural } from '../../utils/words';
 
 /** Reads "1-3, 7" as page numbers in order. Blank or "all" is every page. */
 export function readPageRange(typed, pageCount) {

@@ -1,5 +1,5 @@
 import { clip } from '../../utils/text';
-import { EXTENSIONS } from '../evidence/intake';
+import { EXTENSIONS } from '../evidence/fileTypes';
 
 /** A name that no file system reads as a path, a device or an option. */
 const safeName = (text) =>
@@ -25,7 +25,7 @@ function filesOfCase({ dispute, evidence, packets }, position) {
 }
 
 /** Pairs of a private path and its name in the archive, for every original and packet that a record names. */
-export const archiveNames = (files) => files.flatMap(filesOfCase);
+export const archiveNames = (dossiers) => dossiers.flatMap(filesOfCase);
 
 export const recordsJson = ({ checklist, events, evidence, outcome, names, missing, ...others }) =>
   JSON.stringify({

@@ -34,8 +34,8 @@ const COLUMNS = {
 };
 
 /** The byte order mark is what makes Excel read the file as UTF-8. */
-export function casesCsv(files) {
-  const rows = files.map(({ dispute, outcome }) =>
+export function casesCsv(dossiers) {
+  const rows = dossiers.map(({ dispute, outcome }) =>
     Object.values(COLUMNS).map((valueOf) => valueOf(dispute, dispute.status === 'closed' ? outcome : null)),
   );
   return `\uFEFF${Papa.unparse([Object.keys(COLUMNS), ...rows])}\r\n`;

@@ -1,5 +1,5 @@
 import { runsOf } from '../../utils/lists';
-import { listOf } from '../../utils/text';
+import { listOf } from '../../utils/words';
 import { evidenceOfKeys } from '../checklist/checklist';
 import { isInPacket, letterAt } from '../evidence/ordering';
 import { citedEvidence, inOrder } from '../timeline/events';

@@ -4,7 +4,7 @@ import { REASONS } from '../../locales/en';
 import { spelledDay, withTime } from '../../utils/dates';
 import { formatWithCode } from '../../utils/money';
 import { SAMPLE_SHOP } from '../cases/sample';
-import { isPdf } from '../evidence/intake';
+import { isPdf } from '../evidence/fileTypes';
 import { isInPacket, letterAt } from '../evidence/ordering';
 import { withDisputeInPlace } from '../timeline/events';
 import { factsOf } from '../timeline/facts';
@@ -77,9 +77,9 @@ function exhibitOf(file, position) {
  * The allow-list: a packet prints this and nothing else. Odds, costs, notes, the private title and
  * file names stay out because nothing here reads them.
  */
-export function contentsOf(file, businessName, today) {
-  const { dispute, items, events, evidence } = file;
-  const cite = citationsOf(file);
+export function contentsOf(dossier, businessName, today) {
+  const { dispute, items, events, evidence } = dossier;
+  const cite = citationsOf(dossier);
   const has = (section) => !dispute.omittedSections.includes(section);
   const timelineRow = (event) => ({
     when: withTime(spelledDay, event.occurredAt),
@@ -96,8 +96,8 @@ export function contentsOf(file, businessName, today) {
   return {
     isSample: !dispute.isRealCase,
     businessName: dispute.isRealCase ? businessName : SAMPLE_SHOP,
-    summary: summaryOf(file, cite, today),
-    statement: has('statement') ? (dispute.statement?.text ?? draftStatement(file, today)) : '',
+    summary: summaryOf(dossier, cite, today),
+    statement: has('statement') ? (dispute.statement?.text ?? draftStatement(dossier, today)) : '',
     timeline: has('timeline') ? withDisputeInPlace(events, dispute.disputeDate).map(timelineRow) : [],
     checklist: has('checklist') ? items.map(checklistRow) : [],
     hasIndex: has('index'),

@@ -1,4 +1,4 @@
-import { caseFileWith, TODAY } from '../../tests/support/cases';
+import { dossierWith, TODAY } from '../../tests/support/cases';
 import { answered, markedUnavailable } from '../checklist/checklist';
 import { frontHtml, sheetsHtml } from './html';
 import { planPacket } from './plan';
@@ -16,18 +16,18 @@ const DETAILS = [
 const typed = (field) => `</head><u id="${field}">$&山田📦متجر`;
 
 test('whatever is typed into a field that prints stays text', () => {
-  const file = caseFileWith({
+  const dossier = dossierWith({
     reasonCategory: 'duplicate',
     dates: { ordered: '2027-02-10' },
     ...Object.fromEntries(DETAILS.map((field) => [field, typed(field)])),
   });
-  file.events[0].description = typed('event');
-  file.items = [
-    answered(file.items[0], typed('answer')),
-    markedUnavailable({ ...file.items[1], label: typed('label') }, typed('why')),
+  dossier.events[0].description = typed('event');
+  dossier.items = [
+    answered(dossier.items[0], typed('answer')),
+    markedUnavailable({ ...dossier.items[1], label: typed('label') }, typed('why')),
   ];
   const prepared = { pairings: [], parts: [{}], pages: [1], bytes: [[1]] };
-  file.evidence = [
+  dossier.evidence = [
     {
       id: 'a',
       mimeType: 'application/pdf',
@@ -38,7 +38,7 @@ test('whatever is typed into a field that prints stays text', () => {
     },
   ];
 
-  const { contents, sheets, paper } = planPacket(file, { businessName: typed('business'), today: TODAY });
+  const { contents, sheets, paper } = planPacket(dossier, { businessName: typed('business'), today: TODAY });
   const html = frontHtml(contents, pageSpans(sheets, 1)) + sheetsHtml(sheets, new Map(), paper);
   expect(html).not.toContain('<u');
   for (const field of [...DETAILS, 'event', 'answer', 'label', 'why', 'caption', 'business'])

@@ -1,6 +1,6 @@
 import { daysBetween, isBefore, spelledDay, withTime } from '../../utils/dates';
 import { formatWithCode } from '../../utils/money';
-import { plural } from '../../utils/text';
+import { plural } from '../../utils/words';
 import { chosenDefences } from '../checklist/guidance';
 import { factsOf } from '../timeline/facts';
 import { citationsOf } from './citations';
@@ -58,9 +58,9 @@ function datedSentences(facts, cite) {
 }
 
 /** Every sentence rests on something that the merchant chose, dated or wrote. */
-export function draftStatement(file, today) {
-  const { dispute, items, events } = file;
-  const cite = citationsOf(file);
+export function draftStatement(dossier, today) {
+  const { dispute, items, events } = dossier;
+  const cite = citationsOf(dossier);
   const amount = formatWithCode(dispute.amountMinor, dispute.currency);
   const order = dispute.orderRef && ` on order ${dispute.orderRef}`;
   const position = [

@@ -1,5 +1,5 @@
 import { fullDay } from '../../utils/dates';
-import { formatBytes, listOf, plural } from '../../utils/text';
+import { formatBytes, listOf, plural } from '../../utils/words';
 import { deadlineOf } from '../cases/deadlines';
 import { progressOf, ticksWithoutFile } from '../checklist/checklist';
 import { findingsOf } from '../timeline/findings';
@@ -46,7 +46,7 @@ function sizeWarnings({ contents, limit, levels, pageCount, byteSize, isOverPage
       key,
       title,
       lines,
-      fix: heaviest.length ? { to: 'file', evidenceId: heaviest[0].id } : { to: 'timeline' },
+      fix: heaviest.length ? { to: 'evidenceFile', evidenceId: heaviest[0].id } : { to: 'timeline' },
     };
   }
   const weight = (exhibit) => bytesAt(exhibit, levels.get(exhibit.id));
@@ -125,7 +125,7 @@ export function warningsOf({ dispute, items, events, evidence }, plan, today) {
         lines: [
           'Its pages are kept, but these notes, highlights or field values cannot be drawn. If they matter, attach a screenshot.',
         ],
-        fix: { to: 'file', evidenceId: id },
+        fix: { to: 'evidenceFile', evidenceId: id },
       })),
   ].flat();
 }

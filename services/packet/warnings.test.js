@@ -1,14 +1,15 @@
-import { caseFileWith, TODAY } from '../../tests/support/cases';
+import { dossierWith, TODAY } from '../../tests/support/cases';
 import { markedUnavailable } from '../checklist/checklist';
 import { hasCardNumber } from './cardNumbers';
 import { planPacket } from './plan';
 import { warningsOf } from './warnings';
 
 const CARD = '4242 4242 4242 4242';
-const planOf = (file, businessName = '') => planPacket(file, { businessName, region: 'US', today: TODAY });
-const fixesOf = (file, businessName) =>
+const planOf = (dossier, businessName = '') =>
+  planPacket(dossier, { businessName, region: 'US', today: TODAY });
+const fixesOf = (dossier, businessName) =>
   Object.fromEntries(
-    warningsOf(file, planOf(file, businessName), TODAY).map(({ key, fix }) => [key, fix.to]),
+    warningsOf(dossier, planOf(dossier, businessName), TODAY).map(({ key, fix }) => [key, fix.to]),
   );
 
 /** An image whose three working copies weigh `bytes`, three quarters of that, and half. */
@@ -37,19 +38,19 @@ test.each(['4242 4242 4242 4241', '9400111899223197428490', '1Z999AA10123456784'
 );
 
 test('a card number is found in every text that prints, and in none that does not', () => {
-  const file = caseFileWith({
+  const dossier = dossierWith({
     customerName: CARD,
     statement: { text: CARD, exhibitIds: [] },
     dates: { ordered: '2027-02-10' },
   });
-  file.events[0].description = CARD;
-  file.items[0] = markedUnavailable(file.items[0], CARD);
-  file.evidence = [imageOf('a', 1000, CARD)];
+  dossier.events[0].description = CARD;
+  dossier.items[0] = markedUnavailable(dossier.items[0], CARD);
+  dossier.evidence = [imageOf('a', 1000, CARD)];
   const places = (fixes) =>
     Object.keys(fixes)
       .filter((key) => key.startsWith('card-'))
       .map((key) => fixes[key]);
-  expect(places(fixesOf(file, CARD))).toEqual([
+  expect(places(fixesOf(dossier, CARD))).toEqual([
     'settings',
     'editor',
     'statement',
@@ -57,17 +58,17 @@ test('a card number is found in every text that prints, and in none that does no
     'checklist',
     'evidence',
   ]);
-  expect(places(fixesOf(caseFileWith({ title: CARD, customerNote: CARD })))).toEqual([]);
+  expect(places(fixesOf(dossierWith({ title: CARD, customerNote: CARD })))).toEqual([]);
 });
 
 test('each warning leads to where it is mended', () => {
-  const file = caseFileWith({
+  const dossier = dossierWith({
     dueDate: '2027-03-07',
     done: ['proof_of_shipment'],
     dates: { shipped: '2027-02-11', delivered: '2027-02-10' },
   });
-  file.items[0] = markedUnavailable(file.items[0], 'Lost');
-  expect(fixesOf(file)).toEqual({
+  dossier.items[0] = markedUnavailable(dossier.items[0], 'Lost');
+  expect(fixesOf(dossier)).toEqual({
     overdue: 'editor',
     open: 'checklist',
     unavailable: 'checklist',
@@ -78,10 +79,10 @@ test('each warning leads to where it is mended', () => {
 
 test('images step down only as far as the limit needs; at the floor, the heaviest is named', () => {
   const withImages = (...weights) => ({
-    ...caseFileWith(),
+    ...dossierWith(),
     evidence: weights.map((bytes, index) => imageOf(`photo${index}`, bytes)),
   });
-  const levelsOf = (file) => [...planOf(file).levels.values()];
+  const levelsOf = (dossier) => [...planOf(dossier).levels.values()];
   expect(levelsOf(withImages(800_000, 1_000_000))).toEqual([0, 0]);
   expect(levelsOf(withImages(900_000, 1_000_000))).toEqual([0, 1]);
 
@@ -94,7 +95,7 @@ test('images step down only as far as the limit needs; at the floor, the heavies
 });
 
 test('a packet goes out of date when something printed changes, and not otherwise', () => {
-  const fingerprintWith = (details) => planOf(caseFileWith(details)).fingerprint;
+  const fingerprintWith = (details) => planOf(dossierWith(details)).fingerprint;
   expect(fingerprintWith({ title: 'Other', winProbability: 99, customerNote: 'x', feeMinor: 1 })).toBe(
     fingerprintWith(),
   );
@@ -103,9 +104,7 @@ test('a packet goes out of date when something printed changes, and not otherwis
 });
 
 test('with a shipment and no delivery entered, nothing printed says “delivered”', () => {
-  const { statement, summary, timeline } = planOf(
-    caseFileWith({ dates: { shipped: '2027-03-01' } }),
-  ).contents;
+  const { statement, summary, timeline } = planOf(dossierWith({ dates: { shipped: '2027-03-01' } })).contents;
   expect(statement).toContain('It was shipped on 1 March 2027.');
   expect(JSON.stringify([statement, summary, timeline])).not.toMatch(/deliver/i);
 });

@@ -1,7 +1,7 @@
 import { grayscale, StandardFonts } from '@cantoo/pdf-lib';
 
 import { PACKET_FOOTER } from '../../locales/en';
-import { plural } from '../../utils/text';
+import { plural } from '../../utils/words';
 import { containedIn } from '../packet/sheets';
 import { copierBetween, createPdf, savePdf } from './documents';
 import { formOfPage, paint } from './flatten';

@@ -1,15 +1,15 @@
 import { EVENT_KINDS } from '../../locales/en';
+import { EVENT_KIND_KEYS, timelineEvent } from '../../records/timelineEvent';
 import { dayOf, readDay, timeOf, toMoment } from '../../utils/dates';
 import { ascending } from '../../utils/lists';
-import { readChoice, readForm, readText } from '../../utils/text';
+import { readChoice, readForm, readText } from '../../utils/forms';
 import { evidenceOfKeys } from '../checklist/checklist';
 import { fitsProduct } from '../checklist/guidance';
 import data from './starters.json';
 
 export const MAX_EVENTS = 200;
-export const DESCRIPTION_LIMIT = 300;
+export const DESCRIPTION_LIMIT = timelineEvent.limits.description;
 
-const KIND_ORDER = Object.keys(EVENT_KINDS);
 // Where a kind has one meaning, an event entered without a starter cites the same files.
 const PLAIN_STARTERS = [
   'ordered',
@@ -38,7 +38,8 @@ export const startersFor = (dispute, events) =>
 export const inOrder = (events) =>
   [...events].sort(
     (a, b) =>
-      ascending(a.occurredAt, b.occurredAt) || KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind),
+      ascending(a.occurredAt, b.occurredAt) ||
+      EVENT_KIND_KEYS.indexOf(a.kind) - EVENT_KIND_KEYS.indexOf(b.kind),
   );
 
 /** The events in order, with the opening of the dispute after those of its day. */
@@ -77,7 +78,7 @@ export function withKind(form, kind) {
 export function readEventForm(form) {
   const day = readDay(form.day, 'Choose the date.');
   return readForm({
-    kind: readChoice(form.kind, EVENT_KINDS, 'Choose what happened.'),
+    kind: readChoice(form.kind, EVENT_KIND_KEYS, 'Choose what happened.'),
     occurredAt: day.error ? day : { value: toMoment(day.value, form.time) },
     description: readText(form.description, DESCRIPTION_LIMIT, 'Say what happened.'),
     starter: { value: form.starter },

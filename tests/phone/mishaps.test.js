@@ -39,7 +39,7 @@ test('unreadable and newer data each say what is the matter', async () => {
     true,
     false,
   ]);
-  await AsyncStorage.setItem('format', '2');
+  await AsyncStorage.setItem('format', '99');
   await app.restart();
   await app.sees('saved by a newer version');
 });

@@ -1,6 +1,6 @@
 import { degrees, PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
-import { MAX_FILE_BYTES } from '../../services/evidence/intake';
+import { MAX_FILE_BYTES } from '../../services/evidence/fileTypes';
 import { renditionPath } from '../../services/evidence/paths';
 import { allFiles, phone } from '../phone/phone';
 import {
@@ -23,10 +23,10 @@ const smallPhoto = (seed) => photo({ seed, width: 80, height: 60 });
 async function added(files) {
   const store = await storeWithCase();
   await addFiles(store, files);
-  const refused = store.read.session().refusals?.refused ?? [];
+  const refused = store.read.session().notAdded?.refused ?? [];
   return {
     ...store,
-    evidence: store.read.caseFile('a').evidence,
+    evidence: store.read.dossier('a').evidence,
     causes: Object.fromEntries(refused.map(({ name, cause }) => [name, cause])),
   };
 }
@@ -139,7 +139,7 @@ test('a left-out page leaves nothing behind, though all pages share one list of 
   const { actions, read, evidence } = await added([named('scan.pdf', await pdf.save())]);
   await actions.reshapeEvidence('a', evidence[0].id, { chosenPages: [1] });
 
-  const kept = workingCopy(read.caseFile('a').evidence[0]);
+  const kept = workingCopy(read.dossier('a').evidence[0]);
   expect(imagesIn(kept)).toHaveLength(1);
   expect(kept.toString('latin1').match(/DCTDecode/g)).toHaveLength(1);
   expect(everythingIn(kept)).not.toMatch(/sheet 2|PRIVATECAMERA/);

@@ -12,8 +12,8 @@ import { addFiles, openStore, privateFile, restore, snapshot, storeWithCase } fr
 const OUTCOME = { result: 'lost', recoveredMinor: 0, actualHours: 1, rootCause: 'other', notes: '' };
 let parcel, start;
 
-const itemOf = ({ read }) => read.caseFile('a').items.at(-1).id;
-const fileOf = ({ read }) => read.caseFile('a').evidence[0].id;
+const itemOf = ({ read }) => read.dossier('a').items.at(-1).id;
+const firstFileOf = ({ read }) => read.dossier('a').evidence[0].id;
 
 const SCRIPTS = {
   createCase: ({ actions }) => actions.createCase('c', DETAILS),
@@ -36,13 +36,13 @@ const SCRIPTS = {
   },
   fileInbox: ({ actions }) => actions.fileInbox('a'),
   discardInbox: ({ actions }) => actions.discardInbox(),
-  updateEvidence: (store) => store.actions.updateEvidence('a', fileOf(store), { caption: 'The box' }),
-  moveEvidence: (store) => store.actions.moveEvidence('a', fileOf(store), 1),
-  linkEvidence: (store) => store.actions.linkEvidence('a', itemOf(store), fileOf(store), true),
-  reshapeEvidence: (store) => store.actions.reshapeEvidence('a', fileOf(store), { rotation: 90 }),
-  deleteEvidence: (store) => store.actions.deleteEvidence('a', fileOf(store)),
+  updateEvidence: (store) => store.actions.updateEvidence('a', firstFileOf(store), { caption: 'The box' }),
+  moveEvidence: (store) => store.actions.moveEvidence('a', firstFileOf(store), 1),
+  linkEvidence: (store) => store.actions.linkEvidence('a', itemOf(store), firstFileOf(store), true),
+  reshapeEvidence: (store) => store.actions.reshapeEvidence('a', firstFileOf(store), { rotation: 90 }),
+  deleteEvidence: (store) => store.actions.deleteEvidence('a', firstFileOf(store)),
   generatePacket: ({ actions }) => actions.generatePacket('b'),
-  deletePacket: ({ actions, read }) => actions.deletePacket('a', read.caseFile('a').packets[0].id),
+  deletePacket: ({ actions, read }) => actions.deletePacket('a', read.dossier('a').packets[0].id),
   updateSettings: ({ actions }) => actions.updateSettings({ businessName: 'Example Woodshop' }),
   setDefaultCurrency: ({ actions }) => actions.setDefaultCurrency('EUR'),
   purchase: ({ actions }) => actions.purchase('pro_annual'),
@@ -54,7 +54,7 @@ const SCRIPTS = {
 // prettier-ignore
 const WRITES_NO_RECORD = [
   'open', 'loadCase', 'loadOutcomes', 'checkRoomForCase', 'checkPacketAllowed', 'newId', 'uriOf',
-  'copyText', 'openSystemSettings', 'cancelJob', 'retrySave', 'dismissRefusals', 'getPlans', 'exportAll',
+  'copyText', 'openSystemSettings', 'cancelJob', 'retrySave', 'dismissNotAdded', 'getPlans', 'exportAll',
   'openEvidence', 'openPacket', 'sharePacket',
 ];
 
@@ -62,15 +62,19 @@ beforeAll(async () => {
   parcel = named('parcel.jpg', await photo({ width: 80, height: 60 }));
   const store = await storeWithCase();
   const { actions, read } = store;
-  await addFiles(store, [parcel, await paper('Receipt')], 'a', read.caseFile('a').items[0].id);
+  await addFiles(store, [parcel, await paper('Receipt')], 'a', read.dossier('a').items[0].id);
   actions.saveEvent('a', 'first', eventOf('ordered', '2027-02-10'));
   actions.createCase('b', { ...DETAILS, currency: 'EUR' });
   await actions.generatePacket('a');
-  // Leaves the free packet for case b, so that generating also has the settings to write.
-  actions.updateSettings({ packetWorkflowsUsed: 0, freePacketCaseId: null });
   phone.sharedIn = [await paper('Shared')];
   await actions.wake();
   start = await snapshot();
+  // Leaves the free packet for case b, so that generating also has the settings to write.
+  start.records.settings = JSON.stringify({
+    ...read.settings(),
+    packetWorkflowsUsed: 0,
+    freePacketCaseId: null,
+  });
 });
 
 /** The files that records name: none may be missing, and no other may be left. */
@@ -78,7 +82,7 @@ const namedFiles = (read) =>
   [
     ...read
       .cases()
-      .map(({ id }) => read.caseFile(id))
+      .map(({ id }) => read.dossier(id))
       .flatMap(({ evidence, packets }) => pathsInUse(evidence, packets)),
     ...read.inbox().map(({ path }) => path),
   ].map((path) => privateFile(path).uri);
@@ -124,8 +128,8 @@ async function runWith(script, isRefused) {
     (thrown) => thrown,
   );
   await new Promise((resolve) => setTimeout(resolve));
-  const { refusals, phase } = store.read.session();
-  const wasTold = Boolean(error || refusals || store.read.saveError() || phase === 'failed');
+  const { notAdded, phase } = store.read.session();
+  const wasTold = Boolean(error || notAdded || store.read.saveError() || phase === 'failed');
   await store.actions.retrySave();
   const restarted = await openStore();
   const data = await snapshot();

@@ -61,14 +61,14 @@ async function play(steps) {
       const from = before.find((dispute) => dispute.id === each)?.status ?? 'draft';
       if (from !== to) expect(LEGAL).toContain(`${from}>${to}`);
       store.actions.editCase(each, { customerNote: note });
-      expect(store.read.caseFile(each).dispute.customerNote).toBe(note);
+      expect(store.read.dossier(each).dispute.customerNote).toBe(note);
     }
     if (!wasPro) expect(countActive(after)).toBeLessThanOrEqual(Math.max(3, countActive(before)));
     expect(freePackets.size).toBeLessThanOrEqual(1);
   }
 
   await store.actions.retrySave();
-  const filesOf = ({ read }) => Object.fromEntries(read.cases().map(({ id }) => [id, read.caseFile(id)]));
+  const filesOf = ({ read }) => Object.fromEntries(read.cases().map(({ id }) => [id, read.dossier(id)]));
   expect(filesOf(await open())).toEqual(filesOf(store));
 }
 

@@ -1,6 +1,6 @@
 // Case records for tests of the rules, built the way the app builds them.
 import { randomUUID } from 'node:crypto';
-import { newCase } from '../../services/cases/caseRecord';
+import { newCase } from '../../services/cases/caseChanges';
 import { fitChecklist, ticked } from '../../services/checklist/checklist';
 import { starterOf } from '../../services/timeline/events';
 
@@ -28,7 +28,7 @@ export const eventOf = (starter, occurredAt) => ({
 });
 
 /** `dates` maps timeline starters to moments, and `done` lists the ticked items' template keys. */
-export function caseFileWith({ dates = {}, done = [], ...details } = {}) {
+export function dossierWith({ dates = {}, done = [], ...details } = {}) {
   const dispute = disputeWith(details);
   return {
     dispute,

@@ -1,10 +1,10 @@
-import { caseFileWith, TODAY } from '../../../tests/support/cases';
+import { dossierWith, TODAY } from '../../../tests/support/cases';
 import { checkEarlierPayments } from '../earlierPayments';
 import { factsOf } from '../facts';
 import { findingsOf, RULES } from '.';
 
 function findings(details) {
-  const { dispute, events } = caseFileWith(details);
+  const { dispute, events } = dossierWith(details);
   return findingsOf(dispute, events, TODAY);
 }
 
@@ -103,6 +103,6 @@ test('a delivery with impossible dates is not also called strong', () => {
 });
 
 test('earlier payments that fit only one way of counting are borderline', () => {
-  const { dispute, events } = caseFileWith({ ...payments(), paymentDate: '2027-02-10' });
+  const { dispute, events } = dossierWith({ ...payments(), paymentDate: '2027-02-10' });
   expect(checkEarlierPayments(factsOf(dispute, events, TODAY)).result).toBe('borderline');
 });

@@ -1,5 +1,5 @@
 import { daysBetween, isBefore } from '../../../utils/dates';
-import { plural } from '../../../utils/text';
+import { plural } from '../../../utils/words';
 import { helps, hurts } from './rule';
 
 const NOT_RECEIVED = ['not_received'];

@@ -1,0 +1,102 @@
+import { INBOX, pathsInUse } from '../services/evidence/paths';
+import { Problem } from '../utils/problem';
+import { CASE_PARTS } from '../records';
+
+const cancelled = () => new Problem('Cancelled.', 'cancelled');
+
+/**
+ * Runs work on files one job at a time. A folder is marked before it is touched and swept afterwards:
+ * whatever no saved record names is removed. So a failed, cancelled or interrupted job needs no clean-up
+ * of its own, and a file is deleted only after the record that named it is gone.
+ */
+export function createFileJobs({ records, device: { files }, read, setSession }) {
+  let queue = Promise.resolve();
+  const waiting = new Set();
+
+  const marks = () => records.get('sweep') ?? [];
+  const markChange = (folder) => ['sweep', null, [...marks(), folder]];
+
+  /** The paths to keep, or null when an unreadable record means that nothing may be removed. */
+  function pathsToKeep(folder) {
+    if (folder === INBOX) return records.isUnreadable('inbox') ? null : read.inbox().map(({ path }) => path);
+    if (read.hasUnknownFiles(folder)) return null;
+    return pathsInUse(records.get('evidence', folder) ?? [], records.get('packets', folder) ?? []);
+  }
+
+  async function sweep() {
+    const marked = marks();
+    if (!marked.length) return;
+    for (const folder of new Set(marked)) {
+      await records.load(CASE_PARTS, folder);
+      if (await records.flush()) return;
+      const kept = pathsToKeep(folder);
+      if (kept?.length === 0) await files.removeFolder(folder);
+      else if (kept)
+        for (const path of await files.list(folder)) if (!kept.includes(path)) await files.remove(path);
+    }
+    const later = marks().slice(marked.length);
+    records.put([['sweep', null, later.length ? later : null]]);
+    await records.flush();
+  }
+
+  function enqueue(task) {
+    const result = queue.then(task);
+    queue = result.catch(() => {});
+    return result;
+  }
+
+  // A sweep that fails keeps its marks, and is tried again after the next job or start.
+  const sweepQuietly = () => sweep().catch(() => {});
+
+  function createJob(folders) {
+    let isCancelled = false;
+    let stop;
+    const stopped = new Promise((resolve) => (stop = resolve));
+    const check = () => {
+      if (isCancelled) throw cancelled();
+    };
+    return {
+      folders,
+      check,
+      cancel() {
+        isCancelled = true;
+        stop();
+      },
+      report(label, fraction) {
+        check();
+        setSession({ job: { caseId: folders[0], label, fraction } });
+      },
+      /** Stops waiting on cancel, since a WebView that hangs cannot be told to stop. */
+      unlessCancelled: (promise) => Promise.race([promise, stopped.then(check)]),
+    };
+  }
+
+  function run(folders, work) {
+    const job = createJob(folders);
+    waiting.add(job);
+    // Work that starts while all data is being deleted would write some of it back.
+    if (read.session().phase !== 'ready') job.cancel();
+    return enqueue(async () => {
+      try {
+        job.check();
+        folders.forEach((folder) => records.put([markChange(folder)]));
+        const failure = folders.length && (await records.flush());
+        if (failure) throw failure;
+        return await work(job);
+      } finally {
+        waiting.delete(job);
+        await sweepQuietly();
+        setSession({ job: null });
+      }
+    });
+  }
+
+  return {
+    run,
+    enqueue,
+    markChange,
+    sweep: () => enqueue(sweepQuietly),
+    /** Cancels the jobs on one folder, or all of them. */
+    cancel: (folder) => waiting.forEach((job) => (!folder || job.folders.includes(folder)) && job.cancel()),
+  };
+}

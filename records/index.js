@@ -1,0 +1,28 @@
+import { caseRecord } from './case';
+import { checklistItem } from './checklistItem';
+import { declareList } from './declare';
+import { entitlementRecord } from './entitlement';
+import { evidenceItem } from './evidenceItem';
+import { heldFile } from './heldFile';
+import { outcomeRecord } from './outcome';
+import { packetRecord } from './packet';
+import { pickRecord } from './pick';
+import { settingsRecord } from './settings';
+import { timelineEvent } from './timelineEvent';
+
+/** What each type of key holds. */
+export const RECORD_TYPES = {
+  case: caseRecord,
+  checklist: declareList(checklistItem),
+  events: declareList(timelineEvent),
+  evidence: declareList(evidenceItem),
+  packets: declareList(packetRecord),
+  outcome: outcomeRecord,
+  settings: settingsRecord,
+  entitlement: entitlementRecord,
+  inbox: declareList(heldFile),
+  pick: pickRecord,
+};
+
+/** The types that belong to a case, beside the case itself. Together they make its dossier. */
+export const CASE_PARTS = ['checklist', 'events', 'evidence', 'packets', 'outcome'];

@@ -1,0 +1,20 @@
+import { declareRecord } from './declare';
+import { id, instant, path, shape, text, whole } from './fields';
+
+export const packetRecord = declareRecord('packet', {
+  managed: {
+    id: id(),
+    caseId: id(),
+    version: whole(),
+    /** The review draft. */
+    filePath: path(),
+    pageCount: whole(),
+    uploadPath: path(),
+    uploadPageCount: whole(),
+    uploadByteSize: whole(),
+    names: shape({ upload: text(), review: text() }),
+    fingerprint: whole(0),
+    missingRequired: whole(0),
+    generatedAt: instant(),
+  },
+});
