@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 import { FORMAT_VERSION } from '../records/migrations';
 import { archiveNames, recordsJson } from '../services/export/manifest';
 import { casesCsv } from '../services/export/spreadsheet';
-import { writeZip } from '../services/export/zip';
+import { writeZip } from '../pipeline/archive/writeZip';
 import { INBOX } from '../services/evidence/paths';
 import { ascending, batchesWithin, sum } from '../utils/lists';
 import { CASE_PARTS } from '../records';

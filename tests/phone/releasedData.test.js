@@ -1,17 +1,11 @@
 // Data as each released format stored it. A fixture is never edited: a new format adds its own.
 import format1 from '../fixtures/format-1.json';
-import { privateFile, restore } from '../store/openStore';
+import { installFixture, privateFile } from '../store/openStore';
 import { pagesOf } from '../support/pdfReading.mjs';
 import { PhoneMerchant } from './PhoneMerchant';
 
-const install = ({ records, files }) =>
-  restore({
-    records,
-    files: Object.fromEntries(Object.entries(files).map(([path, bytes]) => [privateFile(path).uri, bytes])),
-  });
-
 test('format 1 opens whole', async () => {
-  const app = await PhoneMerchant.install({ prepare: () => install(format1) });
+  const app = await PhoneMerchant.install({ prepare: () => installFixture(format1) });
   await app.sees('1 file: Shared.pdf');
   await app.back();
   expect([app.shows('could not be read'), app.shows('2 cases')]).toEqual([false, true]);

@@ -56,3 +56,10 @@ export async function restore({ records, files }) {
   await AsyncStorage.multiSet(Object.entries(records));
   Object.entries(files).forEach(([uri, base64]) => writeFile(Buffer.from(base64, 'base64'), uri));
 }
+
+/** A phone that holds a fixture's records, and its files in the private folder. */
+export const installFixture = ({ records, files }) =>
+  restore({
+    records,
+    files: Object.fromEntries(Object.entries(files).map(([path, bytes]) => [privateFile(path).uri, bytes])),
+  });

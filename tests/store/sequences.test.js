@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { addMonths } from 'date-fns/addMonths';
-import { STATUSES } from '../../locales/en';
+import { STATUS_KEYS } from '../../records/case';
 import { Problem } from '../../utils/problem';
 import { resetPhone } from '../phone/phone';
 import { DETAILS } from '../support/cases';
@@ -12,8 +12,8 @@ const LEGAL =
   evaluating>closed fighting>submitted fighting>accepted fighting>closed submitted>fighting submitted>closed
   closed>fighting accepted>fighting`.split(/\s+/);
 const OUTCOME = { result: 'won', recoveredMinor: 100, actualHours: 1, rootCause: 'other', notes: '' };
-const countActive = (cases) =>
-  cases.filter(({ status }) => status !== 'closed' && status !== 'accepted').length;
+const FINISHED = ['closed', 'accepted'];
+const countActive = (cases) => cases.filter(({ status }) => !FINISHED.includes(status)).length;
 
 const step = fc.record({
   kind: fc.oneof(
@@ -24,7 +24,7 @@ const step = fc.record({
     { weight: 1, arbitrary: fc.constantFrom('remove', 'buy', 'lapse', 'restart') },
   ),
   id: fc.constantFrom('a', 'b', 'c', 'd', 'e'),
-  status: fc.constantFrom(...Object.keys(STATUSES)),
+  status: fc.constantFrom(...STATUS_KEYS),
   note: fc.string({ unit: 'binary' }),
 });
 
@@ -54,12 +54,26 @@ async function play(steps) {
           .then(open)
           .then((reopened) => (store = reopened)),
     };
-    await (async () => moves[kind]())().catch((error) => expect(error).toBeInstanceOf(Problem));
+    const refusal = await (async () => void (await moves[kind]()))().catch((error) => error);
+    if (refusal) expect(refusal).toBeInstanceOf(Problem);
+    const from = before.find((dispute) => dispute.id === id)?.status;
+    const hasRoom = wasPro || countActive(before) < 3;
+    const mustSucceed = {
+      create: hasRoom,
+      move:
+        LEGAL.includes(`${from}>${status}`) && status !== 'closed' && (hasRoom || !FINISHED.includes(from)),
+      decide: Boolean(id),
+      close: Boolean(id) && from !== 'accepted',
+      generate: wasPro || !freePackets.size || freePackets.has(id),
+    };
+    if (mustSucceed[kind] ?? true) expect([kind, refusal]).toEqual([kind, undefined]);
+    if (kind === 'create') expect(store.read.cases()).toHaveLength(before.length + Number(hasRoom));
+    if (kind === 'move' && mustSucceed.move) expect(store.read.dossier(id).dispute.status).toBe(status);
 
     const after = store.read.cases();
     for (const { id: each, status: to } of after) {
-      const from = before.find((dispute) => dispute.id === each)?.status ?? 'draft';
-      if (from !== to) expect(LEGAL).toContain(`${from}>${to}`);
+      const was = before.find((dispute) => dispute.id === each)?.status ?? 'draft';
+      if (was !== to) expect(LEGAL).toContain(`${was}>${to}`);
       store.actions.editCase(each, { customerNote: note });
       expect(store.read.dossier(each).dispute.customerNote).toBe(note);
     }
@@ -68,8 +82,8 @@ async function play(steps) {
   }
 
   await store.actions.retrySave();
-  const filesOf = ({ read }) => Object.fromEntries(read.cases().map(({ id }) => [id, read.dossier(id)]));
-  expect(filesOf(await open())).toEqual(filesOf(store));
+  const dossiersOf = ({ read }) => Object.fromEntries(read.cases().map(({ id }) => [id, read.dossier(id)]));
+  expect(dossiersOf(await open())).toEqual(dossiersOf(store));
 }
 
 test('no series of actions breaks a status rule or a free limit, blocks an edit, or is lost on restart', () =>
