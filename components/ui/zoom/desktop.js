@@ -1,0 +1,2 @@
+/** Phones have no wheel or keys to listen to; the browser's twin does. */
+export const listenToDesktop = () => undefined;
