@@ -2,6 +2,8 @@ import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { Problem } from '../utils/problem';
+
 const openedUrls = new Set();
 
 // iOS copies an opened file into an Inbox folder. Any other address is not this app's to read or remove.
@@ -20,6 +22,17 @@ function sharedPayloads() {
 
 const sourceAt = (uri) => ({ uri, name: decodeURIComponent(uri.split('/').at(-1)) });
 
+/** A share that came in meanwhile has replaced these, and is left for the next collection. */
+function clear(payloads) {
+  if (payloads.length && sharedPayloads()[0]?.value === payloads[0].value) clearSharedPayloads();
+}
+
+/** Permission to read a share does not come back, so keeping it would repeat the failure at every return. */
+function letGo(payloads) {
+  clear(payloads);
+  throw new Problem('They did not reach the app. Share them again.');
+}
+
 /**
  * Resolving a shared link would fetch it. iOS has already copied its files and may send a link beside them,
  * so it is never asked to resolve. Android copies on resolving, and sends a link only by itself.
@@ -27,7 +40,7 @@ const sourceAt = (uri) => ({ uri, name: decodeURIComponent(uri.split('/').at(-1)
 async function sharedFiles(payloads) {
   const files = payloads.filter(({ shareType }) => shareType !== 'url' && shareType !== 'text');
   if (Platform.OS === 'ios') return files.map(({ value }) => sourceAt(value));
-  const copies = files.length ? await getResolvedSharedPayloadsAsync() : [];
+  const copies = files.length ? await getResolvedSharedPayloadsAsync().catch(() => letGo(payloads)) : [];
   return copies.map(({ contentUri, originalName }) => ({ uri: contentUri, name: originalName }));
 }
 
@@ -51,7 +64,6 @@ export const arrivals = {
     const sources = [...(await sharedFiles(payloads)), ...opened.map(sourceAt)];
     if (sources.length) await keep(sources);
     opened.forEach((uri) => openedUrls.delete(uri));
-    // A share that came in meanwhile has replaced these, and is left for the next collection.
-    if (payloads.length && sharedPayloads()[0]?.value === payloads[0].value) clearSharedPayloads();
+    clear(payloads);
   },
 };

@@ -1,31 +1,16 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { removeIfThere, sizeIfThere, withParent, writeWhole } from './fileEntries';
+import { incoming, INCOMING } from './incoming';
+
 const CHUNK_BYTES = 256 * 1024;
 const OUTGOING = 'outgoing';
 // Where the pickers, the image library, the printer and the share sheet leave copies.
-const SCRATCH_FOLDERS = [
-  OUTGOING,
-  'DocumentPicker',
-  'ImagePicker',
-  'ImageManipulator',
-  'Print',
-  'expo-sharing',
-];
+const SCRATCH_FOLDERS = [INCOMING, OUTGOING, 'ImagePicker', 'ImageManipulator', 'Print', 'expo-sharing'];
 
 // The config plugin keeps a folder of this name out of iCloud backups.
 const folderAt = (...path) => new Directory(Paths.document, 'private', ...path);
 const fileAt = (path) => new File(folderAt(), path);
-
-function removeIfThere(entry) {
-  if (entry.exists) entry.delete();
-}
-
-function withParent(file) {
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
-}
-
-const sizeIfThere = (file) => (file.exists ? file.size : null);
 
 const entriesOf = (folder) => (folder.exists ? folder.list() : []);
 
@@ -46,12 +31,20 @@ export const files = {
   uriOf: async (path) => fileAt(path).uri,
   read: (path) => fileAt(path).bytes(),
   readBase64: (path) => fileAt(path).base64(),
-  async write(path, bytes) {
+  write: async (path, bytes) => writeWhole(fileAt(path), bytes),
+  /** `fill` is given a function that appends bytes. If it fails, no file is left. */
+  async writeChunks(path, fill) {
     const file = withParent(fileAt(path));
-    file.write(bytes);
-    // On a disk that fills part-way, Android writes what fits and reports nothing.
-    if (file.size < bytes.length) throw new Error('the device ran out of space');
+    file.create({ overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    try {
+      await fill(async (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+    } catch (error) {
+      removeIfThere(file);
+      throw error;
+    }
   },
+  copy: async (from, to) => fileAt(from).copy(withParent(fileAt(to)), { overwrite: true }),
   folders: async () => entriesOf(folderAt()).map(({ name }) => name),
   list: async (folder) => entriesOf(folderAt(folder)).map(({ name }) => `${folder}/${name}`),
   /** Null for a missing file. */
@@ -80,13 +73,5 @@ export const files = {
     }
   },
 
-  /** A picked or shared file, which is a copy that a library made for this app. */
-  incoming: {
-    /** Null when the copy is not there: Android reports a share even if copying it failed. */
-    sizeOf: async ({ uri }) => sizeIfThere(new File(uri)),
-    read: ({ uri }) => new File(uri).bytes(),
-    async discard({ uri }) {
-      if (uri.startsWith('file:')) removeIfThere(new File(uri));
-    },
-  },
+  incoming,
 };

@@ -18,6 +18,11 @@ function forgetUrl(path) {
   objectUrls.delete(path);
 }
 
+async function keep(path, parts) {
+  await set(path, new Blob(parts, { type: TYPES[path.split('.').at(-1)] }), store);
+  forgetUrl(path);
+}
+
 /** The private folder's twin: blobs in IndexedDB, keyed by path. */
 export const files = {
   async uriOf(path) {
@@ -33,7 +38,14 @@ export const files = {
     );
     return reader.result.slice(reader.result.indexOf(',') + 1);
   },
-  write: (path, bytes) => set(path, new Blob([bytes], { type: TYPES[path.split('.').at(-1)] }), store),
+  write: (path, bytes) => keep(path, [bytes]),
+  async writeChunks(path, fill) {
+    // The browser may keep a blob on disk, which it cannot do with an array.
+    const parts = [];
+    await fill(async (bytes) => void parts.push(new Blob([bytes])));
+    await keep(path, parts);
+  },
+  copy: async (from, to) => keep(to, [await blobAt(from)]),
   folders: async () => [...new Set((await keys(store)).map((path) => path.split('/')[0]))],
   list: (folder) =>
     store('readonly', (table) =>
@@ -61,6 +73,10 @@ export const files = {
   incoming: {
     sizeOf: async ({ file }) => file.size,
     read: ({ file }) => bytesOf(file),
+    open: async ({ file }) => ({
+      size: file.size,
+      read: (offset, length) => bytesOf(file.slice(offset, offset + length)),
+    }),
     discard: async ({ uri }) => URL.revokeObjectURL(uri),
   },
 };

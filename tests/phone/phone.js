@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 const FRESH = () => ({
   isOnline: true,
@@ -9,12 +10,18 @@ const FRESH = () => ({
   printer: 'outline',
   /** The next picker's files, as { name, buffer }; null backs out. */
   picked: null,
+  /** Expo Go on Android, where some libraries write to the host's cache. */
+  isExpoGo: false,
+  /** Other apps' documents by their content address, as { buffer, isStreamed }. */
+  documents: new Map(),
   /** A pick that Android finished after closing the app. */
   pendingPick: null,
   /** Shared in, as { name, buffer }, { link }, or { name } for a file that cannot be copied. */
   sharedIn: [],
   launchUrl: null,
   urlListeners: new Set(),
+  /** Android: the other app's permission to read what it shared has run out. */
+  hasShareExpired: false,
   /** Handed to another app, as { how, name, bytes }. */
   handedOut: [],
   hasPdfViewer: true,
@@ -39,6 +46,19 @@ export function writeFile(bytes, ...path) {
 
 /** Leaves bytes in a folder of the cache, as a native module does with its result. */
 export const cached = (folder, bytes) => writeFile(bytes, Paths.cache, folder, randomUUID());
+
+/** The same, for the libraries whose folder the app may not read in Expo Go on Android. */
+export const cachedByHost = (folder, bytes) =>
+  phone.isExpoGo && Platform.OS === 'android'
+    ? `file:///host/cache/${folder}/${randomUUID()}`
+    : cached(folder, bytes);
+
+/** Offers a file as another Android app's document. */
+export function provided(file) {
+  const uri = `content://files/document/${randomUUID()}`;
+  phone.documents.set(uri, file);
+  return uri;
+}
 
 const filesUnder = (folder) =>
   folder.exists ? folder.list().flatMap((entry) => (entry instanceof File ? entry : filesUnder(entry))) : [];

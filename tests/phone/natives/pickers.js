@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { cached, phone, SYSTEM, writeFile } from '../phone';
+import { cached, cachedByHost, phone, provided, SYSTEM, writeFile } from '../phone';
 
 function resultOf(files, assetOf) {
   phone.picked = null;
@@ -26,9 +26,9 @@ export async function getPendingResultAsync() {
 }
 
 /** iOS always makes a copy of its own first. Without a copy, Android gives the provider's address. */
-export const getDocumentAsync = async ({ copyToCacheDirectory }) =>
-  resultOf(phone.picked, ({ name, buffer }) => {
-    const original =
-      Platform.OS === 'ios' ? writeFile(buffer, SYSTEM, 'Inbox', name) : `content://files/${name}`;
-    return { name, uri: copyToCacheDirectory ? cached('DocumentPicker', buffer) : original };
+export const getDocumentAsync = async ({ copyToCacheDirectory = true }) =>
+  resultOf(phone.picked, (file) => {
+    const { name, buffer } = file;
+    const original = Platform.OS === 'ios' ? writeFile(buffer, SYSTEM, 'Inbox', name) : provided(file);
+    return { name, uri: copyToCacheDirectory ? cachedByHost('DocumentPicker', buffer) : original };
   });

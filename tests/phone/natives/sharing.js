@@ -26,11 +26,14 @@ export const getSharedPayloads = () =>
   });
 
 /** Fetches links, and gives an address even for a file that it failed to copy. */
-export const getResolvedSharedPayloadsAsync = async () =>
-  phone.sharedIn.map((item) => {
+export async function getResolvedSharedPayloadsAsync() {
+  if (phone.hasShareExpired)
+    throw new Error('java.lang.SecurityException: Permission Denial: opening provider');
+  return phone.sharedIn.map((item) => {
     if (item.link) phone.fetchedLinks.push(item.link);
     return { contentUri: item.link ?? copyOf(item), originalName: item.name };
   });
+}
 
 export function clearSharedPayloads() {
   phone.sharedIn = [];
