@@ -51,6 +51,9 @@ const goingBackOnce = (router) => ({
   },
 });
 
+// On iOS 26 a drag anywhere would go back, one on a slider or a picture too.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SAVE_NOTICE = <SaveNotice />;
 
 export default function RootNavigator({ onShown }) {
@@ -67,7 +70,7 @@ export default function RootNavigator({ onShown }) {
       <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
         <Stack.Navigator
           UNSTABLE_router={goingBackOnce}
-          screenOptions={{ headerShown: false }}
+          screenOptions={SCREEN_OPTIONS}
           screenLayout={(props) => <ScreenGuard {...props} />}
         >
           {Object.entries(screens).map(([name, screen]) => (

@@ -7,7 +7,7 @@ import { FREE_ACTIVE_CASES } from '../services/billing/limits';
 import { fullDay, toDay } from '../utils/dates';
 import BusinessName from './common/BusinessName';
 import DefaultRate from './common/DefaultRate';
-import WhileIdle from './common/WhileIdle';
+import YourData from './settings/YourData';
 
 function planSummary(isPro, { expiresAt }, { packetWorkflowsUsed }) {
   const day = expiresAt && fullDay(toDay(new Date(expiresAt)));
@@ -22,9 +22,8 @@ export default function SettingsScreen({ navigation }) {
   const settings = useSettings();
   const isPro = useIsPro();
   const entitlement = useRead((read) => read.entitlement());
-  const { restorePurchases, exportAll } = useActions();
+  const { restorePurchases } = useActions();
   const [attemptRestore, isRestoring] = useAttempt();
-  const [attemptExport, isExporting] = useAttempt();
   const dialog = useDialog();
 
   const restore = async () =>
@@ -52,26 +51,7 @@ export default function SettingsScreen({ navigation }) {
           </Cells>
         </Panel>
         <SectionTitle title="Your data" />
-        <Panel>
-          <Copy variant="detail" color="inkSoft">
-            Your data is on this device only, and is left out of phone backups. If you lose the phone, an
-            export is your only copy.
-          </Copy>
-          <WhileIdle>
-            <Button
-              icon="archive"
-              label="Export all data"
-              busy={isExporting}
-              onPress={() => attemptExport(exportAll)}
-            />
-          </WhileIdle>
-          <Button
-            look="dangerLink"
-            icon="delete-forever"
-            label="Delete all data"
-            onPress={() => navigation.navigate(ROUTES.deleteAll)}
-          />
-        </Panel>
+        <YourData onDeleteAll={() => navigation.navigate(ROUTES.deleteAll)} />
         <Copy variant="caption" color="inkSoft">
           {DISCLAIMER}
         </Copy>

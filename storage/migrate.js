@@ -1,20 +1,10 @@
 import { RECORD_TYPES } from '../records';
-import { FORMAT_VERSION, upgraded } from '../records/migrations';
+import { FORMAT_VERSION, readUpgraded } from '../records/migrations';
 import { batchesWithin, groupBy, sum } from '../utils/lists';
 import { FORMAT, OUTDATED, parseJson, partsOf } from './keys';
 
 // A batch passes through the journal, which Android must be able to read back.
 const CHARACTERS_A_BATCH = 400_000;
-
-/** Undefined for a value too damaged to upgrade. */
-function upgradeOne({ type, value, format }, siblings) {
-  try {
-    const next = upgraded(type, value, format, siblings);
-    return RECORD_TYPES[type].read(next) && next;
-  } catch {
-    return undefined;
-  }
-}
 
 function upgradeGroup(group) {
   const readable = group.filter(
@@ -23,7 +13,7 @@ function upgradeGroup(group) {
   const siblings = Object.fromEntries(readable.map(({ type, value }) => [type, value]));
   return readable
     .filter(({ format }) => format)
-    .map((entry) => ({ ...entry, next: upgradeOne(entry, siblings) }))
+    .map((entry) => ({ ...entry, next: readUpgraded(entry.type, entry.value, entry.format, siblings) }))
     .filter(({ next }) => next);
 }
 
@@ -45,14 +35,11 @@ export async function migrate({ keys, storedFormat, readEach, writer }) {
     return { key, ...partsOf(key), text, value: parseJson(text), format: outdated.get(key) };
   });
   const groups = [...groupBy(entries, ({ caseId }) => caseId).values()].map(upgradeGroup);
-  const changedIn = (group) => group.filter(({ value, next }) => next !== value);
-  const batches = batchesWithin(groups, CHARACTERS_A_BATCH, (group) =>
-    sum(changedIn(group), ({ text }) => text.length),
-  );
+  const batches = batchesWithin(groups, CHARACTERS_A_BATCH, (group) => sum(group, ({ text }) => text.length));
 
   for (const batch of batches.length ? batches : [[]]) {
     batch.flat().forEach(({ key }) => outdated.delete(key));
-    changedIn(batch.flat()).forEach(({ key, next }) => writer.queue(key, next));
+    batch.flat().forEach(({ key, next }) => writer.queue(key, next));
     writer.queue(FORMAT, FORMAT_VERSION);
     writer.queue(OUTDATED, outdated.size ? Object.fromEntries(outdated) : null);
     const failure = await writer.flush();

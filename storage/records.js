@@ -5,6 +5,9 @@ import { ERASING, FORMAT, JOURNAL, keyOf, OUTDATED, parseValue, partsOf } from '
 import { migrate } from './migrate';
 import { createWriter } from './writer';
 
+// Android writes a value of any size, but cannot read back one over about 2 MB.
+const MAX_VALUE_LENGTH = 1_000_000;
+
 /** The records in memory, read from storage on demand and saved after every change. */
 export function createRecords(keyValue) {
   const values = new Map();
@@ -153,6 +156,8 @@ export function createRecords(keyValue) {
     put(changes) {
       changes.forEach(([type, , value]) => value !== null && RECORD_TYPES[type]?.check(value));
       const keyed = changes.map(([type, caseId, value]) => [keyOf(type, caseId), value]);
+      if (keyed.some(([, value]) => JSON.stringify(value).length > MAX_VALUE_LENGTH))
+        throw new Problem('This case cannot hold any more. Remove some of its marks or files first.');
       const isUnread = (key) => partsOf(key).caseId && (unreadable.has(key) || notLoaded.has(key));
       if (keyed.some(([key, value]) => value !== null && isUnread(key))) {
         throw new Problem(

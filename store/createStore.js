@@ -12,6 +12,7 @@ import { createIntake } from '../pipeline/evidence/intake';
 import { createPacketActions } from './packetActions';
 import { createPickActions } from './pickActions';
 import { createPlanActions } from './planActions';
+import { createRestoreActions } from './restoreActions';
 import { createSampleActions } from './sampleActions';
 import { createTimelineActions } from './timelineActions';
 
@@ -63,6 +64,7 @@ export function createStore({ records, device, clock, createBilling }) {
     ...createTimelineActions(core),
     ...createEvidenceActions(core, jobs),
     ...createExportActions(core, jobs),
+    ...createRestoreActions(core, jobs),
     ...createPlanActions(core, createBilling),
     ...createSampleActions(core, jobs, { ...cases, ...packets, ...intake }),
     pickEvidence,

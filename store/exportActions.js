@@ -1,8 +1,9 @@
 import { strToU8 } from 'fflate';
 
 import { FORMAT_VERSION } from '../records/migrations';
-import { archiveNames, recordsJson } from '../services/export/manifest';
+import { archiveNames, RECORDS_NAME, recordsJson } from '../services/export/manifest';
 import { casesCsv } from '../services/export/spreadsheet';
+import { createPacer } from '../pipeline/archive/pacer';
 import { writeZip } from '../pipeline/archive/writeZip';
 import { INBOX } from '../services/evidence/paths';
 import { ascending, batchesWithin, sum } from '../utils/lists';
@@ -14,7 +15,6 @@ import { joining } from './joining';
 const ARCHIVE_BYTES = 3_900_000_000;
 const LEAST_ENTRY_BYTES = 65_000;
 const CHUNK_BYTES = 256 * 1024;
-const BYTES_BETWEEN_PAUSES = 1024 * 1024;
 
 function textEntry(name, text) {
   const bytes = strToU8(text);
@@ -27,7 +27,7 @@ function textEntry(name, text) {
   };
 }
 
-export function createExportActions({ records, device, read, now }, jobs) {
+export function createExportActions({ records, device, read, now, settingsChange }, jobs) {
   const { files } = device;
 
   /** Held shares, and the files of a case whose records cannot be read, go in under their stored names. */
@@ -58,29 +58,23 @@ export function createExportActions({ records, device, read, now }, jobs) {
       exportedAt: now(),
       settings: read.settings(),
       entitlement: read.entitlement(),
-      cases: read.cases(),
-      ...Object.fromEntries(CASE_PARTS.map((part) => [part, records.all(part).flat()])),
+      byType: records.all,
       inbox: read.inbox(),
       names: present.map(({ path, name }) => [path, name]),
       missing: stored.filter(({ size }) => size === null).map(({ path }) => path),
       unreadable: records.unreadableValues(),
     });
-    return [textEntry('records.json', json), textEntry('cases.csv', casesCsv(dossiers)), ...present];
+    return [textEntry(RECORDS_NAME, json), textEntry('cases.csv', casesCsv(dossiers)), ...present];
   }
 
   async function writeArchives(job) {
     job.report('Gathering your records', 0);
     const entries = await entriesOfArchive();
-    const total = sum(entries, ({ size }) => size);
-    let written = 0;
-    let pausedAt = 0;
-    async function afterChunk(length) {
-      written += length;
-      if (written - pausedAt < BYTES_BETWEEN_PAUSES) return;
-      pausedAt = written;
-      job.report('Writing the archive', written / total);
-      await new Promise((resolve) => setTimeout(resolve));
-    }
+    const afterChunk = createPacer(
+      job,
+      'Writing the archive',
+      sum(entries, ({ size }) => size),
+    );
     const volumes = batchesWithin(entries, ARCHIVE_BYTES, ({ size }) => Math.max(size, LEAST_ENTRY_BYTES));
     const shares = [];
     for (const [index, volume] of volumes.entries()) {
@@ -94,6 +88,8 @@ export function createExportActions({ records, device, read, now }, jobs) {
   return {
     exportAll: joining(async () => {
       for (const share of await jobs.run([], writeArchives)) await share();
+      // All data may have been deleted while the share sheet was open.
+      if (records.get('settings')) records.put([settingsChange({ ...read.settings(), lastExportAt: now() })]);
     }),
   };
 }

@@ -1,6 +1,19 @@
 import { clip } from '../../utils/text';
 import { EXTENSIONS } from '../evidence/fileTypes';
 
+export const APP_NAME = 'chargeback-dispute-workspace';
+export const RECORDS_NAME = 'records.json';
+
+/** The list in records.json that holds each type of record. */
+export const LIST_NAMES = {
+  case: 'cases',
+  checklist: 'checklistItems',
+  events: 'timelineEvents',
+  evidence: 'evidenceItems',
+  packets: 'packets',
+  outcome: 'outcomes',
+};
+
 /** A name that no file system reads as a path, a device or an option. */
 const safeName = (text) =>
   clip(text.replace(/[\s\x00-\x1F\x7F<>:"/\\|?*\u202A-\u202E\u2066-\u2069]+/g, ' '), 40).replace(
@@ -27,14 +40,11 @@ function filesOfCase({ dispute, evidence, packets }, position) {
 /** Pairs of a private path and its name in the archive, for every original and packet that a record names. */
 export const archiveNames = (dossiers) => dossiers.flatMap(filesOfCase);
 
-export const recordsJson = ({ checklist, events, evidence, outcome, names, missing, ...others }) =>
+export const recordsJson = ({ byType, names, missing, ...others }) =>
   JSON.stringify({
-    app: 'chargeback-dispute-workspace',
+    app: APP_NAME,
     ...others,
-    checklistItems: checklist,
-    timelineEvents: events,
-    evidenceItems: evidence,
-    outcomes: outcome,
+    ...Object.fromEntries(Object.entries(LIST_NAMES).map(([type, name]) => [name, byType(type).flat()])),
     files: Object.fromEntries(names),
     missingFiles: missing,
   });

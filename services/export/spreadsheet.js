@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { toDay } from '../../utils/dates';
 import { formatDigits } from '../../utils/money';
 
 // A spreadsheet runs the first kind as a formula, and turns the second into a number or a date.
@@ -8,6 +9,8 @@ const NOT_KEPT_AS_TEXT = /^\s*[=+\-@＝＋－＠]|^[\t\r]|^[\d\s.,:/%eE+-]+$|^(t
 const text = (value = '') => (NOT_KEPT_AS_TEXT.test(value) ? `'${value}` : value);
 const money = (minor, { currency }) =>
   minor === undefined ? '' : formatDigits(minor, currency, { decimal: '.' });
+
+const localDayOf = (instant) => instant && toDay(new Date(instant));
 
 const COLUMNS = {
   id: (dispute) => dispute.id,
@@ -31,6 +34,11 @@ const COLUMNS = {
   customer_note: (dispute) => text(dispute.customerNote),
   outcome_notes: (dispute, outcome) => text(outcome?.notes),
   sample: (dispute) => (dispute.isRealCase ? 'no' : 'yes'),
+  closed_date: (dispute, outcome) => localDayOf(dispute.acceptedAt ?? outcome?.closedAt),
+  labor_rate: (dispute) => (dispute.asksForRate ? '' : money(dispute.laborRateMinor, dispute)),
+  response_fee: (dispute) => (dispute.asksForResponseFee ? '' : money(dispute.responseFeeMinor, dispute)),
+  dispute_id: (dispute) => text(dispute.disputeId),
+  customer: (dispute) => text(dispute.customerName),
 };
 
 /** The byte order mark is what makes Excel read the file as UTF-8. */
