@@ -1,6 +1,7 @@
 // Stand-ins for the native modules, each written from the installed library's Kotlin and Swift.
-// The file system is Expo's own in-memory mock.
+// The file system is Expo's own in-memory mock, with Android's content addresses added.
 jest.mock('@react-native-async-storage/async-storage', () => require('./natives/asyncStorage').default);
+jest.mock('expo-file-system', () => require('./natives/fileSystem'));
 jest.mock('expo-document-picker', () => require('./natives/pickers'));
 jest.mock('expo-image-picker', () => require('./natives/pickers'));
 jest.mock('expo-image-manipulator', () => require('./natives/imageManipulator'));
