@@ -1,12 +1,36 @@
 import { execFileSync } from 'node:child_process';
+import { imageDimensionsFromData } from 'image-dimensions';
 import { Platform } from 'react-native';
-import { cached, phone } from '../phone';
+import { cachedByHost, phone } from '../phone';
 import { handOut } from './sharing';
 
+const IMAGE = /src="data:image\/\w+;base64,([^"]+)"/g;
+const SWELLING = 3;
+
 const PRINTERS = {
-  async outline({ html, width, height }) {
-    const pdf = await require('@cantoo/pdf-lib').PDFDocument.create({ updateMetadata: false });
-    (html.match(/class="sheet/g) ?? ['front']).forEach(() => pdf.addPage([width, height]));
+  /** Pages without text. Each image is stored again at several times its size, as WebKit stores it. */
+  async outline({ html, width, height }, fault) {
+    const { drawObject, PDFDocument } = require('@cantoo/pdf-lib');
+    const pdf = await PDFDocument.create({ updateMetadata: false });
+    const sheets = html.split('class="sheet').slice(1);
+    for (const sheet of sheets.length ? sheets : ['']) {
+      const page = pdf.addPage([width, height]);
+      for (const [, base64] of fault === 'dropsImages' ? [] : sheet.matchAll(IMAGE)) {
+        const bytes = new Uint8Array(Buffer.from(base64, 'base64'));
+        const size = imageDimensionsFromData(bytes);
+        const image = pdf.context.stream(new Uint8Array(bytes.length * SWELLING), {
+          Subtype: 'Image',
+          Width: size.width,
+          Height: size.height,
+        });
+        page.pushOperators(drawObject(page.node.newXObject('Image', pdf.context.register(image))));
+      }
+    }
+    if (fault === 'addsBlankPage') pdf.addPage([width, height]);
+    if (!sheets.length && phone.frontBytes)
+      pdf
+        .getPage(0)
+        .node.newXObject('Font', pdf.context.register(pdf.context.stream(' '.repeat(phone.frontBytes))));
     return pdf.save({ useObjectStreams: false });
   },
 
@@ -24,9 +48,17 @@ const PRINTERS = {
   },
 };
 
-export const printToFileAsync = async (options) => ({
-  uri: cached('Print', await PRINTERS[phone.printer](options)),
-});
+/** Each print takes the next of `phone.printFaults`. `phone.frontBytes` stands for a front's heavy fonts. */
+export async function printToFileAsync(options) {
+  const fault = phone.printFaults?.shift();
+  if (fault === 'hangs') return new Promise(() => {});
+  if (fault === 'rejects') throw new Error('An error occured while writing the PDF data');
+  const bytes = await PRINTERS[phone.printer](options, fault);
+  return {
+    uri: cachedByHost('Print', bytes),
+    base64: options.base64 ? Buffer.from(bytes).toString('base64') : null,
+  };
+}
 
 /** The sheet is closed without printing, which iOS reports as an error. */
 export async function printAsync({ uri }) {
