@@ -66,6 +66,8 @@ const THE_SALE = {
   trackingNumber: text(60),
   otherOrderRef: text(60),
   refundedMinor: whole(0),
+  /** What the part that was delivered or used is worth. */
+  suppliedMinor: whole(0),
   earlierPayments: shape(
     { first: day(''), second: day(''), matches: list(text()) },
     { first: '', second: '', matches: [] },

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { device } from '../../device';
 import { createBillingService } from '../../services/billing/BillingService';
+import { archiveNames } from '../../services/export/manifest';
 import { keyValue } from '../../storage/keyValue';
 import { createRecords } from '../../storage/records';
 import { createStore } from '../../store/createStore';
@@ -63,3 +64,17 @@ export const installFixture = ({ records, files }) =>
     records,
     files: Object.fromEntries(Object.entries(files).map(([path, bytes]) => [privateFile(path).uri, bytes])),
   });
+
+/** A case's originals and PDFs in base64, by path. */
+export const keptFiles = (dossier) =>
+  Object.fromEntries(archiveNames([dossier]).map(([path]) => [path, privateFile(path).base64Sync()]));
+
+export async function exportOf({ actions }) {
+  await actions.exportAll();
+  return Buffer.from(phone.handedOut.at(-1).bytes);
+}
+
+export function restoreFrom({ actions }, archives, confirm = () => true) {
+  phone.picked = archives.map((buffer, index) => ({ name: `export-${index}.zip`, buffer }));
+  return actions.restoreExport(confirm);
+}
