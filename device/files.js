@@ -1,16 +1,21 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import { removeIfThere, sizeIfThere, withParent, writeWhole } from './fileEntries';
+import {
+  copyWhole,
+  fileAt,
+  folderAt,
+  readAt,
+  removeIfThere,
+  sizeIfThere,
+  withParent,
+  writeWhole,
+} from './fileEntries';
 import { incoming, INCOMING } from './incoming';
 
 const CHUNK_BYTES = 256 * 1024;
 const OUTGOING = 'outgoing';
 // Where the pickers, the image library, the printer and the share sheet leave copies.
 const SCRATCH_FOLDERS = [INCOMING, OUTGOING, 'ImagePicker', 'ImageManipulator', 'Print', 'expo-sharing'];
-
-// The config plugin keeps a folder of this name out of iCloud backups.
-const folderAt = (...path) => new Directory(Paths.document, 'private', ...path);
-const fileAt = (path) => new File(folderAt(), path);
 
 const entriesOf = (folder) => (folder.exists ? folder.list() : []);
 
@@ -30,6 +35,7 @@ export async function takeBytes(uri) {
 export const files = {
   uriOf: async (path) => fileAt(path).uri,
   read: (path) => fileAt(path).bytes(),
+  readRange: async (path, offset, length) => readAt(fileAt(path), offset, length),
   readBase64: (path) => fileAt(path).base64(),
   write: async (path, bytes) => writeWhole(fileAt(path), bytes),
   /** `fill` is given a function that appends bytes. If it fails, no file is left. */
@@ -44,7 +50,7 @@ export const files = {
       throw error;
     }
   },
-  copy: async (from, to) => fileAt(from).copy(withParent(fileAt(to)), { overwrite: true }),
+  copy: (from, to) => copyWhole(fileAt(from), fileAt(to)),
   folders: async () => entriesOf(folderAt()).map(({ name }) => name),
   list: async (folder) => entriesOf(folderAt(folder)).map(({ name }) => `${folder}/${name}`),
   /** Null for a missing file. */

@@ -30,6 +30,7 @@ export const files = {
     return objectUrls.get(path);
   },
   read: async (path) => bytesOf(await blobAt(path)),
+  readRange: async (path, offset, length) => bytesOf((await blobAt(path)).slice(offset, offset + length)),
   async readBase64(path) {
     const reader = new FileReader();
     reader.readAsDataURL(await blobAt(path));
@@ -73,6 +74,9 @@ export const files = {
   incoming: {
     sizeOf: async ({ file }) => file.size,
     read: ({ file }) => bytesOf(file),
+    readStart: ({ file }, length) => bytesOf(file.slice(0, length)),
+    // A picked file is only a pointer to the disk, where it may change or go.
+    copyTo: async ({ file }, path) => keep(path, [await file.arrayBuffer()]),
     open: async ({ file }) => ({
       size: file.size,
       read: (offset, length) => bytesOf(file.slice(offset, offset + length)),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { File, FileMode, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
-import { removeIfThere, sizeIfThere, withParent, writeWhole } from './fileEntries';
+import { copyWhole, fileAt, readAt, removeIfThere, sizeIfThere, writeWhole } from './fileEntries';
 
 export const INCOMING = 'incoming';
 
@@ -10,26 +10,21 @@ const copies = new Map();
 /** On Android, a picked document stays with the app that provides it. It may be a stream, of unknown size. */
 const isProvided = (uri) => uri.startsWith('content:');
 
-async function localFile(uri) {
-  if (!isProvided(uri)) return new File(uri);
-  if (!copies.has(uri)) {
-    const copy = withParent(new File(Paths.cache, INCOMING, randomUUID()));
-    await new File(uri).copy(copy);
-    // The library copies as many bytes as a stream says it has, which is none.
-    if (!copy.size) writeWhole(copy, await new File(uri).bytes());
-    copies.set(uri, copy);
-  }
-  return copies.get(uri);
+const nearestFile = (uri) => copies.get(uri) ?? new File(uri);
+
+async function copyOut(file, copy) {
+  await copyWhole(file, copy);
+  // The library copies as many bytes as a stream says it has, which is none.
+  if (!copy.size) writeWhole(copy, await file.bytes());
 }
 
-function readAt(file, offset, length) {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    handle.offset = offset;
-    return handle.readBytes(length);
-  } finally {
-    handle.close();
+async function localFile(uri) {
+  if (isProvided(uri) && !copies.has(uri)) {
+    const copy = new File(Paths.cache, INCOMING, randomUUID());
+    await copyOut(new File(uri), copy);
+    copies.set(uri, copy);
   }
+  return nearestFile(uri);
 }
 
 /** Picked and shared files, each given as `{ uri }`. */
@@ -40,7 +35,9 @@ export const incoming = {
     return size === 0 ? (await localFile(uri)).size : size;
   },
 
-  read: ({ uri }) => (copies.get(uri) ?? new File(uri)).bytes(),
+  read: ({ uri }) => nearestFile(uri).bytes(),
+  readStart: async ({ uri }, length) => readAt(await localFile(uri), 0, length),
+  copyTo: ({ uri }, path) => copyOut(nearestFile(uri), fileAt(path)),
 
   /** For a file too large to hold in memory. */
   async open({ uri }) {

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef } from 'react';
 
-import ErrorBoundary from '../components/app/ErrorBoundary';
 import TabBar from '../components/app/TabBar';
 import { useActions, useRead } from '../context/WorkbenchContext';
 import CasesScreen from '../screens/CasesScreen';
 import InsightsScreen from '../screens/InsightsScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import { ROUTES } from '../constants/routes';
+import ScreenBoundary from './ScreenBoundary';
 
 const Tabs = createBottomTabNavigator();
 const AFTER_FIRST_LIST_MS = 200;
@@ -38,7 +38,7 @@ export default function HomeTabs({ navigation }) {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ route, children }) => <ScreenBoundary name={route.name}>{children}</ScreenBoundary>}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name={ROUTES.cases} component={CasesScreen} options={{ icon: 'folder' }} />

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import ErrorBoundary from '../components/app/ErrorBoundary';
 import { UnsavedProvider, useLeaveGuard } from '../components/ui';
+import ScreenBoundary from './ScreenBoundary';
 
 /** Covers the header's arrow, Android's back button and the swipe on iOS alike. */
 function AskBeforeLeaving() {
@@ -14,13 +14,13 @@ function AskBeforeLeaving() {
 }
 
 /** Wraps every screen: unsaved text is asked about, and a rendering error leaves a way back. */
-export default function ScreenGuard({ navigation, children }) {
+export default function ScreenGuard({ navigation, route, children }) {
   return (
-    <ErrorBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
+    <ScreenBoundary name={route.name} onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
       <UnsavedProvider>
         <AskBeforeLeaving />
         {children}
       </UnsavedProvider>
-    </ErrorBoundary>
+    </ScreenBoundary>
   );
 }

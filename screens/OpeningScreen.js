@@ -10,10 +10,12 @@ export default function OpeningScreen() {
   const { open } = useActions();
   if (phase === 'opening')
     return <ActivityIndicator aria-label="Opening" size="large" color={colors.bar} style={{ flex: 1 }} />;
+  const title =
+    openError.code === 'other_tab' ? 'The app is open in another tab.' : 'Your cases could not be opened.';
   return (
     <Page title="Your data">
       <PageBody footer={<Button look="main" label="Try again" onPress={open} />}>
-        <EmptyState icon="lock-outline" title="Your cases could not be opened." text={explain(openError)} />
+        <EmptyState icon="lock-outline" title={title} text={explain(openError)} />
       </PageBody>
     </Page>
   );

@@ -1,6 +1,7 @@
 import { createStore, delMany, keys, promisifyRequest, set } from 'idb-keyval';
 import { groupBy } from '../utils/lists';
 import { partsOf } from './keys';
+import { claimStorage } from './oneTab.web';
 
 // In a browser AsyncStorage is localStorage, which fills at about 5 MB: several hundred cases.
 const store = createStore('dispute-records', 'records');
@@ -15,7 +16,8 @@ async function entriesSpanning(table, wanted) {
 }
 
 export const keyValue = {
-  keys: () => keys(store),
+  /** Opening the records starts here, so a tab that is refused reads and writes nothing. */
+  keys: () => claimStorage().then(() => keys(store)),
   /** One request for each type of record, since a request for each key is several times slower. */
   getMany: (wanted) =>
     store('readonly', async (table) => {

@@ -28,6 +28,7 @@ export const colors = {
   noteInk: '#2E567E',
   noteWash: '#EDF3FB',
   noteEdge: '#C8D8EB',
+  pen: '#000000',
   shade: 'rgba(168, 119, 58, 0.08)',
   scrim: 'rgba(0, 0, 0, 0.45)',
 };

@@ -10,6 +10,10 @@ export default class ErrorBoundary extends Component {
     return { hasFailed: true };
   }
 
+  componentDidCatch(error) {
+    this.props.onError?.(error);
+  }
+
   render() {
     const { onLeave, children } = this.props;
     if (!this.state.hasFailed) return children;

@@ -25,6 +25,7 @@ function Sheet({ title, message, choices, cancelLabel = 'Cancel', answer }) {
         style={[styles.scrim, { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg }]}
       >
         <ScrollView
+          key={title}
           style={styles.sheet}
           contentContainerStyle={styles.content}
           onAccessibilityEscape={() => answer(undefined)}

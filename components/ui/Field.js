@@ -8,6 +8,7 @@ import { lengthOf } from '../../utils/text';
 import { readText } from '../../utils/forms';
 import Copy from './Copy';
 import Labelled, { boxStyle } from './Labelled';
+import { forgetTap } from './secondTap';
 
 const COUNTER_FROM = 0.8;
 
@@ -50,7 +51,10 @@ export default function Field({
           aria-label={name}
           aria-invalid={Boolean(problem)}
           value={value}
-          onChangeText={onChange}
+          onChangeText={(text) => {
+            forgetTap();
+            onChange(text);
+          }}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);

@@ -1,10 +1,14 @@
 import NativeSlider from '@react-native-community/slider';
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { colors } from '../../theme/colors';
 import { corners, targets } from '../../theme/spacing';
+import { acceptsTap } from './secondTap';
 
 const THUMB = 28;
+// VoiceOver does not adjust a view whose role is "slider".
+const ROLE = Platform.OS === 'web' ? { role: 'slider' } : { accessibilityRole: 'adjustable' };
 const SPOKEN_STEPS = { increment: 5, decrement: -5 };
 const KEY_STEPS = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1, PageUp: 10, PageDown: -10 };
 
@@ -13,12 +17,14 @@ const KEY_STEPS = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1, Pag
  * here so that the mark and the thumb share one scale on every platform.
  */
 export default function Slider({ label, value, onChange, mark }) {
+  const isMeant = useRef(true);
+  const slideTo = (next) => isMeant.current && next !== value && onChange(next);
   const step = (by) => by && onChange(Math.min(100, Math.max(0, value + by)));
   return (
     <View
       accessible
       tabIndex={0}
-      role="slider"
+      {...ROLE}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
@@ -26,6 +32,7 @@ export default function Slider({ label, value, onChange, mark }) {
       aria-valuetext={`${value}%`}
       accessibilityActions={Object.keys(SPOKEN_STEPS).map((name) => ({ name }))}
       onAccessibilityAction={({ nativeEvent }) => step(SPOKEN_STEPS[nativeEvent.actionName])}
+      onStartShouldSetResponderCapture={(event) => void (isMeant.current = acceptsTap(event, label))}
       onKeyDown={({ key }) => step(KEY_STEPS[key])}
       style={styles.slider}
     >
@@ -40,7 +47,7 @@ export default function Slider({ label, value, onChange, mark }) {
           maximumValue={100}
           step={1}
           tapToSeek
-          onValueChange={(next) => Math.round(next) !== value && onChange(Math.round(next))}
+          onValueChange={(next) => slideTo(Math.round(next))}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor="transparent"

@@ -25,5 +25,6 @@ export { default as Slider } from './Slider';
 export { default as Stat } from './Stat';
 export { default as Toggle } from './Toggle';
 export { default as Touch } from './Touch';
+export { default as Zoomable } from './Zoomable';
 export { UnsavedProvider, useLeaveGuard, useUnsaved } from './unsaved';
 export { useAnnouncement } from './useAnnouncement';

@@ -7,11 +7,12 @@ const Unsaved = createContext({ mark() {}, hasUnsaved: false, confirmLeave: asyn
 /** Knows whether anything typed on a screen is still unsaved. */
 export function UnsavedProvider({ children }) {
   const dialog = useDialog();
-  const [owners] = useState(() => new Set());
+  const [owners] = useState(() => new Map());
   const [hasUnsaved, setHasUnsaved] = useState(false);
   const mark = useCallback(
-    (owner, isUnsaved) => {
-      owners[isUnsaved ? 'add' : 'delete'](owner);
+    (owner, question) => {
+      if (question) owners.set(owner, question);
+      else owners.delete(owner);
       setHasUnsaved(owners.size > 0);
     },
     [owners],
@@ -22,7 +23,7 @@ export function UnsavedProvider({ children }) {
       hasUnsaved,
       confirmLeave: async () =>
         owners.size === 0 ||
-        dialog.confirmLoss('Discard', 'Discard what you typed?', 'It has not been saved.', 'Keep editing'),
+        dialog.confirmLoss('Discard', [...owners.values()][0], 'It has not been saved.', 'Keep editing'),
     }),
     [mark, hasUnsaved, owners, dialog],
   );
@@ -30,15 +31,15 @@ export function UnsavedProvider({ children }) {
 }
 
 /** Returns a function that withdraws the claim at once, for a form that saves and leaves in one step. */
-export function useUnsaved(isUnsaved) {
+export function useUnsaved(isUnsaved, question = 'Discard what you typed?') {
   const { mark } = useContext(Unsaved);
   const owner = useId();
   useEffect(() => {
     if (!isUnsaved) return undefined;
-    mark(owner, true);
-    return () => mark(owner, false);
-  }, [mark, owner, isUnsaved]);
-  return () => mark(owner, false);
+    mark(owner, question);
+    return () => mark(owner, null);
+  }, [mark, owner, isUnsaved, question]);
+  return () => mark(owner, null);
 }
 
 export const useLeaveGuard = () => useContext(Unsaved);

@@ -24,10 +24,17 @@ export function createBillingService({ cache, isOnline, clock }) {
   const plansNow = () =>
     PLANS.map((plan) => ({ ...plan, trialEligible: plan.trialDays > 0 && cache.read().productId === null }));
 
+  /** Judged by the purchase and its end alone, so that a clock that was wrong for a day costs nothing. */
+  const checked = (entitlement) => ({
+    ...entitlement,
+    isPro: hasPro({ ...entitlement, isPro: entitlement.productId !== null }, clock()),
+    checkedAt: clock().toISOString(),
+  });
+
   function remember(entitlement) {
-    const checked = { ...entitlement, isPro: hasPro(entitlement, clock()), checkedAt: clock().toISOString() };
-    cache.write(checked);
-    return checked;
+    const current = checked(entitlement);
+    cache.write(current);
+    return current;
   }
 
   return {
@@ -46,8 +53,6 @@ export function createBillingService({ cache, isOnline, clock }) {
       await reachStore();
       return remember(cache.read());
     },
-    async getEntitlement() {
-      return { ...cache.read(), isPro: hasPro(cache.read(), clock()) };
-    },
+    getEntitlement: async () => checked(cache.read()),
   };
 }

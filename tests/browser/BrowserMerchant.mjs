@@ -7,6 +7,19 @@ import { Merchant, nameLike } from '../support/Merchant.mjs';
 
 export const PATIENCE = Number(process.env.PATIENCE ?? 120_000);
 
+/** Runs in the page. Dates each click a person's pause after the last, so that no test has to wait one out. */
+function paceClicks() {
+  if (window.pace) return;
+  window.pace = { now: 0, pause: 1000 };
+  const date = (event) => Object.defineProperty(event, 'timeStamp', { value: window.pace.now });
+  const start = (event) => {
+    window.pace.now += window.pace.pause;
+    date(event);
+  };
+  ['mousedown', 'touchstart'].forEach((type) => window.addEventListener(type, start, true));
+  window.addEventListener('click', date, true);
+}
+
 export class BrowserMerchant extends Merchant {
   patience = PATIENCE;
   pageErrors = [];
@@ -22,7 +35,23 @@ export class BrowserMerchant extends Merchant {
   control = (role, name, state) => this.page.getByRole(role, { name: nameLike(name), ...state });
   field = (name) => this.page.getByLabel(name, { exact: true }).filter({ visible: true });
 
-  press = (name, role) => this.control(role, name).last().click();
+  async press(name, role) {
+    await (this.isPaced ??= this.page.addInitScript(paceClicks).then(() => this.page.evaluate(paceClicks)));
+    await this.control(role, name).last().click();
+  }
+
+  /** Taps a button, and 150 ms later by the page's clock the same place, once `hasArrived` is true. */
+  async doubleTap(name, hasArrived = () => true, across = 0.5) {
+    const { x, y, width, height } = await this.control('button', name).last().boundingBox();
+    const click = () => this.page.mouse.click(x + width * across, y + height / 2);
+    const pauseFor = (pause) => this.page.evaluate((ms) => (window.pace.pause = ms), pause);
+    await click();
+    await this.until(hasArrived);
+    await pauseFor(150);
+    await click();
+    await pauseFor(1000);
+  }
+
   fill = (name, text) => this.field(name).fill(text);
   setDate = (name, day) => this.fill(name, day);
 

@@ -39,15 +39,21 @@ export class PhoneMerchant extends Merchant {
     await this.launch(keepsProcess ? this.store : undefined);
   }
 
-  async press(name, role, times = 1) {
+  /** A press without a `touch` has no place, like a screen reader's, and so is never part of a double tap. */
+  async press(name, role, times = 1, touch) {
     await this.until(() => this.offers(name, role), `the ${role} ${name}`);
     const control = controls(name, role).at(-1);
     // Not awaited: a press that opens a dialog ends only when the dialog is answered.
-    await act(async () => Array.from({ length: times }, () => void fireEvent.press(control)));
+    await act(async () =>
+      Array.from({ length: times }, () => void fireEvent.press(control, touch && { nativeEvent: touch })),
+    );
     await this.pause();
   }
 
   doubleTap = (name) => this.press(name, 'button', 2);
+
+  /** Taps a button at a place on the screen and at a time in milliseconds. */
+  tapAt = (name, [pageX, pageY], timestamp) => this.press(name, 'button', 1, { pageX, pageY, timestamp });
 
   async fill(name, text) {
     await this.until(() => screen.queryByLabelText(name), `the field ${name}`);
