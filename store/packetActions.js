@@ -1,7 +1,7 @@
 import { packetAccess } from '../services/billing/limits';
 import { isInPacket } from '../services/evidence/ordering';
 import { pathIn, preparedPaths } from '../services/evidence/paths';
-import { packetNames } from '../services/packet/contents';
+import { packetNames } from '../services/packet/names';
 import { planPacket } from '../services/packet/plan';
 import { progressOf } from '../services/checklist/checklist';
 import { Problem } from '../utils/problem';
@@ -9,6 +9,9 @@ import { buildPacket } from '../pipeline/packet/buildPacket';
 import { CASE_PARTS } from '../records';
 import { joining } from './joining';
 import { prepareAgain } from '../pipeline/evidence/prepareFile';
+
+const lastVersionOf = ({ dispute, packets }) =>
+  Math.max(dispute.lastPacketVersion, packets.at(-1)?.version ?? 0);
 
 export function createPacketActions(core, jobs) {
   const { records, device, read, now, dossierOf, save, settingsChange } = core;
@@ -50,12 +53,13 @@ export function createPacketActions(core, jobs) {
     await device.files.write(uploadPath, uploadCopy.bytes);
     job.check();
 
-    const { packets } = dossierOf(caseId);
+    const { dispute, packets } = dossierOf(caseId);
+    const version = lastVersionOf({ dispute, packets }) + 1;
     const { total, done } = progressOf(dossier.items);
     const packet = {
       id,
       caseId,
-      version: (packets.at(-1)?.version ?? 0) + 1,
+      version,
       filePath,
       pageCount: review.pageCount,
       uploadPath,
@@ -84,9 +88,12 @@ export function createPacketActions(core, jobs) {
     openPacket: withCopy(device.sharing.openPdf),
     sharePacket: withCopy(device.sharing.sharePdf),
     deletePacket(caseId, id) {
-      save(caseId, { packets: dossierOf(caseId).packets.filter((packet) => packet.id !== id) }, [
-        jobs.markChange(caseId),
-      ]);
+      const dossier = dossierOf(caseId);
+      const parts = {
+        case: { ...dossier.dispute, lastPacketVersion: lastVersionOf(dossier) },
+        packets: dossier.packets.filter((packet) => packet.id !== id),
+      };
+      save(caseId, parts, [jobs.markChange(caseId)]);
       return jobs.sweep();
     },
   };

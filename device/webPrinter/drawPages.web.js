@@ -1,20 +1,28 @@
 import {
   beginText,
+  concatTransformationMatrix,
+  drawObject,
   endMarkedContent,
   endText,
-  grayscale,
   PDFDocument,
   PDFHexString,
   PDFName,
   PDFOperator,
   PDFOperatorNames,
+  popGraphicsState,
+  pushGraphicsState,
+  rgb,
+  setFillingColor,
   setFontAndSize,
   setTextMatrix,
   setTextRenderingMode,
   showText,
-  StandardFonts,
   TextRenderingMode,
 } from '@cantoo/pdf-lib';
+
+import { embedFace } from '../../utils/pdfFace';
+import { pdfImageOf } from '../../utils/pdfImage';
+import FACES from './faces.json';
 
 const BASELINE_OF_BOX = 0.81;
 const PIXELS_A_POINT = 4;
@@ -27,14 +35,14 @@ const bytesOfDataUri = (uri) => {
 };
 
 /** Stretched to its box, so the layout holds even where the browser had no font with Helvetica's widths. */
-function textOperators(text, { size, width }, { font, key }, { x, y }, mode) {
-  const natural = [...text].reduce((total, letter) => total + font.widthOfTextAtSize(letter, size), 0);
+function textOperators(text, { size, width, color }, face, { x, y }, mode) {
   return [
     beginText(),
-    setFontAndSize(key, size),
+    setFillingColor(rgb(...color)),
+    setFontAndSize(face.key, size),
     setTextRenderingMode(mode),
-    setTextMatrix(width / natural, 0, 0, 1, x, y),
-    showText(font.encodeText(text)),
+    setTextMatrix(width / face.widthOf(text, size), 0, 0, 1, x, y),
+    showText(face.encode(text)),
     endText(),
   ];
 }
@@ -52,10 +60,10 @@ async function pictureOfWord({ text, size, isBold, family, width, height, isRigh
   return (await canvas.convertToBlob()).arrayBuffer();
 }
 
-/** A word that Helvetica lacks becomes a picture, over unseen text that keeps it searchable. */
+/** A word that the face lacks becomes a picture, over unseen text that keeps it searchable. */
 async function drawWord(page, word, box, face) {
   const origin = { x: box.x, y: box.y + word.height * (1 - BASELINE_OF_BOX) };
-  if (!word.isRightToLeft && [...word.text].every((letter) => face.letters.has(letter.codePointAt(0)))) {
+  if (!word.isRightToLeft && face.has(word.text)) {
     page.pushOperators(...textOperators(word.text, word, face, origin, TextRenderingMode.Fill));
     return;
   }
@@ -75,16 +83,30 @@ async function drawWord(page, word, box, face) {
   );
 }
 
+/** A PNG is always one of the page engine's, whose data a PDF takes as it is. */
+async function drawImage(page, source, { x, y, width, height }) {
+  const { context } = page.doc;
+  const bytes = bytesOfDataUri(source);
+  if (source.startsWith('data:image/jpeg')) {
+    page.drawImage(await page.doc.embedJpg(bytes), { x, y, width, height });
+    return;
+  }
+  const { dictionary, stream } = pdfImageOf(bytes);
+  page.pushOperators(
+    pushGraphicsState(),
+    concatTransformationMatrix(width, 0, 0, height, x, y),
+    drawObject(page.node.newXObject('Image', context.register(context.stream(stream, dictionary)))),
+    popGraphicsState(),
+  );
+}
+
 export async function drawPages(marks, { width, height, margins }) {
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  const faces = [StandardFonts.Helvetica, StandardFonts.HelveticaBold].map((name) => {
-    const font = pdf.embedStandardFont(name);
-    return { font, key: PDFName.of(name), letters: new Set(font.getCharacterSet()) };
-  });
+  const faces = FACES.map((face) => ({ ...embedFace(pdf.context, face), key: PDFName.of(face.name) }));
   for (const mark of marks) {
     while (pdf.getPageCount() <= mark.page) {
       const { node } = pdf.addPage([width, height]);
-      faces.forEach(({ key, font }) => node.setFontDictionary(key, font.ref));
+      faces.forEach(({ key, ref }) => node.setFontDictionary(key, ref));
     }
     const page = pdf.getPage(mark.page);
     const box = {
@@ -94,12 +116,8 @@ export async function drawPages(marks, { width, height, margins }) {
       height: mark.height,
     };
     if (mark.kind === 'word') await drawWord(page, mark, box, faces[Number(mark.isBold)]);
-    if (mark.kind === 'rule')
-      page.drawRectangle({ ...box, height: mark.thickness, color: grayscale(mark.gray) });
-    if (mark.kind === 'image') {
-      page.drawImage(await pdf.embedJpg(bytesOfDataUri(mark.source)), box);
-      page.drawRectangle({ ...box, borderWidth: 0.5, borderColor: grayscale(0.5) });
-    }
+    if (mark.kind === 'fill') page.drawRectangle({ ...box, color: rgb(...mark.color) });
+    if (mark.kind === 'image') await drawImage(page, mark.source, box);
   }
   return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
 }

@@ -38,26 +38,57 @@ function piecesOfWord(range, node, start, word) {
 const runsRightToLeft = (text, { direction }) =>
   /[\p{L}\p{N}]/u.test(text) ? RIGHT_TO_LEFT.test(text) : direction === 'rtl';
 
+const numbersIn = (color) => color.match(/[\d.]+/g).map(Number);
+const channelsOf = (color) =>
+  numbersIn(color)
+    .slice(0, 3)
+    .map((channel) => channel / 255);
+
 function wordsIn(node, style) {
   const range = node.ownerDocument.createRange();
   const font = {
     size: parseFloat(style.fontSize) * POINTS_A_PIXEL,
     isBold: style.fontWeight >= 600,
     family: style.fontFamily,
+    color: channelsOf(style.color),
   };
   return [...node.data.matchAll(/\S+/g)]
     .flatMap((match) => piecesOfWord(range, node, match.index, match[0]))
     .map((piece) => ({ ...piece, ...font, kind: 'word', isRightToLeft: runsRightToLeft(piece.text, style) }));
 }
 
+/** An element's ground and borders. One that runs over a page break has a box on each page. */
+function fillsOf(element, style) {
+  const thicknessOf = (side) => parseFloat(style[`border${side}Width`]);
+  return [...element.getClientRects()].flatMap(({ left, top, width, height }, index, boxes) => {
+    const whole = { left, top, width, height };
+    const edges = {
+      Top: index === 0 && { height: thicknessOf('Top') },
+      Bottom: index === boxes.length - 1 && {
+        top: top + height - thicknessOf('Bottom'),
+        height: thicknessOf('Bottom'),
+      },
+      Left: { width: thicknessOf('Left') },
+      Right: { left: left + width - thicknessOf('Right'), width: thicknessOf('Right') },
+    };
+    return [
+      [whole, style.backgroundColor],
+      ...Object.entries(edges)
+        .filter(([side, edge]) => edge && thicknessOf(side))
+        .map(([side, edge]) => [{ ...whole, ...edge }, style[`border${side}Color`]]),
+    ]
+      .filter(([, color]) => numbersIn(color)[3] !== 0)
+      .map(([rect, color]) => ({ kind: 'fill', rect, color: channelsOf(color) }));
+  });
+}
+
 function marksOf(element) {
   const style = element.ownerDocument.defaultView.getComputedStyle(element);
-  const rect = [...element.getClientRects()].at(-1);
-  if (element.tagName === 'IMG') return [{ kind: 'image', rect, source: element.src }];
-  const thickness = parseFloat(style.borderBottomWidth) * POINTS_A_PIXEL;
-  const gray = Number(/\d+/.exec(style.borderBottomColor)[0]) / 255;
   return [
-    ...(thickness ? [{ kind: 'rule', rect, thickness, gray }] : []),
+    ...(element.tagName === 'IMG'
+      ? [{ kind: 'image', rect: element.getBoundingClientRect(), source: element.getAttribute('src') }]
+      : []),
+    ...fillsOf(element, style),
     ...[...element.childNodes].flatMap((child) =>
       child.nodeType === Node.TEXT_NODE ? wordsIn(child, style) : marksOf(child),
     ),
@@ -66,7 +97,7 @@ function marksOf(element) {
 
 /**
  * Lays HTML out in a hidden frame with no scripts, as CSS columns of the page's size, so one column is one page.
- * Returns its words, rules and images, each with a page and a box in points from that page's inner corner.
+ * Returns its words, fills and images, each with a page and a box in points from that page's inner corner.
  */
 export async function layOut(html, { inner }) {
   const frame = await openFrame(html);
