@@ -4,6 +4,7 @@ import { declareList } from './declare';
 import { entitlementRecord } from './entitlement';
 import { evidenceItem } from './evidenceItem';
 import { heldFile } from './heldFile';
+import { loggedError } from './loggedError';
 import { outcomeRecord } from './outcome';
 import { packetRecord } from './packet';
 import { pickRecord } from './pick';
@@ -22,6 +23,7 @@ export const RECORD_TYPES = {
   entitlement: entitlementRecord,
   inbox: declareList(heldFile),
   pick: pickRecord,
+  errors: declareList(loggedError),
 };
 
 /** The types that belong to a case, beside the case itself. Together they make its dossier. */

@@ -9,6 +9,7 @@ import { createExportActions } from './exportActions';
 import { createFileJobs } from '../pipeline/fileJobs';
 import { createInboxActions } from './inboxActions';
 import { createIntake } from '../pipeline/evidence/intake';
+import { createErrorLogActions } from './errorLogActions';
 import { createPacketActions } from './packetActions';
 import { createPickActions } from './pickActions';
 import { createPlanActions } from './planActions';
@@ -25,6 +26,7 @@ export function createStore({ records, device, clock, createBilling }) {
   const { pickEvidence, resumeInterruptedPick, forgetPick } = createPickActions(core, jobs, intake);
   const { collectArrivals, ...inbox } = createInboxActions(core, jobs, intake);
   const cases = createCaseActions(core, jobs);
+  const { refreshEntitlement, ...plan } = createPlanActions(core, createBilling);
   const packets = createPacketActions(core, jobs);
 
   const collectWaitingFiles = () => Promise.allSettled([resumeInterruptedPick(), collectArrivals()]);
@@ -47,13 +49,16 @@ export function createStore({ records, device, clock, createBilling }) {
       return;
     }
     setSession({ phase: 'ready' });
+    refreshEntitlement();
     await tidyUp();
   }
 
   /** Deadlines and the plan are read against the clock, so they are refreshed whenever the app is seen again. */
   function wake() {
     setSession({ today: toDay(clock()) });
-    return read.session().phase === 'ready' ? collectWaitingFiles() : undefined;
+    if (read.session().phase !== 'ready') return undefined;
+    refreshEntitlement();
+    return collectWaitingFiles();
   }
 
   const actions = {
@@ -63,9 +68,10 @@ export function createStore({ records, device, clock, createBilling }) {
     ...createChecklistActions(core),
     ...createTimelineActions(core),
     ...createEvidenceActions(core, jobs),
+    ...createErrorLogActions(core),
     ...createExportActions(core, jobs),
     ...createRestoreActions(core, jobs),
-    ...createPlanActions(core, createBilling),
+    ...plan,
     ...createSampleActions(core, jobs, { ...cases, ...packets, ...intake }),
     pickEvidence,
     open,

@@ -60,6 +60,7 @@ export function createExportActions({ records, device, read, now, settingsChange
       entitlement: read.entitlement(),
       byType: records.all,
       inbox: read.inbox(),
+      errors: records.get('errors') ?? [],
       names: present.map(({ path, name }) => [path, name]),
       missing: stored.filter(({ size }) => size === null).map(({ path }) => path),
       unreadable: records.unreadableValues(),
