@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
+import { startCommand } from './startCommand.mjs';
 import { expo, installPackages } from './tools.mjs';
 
 const { values } = parseArgs({
@@ -16,9 +17,10 @@ const address = Object.values(networkInterfaces())
   .flat()
   .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
 const phoneSteps = values.phone
-  ? `open exp://${address}:${values.port} in Expo Go for SDK 57, on the same Wi-Fi`
+  ? `open exp://${address}:${values.port} in Expo Go for SDK 57 (expo.dev/go), on the same Wi-Fi.\n               An iPhone also needs \`npx expo login\` here, with the account that Expo Go uses.`
   : 'run `npm start -- --phone`, which opens this server to your network, then open the address that it prints in Expo Go';
 
 console.log(`\nIn a browser:  http://localhost:${values.port}\nOn a phone:    ${phoneSteps}\n`);
 
-expo(['start', '--web', '--port', values.port, values.phone ? '--lan' : '--localhost'], { BROWSER: 'none' });
+const { args, env } = startCommand(values);
+expo(args, env);

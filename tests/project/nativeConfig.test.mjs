@@ -5,6 +5,8 @@ import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, sym
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
+import configPlugins from 'expo/config-plugins.js';
+import { startCommand } from '../../scripts/startCommand.mjs';
 import { EXPO_ENV, ROOT } from '../../scripts/tools.mjs';
 
 const copy = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
@@ -74,5 +76,60 @@ test('both platforms take PDFs and images from the share sheet, and neither take
       .match(/(?<=ActivationSupports)\w+/g)
       .sort(),
     ['FileWithMaxCount', 'ImageWithMaxCount'],
+  );
+});
+
+test('iOS starts in a scene, as builds made with Xcode 27 must', () => {
+  assert.match(read('ios/DisputeWorkspace/Info.plist'), /UIApplicationSceneManifest.*SceneDelegate/s);
+});
+
+test('Android forgets an old share before the library reads it, when the app is reopened', () => {
+  assert.match(
+    read('android/app/src/main/java/app/disputeworkspace/mobile/MainActivity.kt'),
+    /savedInstanceState != null.*LAUNCHED_FROM_HISTORY.*ACTION_SEND.*= \S+ACTION_MAIN.*super\.onCreate/s,
+  );
+});
+
+test('neither platform mirrors the English layout', () => {
+  assert.match(read('android/app/src/main/res/values/strings.xml'), /supportsRTL"[^>]*>false</);
+  assert.match(read('ios/DisputeWorkspace/Info.plist'), /supportsRTL<\/key>\s*<false/);
+});
+
+test('the stores find build numbers, an encryption declaration and a privacy manifest in each executable', () => {
+  const { ios, android } = JSON.parse(read('app.json')).expo;
+  assert.match(read('android/app/build.gradle'), new RegExp(`versionCode ${android.versionCode}\\b`));
+  const plist = read('ios/DisputeWorkspace/Info.plist');
+  assert.match(plist, new RegExp(`CFBundleVersion</key>\\s*<string>${ios.buildNumber}<`));
+  assert.match(plist, /ITSAppUsesNonExemptEncryption<\/key>\s*<false/);
+
+  const { objects } = configPlugins.IOSConfig.XcodeUtils.getPbxproj(copy).hash.project;
+  const manifestsOf = ({ buildPhases }) =>
+    buildPhases
+      .flatMap(({ value }) => objects.PBXResourcesBuildPhase[value]?.files ?? [])
+      .map(({ value }) =>
+        objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path.replaceAll('"', ''),
+      )
+      .filter((file) => file.endsWith('.xcprivacy'));
+  const manifests = Object.values(objects.PBXNativeTarget)
+    .filter(({ isa }) => isa)
+    .map(manifestsOf);
+  assert.deepEqual(manifests, [
+    ['DisputeWorkspace/PrivacyInfo.xcprivacy'],
+    ['expo-sharing-extension/PrivacyInfo.xcprivacy'],
+  ]);
+  for (const [file] of manifests) assert.match(read('ios', file), /UserDefaults.*1C8F\.1/s);
+});
+
+test('the server is offline and on this computer alone, unless it is started for a phone', () => {
+  const modeOf = (phone) => {
+    const { args, env } = startCommand({ port: '8081', phone });
+    return [args.at(-1), { ...EXPO_ENV, ...env }.EXPO_OFFLINE];
+  };
+  assert.deepEqual(
+    [modeOf(false), modeOf(true)],
+    [
+      ['--localhost', '1'],
+      ['--lan', '0'],
+    ],
   );
 });
