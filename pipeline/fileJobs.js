@@ -1,4 +1,4 @@
-import { INBOX, pathsInUse } from '../services/evidence/paths';
+import { INBOX, isInUse } from '../services/evidence/paths';
 import { Problem } from '../utils/problem';
 import { CASE_PARTS } from '../records';
 
@@ -16,11 +16,18 @@ export function createFileJobs({ records, device: { files }, read, setSession })
   const marks = () => records.get('sweep') ?? [];
   const markChange = (folder) => ['sweep', null, [...marks(), folder]];
 
-  /** The paths to keep, or null when an unreadable record means that nothing may be removed. */
-  function pathsToKeep(folder) {
-    if (folder === INBOX) return records.isUnreadable('inbox') ? null : read.inbox().map(({ path }) => path);
-    if (read.hasUnknownFiles(folder)) return null;
-    return pathsInUse(records.get('evidence', folder) ?? [], records.get('packets', folder) ?? []);
+  /** Nothing is removed from a folder whose records cannot be read. */
+  async function sweepFolder(folder) {
+    if (folder === INBOX ? records.isUnreadable('inbox') : read.hasUnknownFiles(folder)) return;
+    const listOf = (type) => records.get(type, folder) ?? [];
+    // Asked afresh for each path, since screens make working copies while a sweep runs.
+    const isKept = (path) =>
+      folder === INBOX
+        ? read.inbox().some((held) => held.path === path)
+        : isInUse(path, listOf('evidence'), listOf('packets'));
+    const paths = await files.list(folder);
+    if (!paths.some(isKept)) return files.removeFolder(folder);
+    for (const path of paths) if (!isKept(path)) await files.remove(path);
   }
 
   async function sweep() {
@@ -29,10 +36,7 @@ export function createFileJobs({ records, device: { files }, read, setSession })
     for (const folder of new Set(marked)) {
       await records.load(CASE_PARTS, folder);
       if (await records.flush()) return;
-      const kept = pathsToKeep(folder);
-      if (kept?.length === 0) await files.removeFolder(folder);
-      else if (kept)
-        for (const path of await files.list(folder)) if (!kept.includes(path)) await files.remove(path);
+      await sweepFolder(folder);
     }
     const later = marks().slice(marked.length);
     records.put([['sweep', null, later.length ? later : null]]);
@@ -49,19 +53,17 @@ export function createFileJobs({ records, device: { files }, read, setSession })
   const sweepQuietly = () => sweep().catch(() => {});
 
   function createJob(folders) {
-    let isCancelled = false;
-    let stop;
-    const stopped = new Promise((resolve) => (stop = resolve));
+    const controller = new AbortController();
+    const { signal } = controller;
+    const stopped = new Promise((resolve) => signal.addEventListener('abort', resolve));
     const check = () => {
-      if (isCancelled) throw cancelled();
+      if (signal.aborted) throw cancelled();
     };
     return {
       folders,
       check,
-      cancel() {
-        isCancelled = true;
-        stop();
-      },
+      signal,
+      cancel: () => controller.abort(),
       report(label, fraction) {
         check();
         setSession({ job: { caseId: folders[0], label, fraction } });

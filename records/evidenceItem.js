@@ -1,9 +1,26 @@
 import { declareRecord } from './declare';
-import { flag, id, instant, list, oneOf, orNull, path, requiredText, shape, text, whole } from './fields';
+import {
+  decimal,
+  flag,
+  id,
+  instant,
+  list,
+  oneOf,
+  orNull,
+  path,
+  requiredText,
+  shape,
+  text,
+  whole,
+} from './fields';
+import { markFields } from './marks';
 
 export const MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic'];
 export const LOOK_KEYS = ['screenshot', 'page', 'object'];
 
+const box = shape({ x: decimal(), y: decimal(), width: decimal(), height: decimal() });
+
+/** A file and what the merchant chose for it. Its pictures are a cache, which no field names. */
 export const evidenceItem = declareRecord('file', {
   managed: {
     id: id(),
@@ -13,14 +30,23 @@ export const evidenceItem = declareRecord('file', {
     relativePath: path(),
     sortIndex: whole(0),
     addedAt: instant(),
-    prepared: shape({ stem: path() }),
+    pageCount: whole(1),
+    /** The text that the original was typeset from, if it was pasted. */
+    textPath: path(''),
+    /** Regions that never print, in fractions of the upright page before any rotation. */
+    leftOut: list(shape({ page: whole(), box })),
+    ...markFields,
+    prepared: orNull(shape({ stem: path() })),
   },
   editable: {
     fileName: requiredText(120),
-    caption: text(120),
+    /** "What it shows", in the merchant's own words. */
+    caption: text(160),
     included: flag(true),
     rotation: oneOf([0, 90, 180, 270], 0),
+    /** Null leaves it to be judged from the content. */
     look: orNull(oneOf(LOOK_KEYS)),
+    /** Null is every page. */
     chosenPages: orNull(list(whole())),
     omittedParts: list(whole()),
   },

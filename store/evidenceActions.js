@@ -1,14 +1,28 @@
 import { evidenceItem } from '../records/evidenceItem';
 import { linked, unlinked } from '../services/checklist/checklist';
-import { movedTo, renumbered } from '../services/evidence/ordering';
+import { withPage, withPart } from '../services/evidence/choices';
+import { movedTo, orderedBy, renumbered } from '../services/evidence/ordering';
 import { replaceById, without } from '../utils/lists';
 import { checkOriginalExists, prepareAgain } from '../pipeline/evidence/prepareFile';
+import { workingCopiesOf } from '../pipeline/evidence/workingCopies';
 
 export function createEvidenceActions(core, jobs) {
   const { device, dossierOf, save } = core;
   const withFile = (caseId, id, change) => replaceById(dossierOf(caseId).evidence, id, change);
+  const copies = workingCopiesOf(core);
 
   return {
+    exhibitPage: copies.pageOf,
+    exhibitPages: copies.pagesOf,
+    exhibitFacts: copies.factsOf,
+    exhibitView: copies.viewOf,
+    pastedTextOf: async (file) => new TextDecoder().decode(await device.files.read(file.textPath)),
+    choosePage: (caseId, id, page, isChosen) =>
+      save(caseId, { evidence: withFile(caseId, id, (file) => withPage(file, page, isChosen)) }),
+    choosePart: (caseId, id, part, isKept) =>
+      save(caseId, { evidence: withFile(caseId, id, (file) => withPart(file, part, isKept)) }),
+    orderEvidence: (caseId, ids) => save(caseId, { evidence: orderedBy(dossierOf(caseId).evidence, ids) }),
+
     updateEvidence: (caseId, id, changes) =>
       save(caseId, {
         evidence: withFile(caseId, id, (file) => ({ ...file, ...evidenceItem.allow(changes) })),

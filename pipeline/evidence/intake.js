@@ -66,6 +66,7 @@ export function createIntake({ device, now, dossierOf, save, setSession }) {
     const file = evidenceItem.create({
       ...original,
       ...preparation,
+      pageCount: preparation.prepared.pageCount ?? 1,
       fileName: clip(name, EVIDENCE_LIMITS.fileName),
       caption: item?.label ?? '',
       included: !(item && guidanceFor(item).forMerchant),

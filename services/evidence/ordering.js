@@ -1,3 +1,5 @@
+import { printsAnything } from './choices';
+
 /** A to Z, then AA, AB and so on. */
 export const letterAt = (index) =>
   (index >= 26 ? letterAt(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
@@ -15,7 +17,14 @@ export function movedTo(evidence, id, index) {
   ]);
 }
 
-export const isInPacket = (file) => file.included && file.omittedParts.length < file.prepared.parts.length;
+/** The named files first, in that order, and then the rest as they were. */
+export const orderedBy = (evidence, ids) =>
+  renumbered([
+    ...[...new Set(ids)].flatMap((id) => evidence.filter((file) => file.id === id)),
+    ...evidence.filter((file) => !ids.includes(file.id)),
+  ]);
+
+export const isInPacket = (file) => file.included && printsAnything(file);
 
 /** Exhibit letters by file id. Files left out of the packet take none. */
 export const lettersOf = (evidence) =>

@@ -1,0 +1,23 @@
+import MurmurHash3 from 'imurmurhash';
+
+import { marksOn, printedPagesOf } from './choices';
+
+// Raise this when the page engine draws differently, and every working copy is made again.
+const DRAWING = 1;
+
+/** Two hashes, so that no two sets of choices share a key by chance. */
+export function keyOf(value) {
+  const text = JSON.stringify([DRAWING, value]);
+  return [1, 2].map((seed) => new MurmurHash3(text, seed).result().toString(36).padStart(7, '0')).join('');
+}
+
+/** What the page engine is asked, for each way in which a page is drawn. A working copy is keyed by all of it. */
+export const REQUESTS = {
+  printed: (file, page) => ({ page, rotation: file.rotation, look: file.look, marks: marksOn(file, page) }),
+  marked: (file, page) => ({ page, rotation: file.rotation, marks: { ...marksOn(file, page), leftOut: [] } }),
+  plain: (_, page) => ({ page }),
+};
+
+/** Changes exactly when the file's pictures in a packet would. */
+export const printKeyOf = (file) =>
+  keyOf([file.relativePath, printedPagesOf(file).map((page) => REQUESTS.printed(file, page))]);
