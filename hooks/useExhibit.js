@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useActions } from '../context/WorkbenchContext';
 import { printedPagesOf } from '../services/evidence/choices';
@@ -10,15 +10,15 @@ import { copyStem, factsPath } from '../services/evidence/paths';
  */
 function useCopy(key, load) {
   const [settled, setSettled] = useState({});
-  const start = useEffectEvent(load);
   useEffect(() => {
     const controller = new AbortController();
     const settle = (result) => !controller.signal.aborted && setSettled({ key, ...result });
-    start(controller.signal).then(
+    load(controller.signal).then(
       (value) => settle({ value }),
       (error) => error.code !== 'cancelled' && settle({ error }),
     );
     return () => controller.abort();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for all that `load` reads
   }, [key]);
   return settled.key === key ? settled : { previous: settled.value };
 }
