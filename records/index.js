@@ -10,6 +10,7 @@ import { packetRecord } from './packet';
 import { pickRecord } from './pick';
 import { settingsRecord } from './settings';
 import { timelineEvent } from './timelineEvent';
+import { unfinishedImport } from './unfinishedImport';
 
 /** What each type of key holds. */
 export const RECORD_TYPES = {
@@ -23,6 +24,7 @@ export const RECORD_TYPES = {
   entitlement: entitlementRecord,
   inbox: declareList(heldFile),
   pick: pickRecord,
+  unfinishedImport,
   errors: declareList(loggedError),
 };
 

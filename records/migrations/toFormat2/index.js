@@ -1,3 +1,4 @@
 import { upgradeCase } from './case';
+import { upgradeEvidence } from './evidence';
 
-export const TO_FORMAT_2 = { case: upgradeCase };
+export const TO_FORMAT_2 = { case: upgradeCase, evidence: upgradeEvidence };
