@@ -15,8 +15,9 @@ const mark = shape({
   box,
   /** A cover that the app put on a card number. */
   isCard: optional(flag()),
-  /** The words inside an outline, as the merchant confirmed them. */
+  /** The words inside an outline, as the merchant confirmed them, and where they are. */
   quote: optional(text(QUOTE_LIMIT)),
+  quoted: optional(list(box)),
 });
 
 /** What must outlast a page's reading, which is only a working copy. */

@@ -15,6 +15,8 @@ const passesLuhn = (digits) =>
     10 ===
   0;
 
+export const isCardNumber = (digits) => CARD.test(digits) && passesLuhn(digits);
+
 /** Also finds a number that has an expiry date or an order number right beside it. */
 export function hasCardNumber(text) {
   const runs = plainDigits(text).match(/\d+(?:[ .-]\d+)*/g) ?? [];
@@ -22,9 +24,7 @@ export function hasCardNumber(text) {
     const groups = run.split(/\D/);
     return groups.some((_, start) => {
       let digits = '';
-      return groups
-        .slice(start, start + MOST_GROUPS)
-        .some((group) => CARD.test((digits += group)) && passesLuhn(digits));
+      return groups.slice(start, start + MOST_GROUPS).some((group) => isCardNumber((digits += group)));
     });
   });
 }

@@ -1,0 +1,46 @@
+import { allPagesOf, sourceOf } from '../../services/evidence/choices';
+import { checkSize, EXTENSIONS, identify } from '../../services/evidence/fileTypes';
+import { pathIn } from '../../services/evidence/paths';
+import { readingFrom } from '../../services/reading/recording';
+import { inTurns } from '../../utils/inTurns';
+import { Problem } from '../../utils/problem';
+import { AT_ONCE } from '../evidence/workingCopies';
+
+const MOST_NOTICE_PAGES = 3;
+// A scanned page may still carry a stamp or a page number as text.
+const LEAST_LINES = 3;
+
+/** Hands `onPage` the reading of every page for a search, or null. Scans are slow to read, so they come last. */
+export async function readForSearch(engine, file, { signal, onPage }) {
+  const { rotation } = file;
+  const readPages = (pages, ocr) =>
+    inTurns(pages, ocr ? 2 : AT_ONCE, async (page) => {
+      const found = await engine.read(sourceOf(file), { page, rotation, ocr }, { signal }).catch(() => null);
+      if (signal.aborted) throw new Problem('Cancelled.', 'cancelled');
+      if (!ocr && !(found?.lines.length >= LEAST_LINES)) return [page];
+      onPage(page, found && readingFrom(found, rotation));
+      return [];
+    });
+  const scans = await readPages(allPagesOf(file), false);
+  await readPages(scans.flat(), true);
+}
+
+/** The text of a picked picture or PDF. Its copy goes in `folder`, which no record names and so is swept. */
+export async function readPicked({ files, engine, newId }, job, folder, picked) {
+  const size = await files.incoming.sizeOf(picked);
+  if (size === null) throw new Problem('It did not reach the app. Try choosing it again.');
+  checkSize(size);
+  const bytes = await files.incoming.read(picked);
+  const mimeType = identify(bytes);
+  const source = { path: pathIn(folder, `${newId()}.${EXTENSIONS[mimeType]}`), mimeType };
+  const { signal } = job;
+  await files.write(source.path, bytes);
+  try {
+    const { pageCount } = await engine.inspect(source, { signal });
+    const pages = allPagesOf({ pageCount }).slice(0, MOST_NOTICE_PAGES);
+    const readings = await Promise.all(pages.map((page) => engine.read(source, { page }, { signal })));
+    return readings.flatMap(({ lines }) => lines.map(({ text }) => text)).join('\n');
+  } finally {
+    await engine.close(source.path);
+  }
+}

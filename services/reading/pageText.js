@@ -1,0 +1,110 @@
+import {
+  boxBetween,
+  bottomOf,
+  intersection,
+  rightOf,
+  turnBox,
+  union,
+  unturnBox,
+  WHOLE,
+} from '../../utils/boxes';
+import { groupBy, sum } from '../../utils/lists';
+import { plainDigits } from '../../utils/numbers';
+
+// A reading is { rotation, lines: [{ words: [{ text, box, confidence }] }] }. Here its words become one
+// text to search, and a span of that text, { start, end }, leads back to places on the page.
+
+const ABOVE_AND_BELOW = 0.16;
+const BESIDE = 0.35;
+const NARROW_SIGNS = /[.,:;'|()[\]-]/;
+
+const known = new WeakMap();
+
+/** The words carry their place in the text, and their box as the page is shown. */
+export function pageTextOf(reading) {
+  if (known.has(reading)) return known.get(reading);
+  let text = '';
+  const words = reading.lines.flatMap((line, lineIndex) =>
+    line.words.map((word, index) => {
+      const start = text.length;
+      const plain = /^[!-~]+$/.test(word.text) ? word.text : plainDigits(word.text);
+      text += plain + (index === line.words.length - 1 ? '\n' : ' ');
+      const box = turnBox(word.box, reading.rotation);
+      return { ...word, box, start, end: start + plain.length, lineIndex };
+    }),
+  );
+  const pageText = { text, words, rotation: reading.rotation };
+  known.set(reading, pageText);
+  return pageText;
+}
+
+export function wordsIn({ words }, { start, end }) {
+  let [first, after] = [0, words.length];
+  while (first < after) {
+    const middle = (first + after) >> 1;
+    if (words[middle].end > start) after = middle;
+    else first = middle + 1;
+  }
+  while (words[after]?.start < end) after += 1;
+  return words.slice(first, after);
+}
+
+export const spanOf = (match, part = match[0]) => {
+  const start = match.index + match[0].lastIndexOf(part);
+  return { start, end: start + part.length };
+};
+
+export const isGuessed = (pageText, span) => wordsIn(pageText, span).some(({ confidence }) => confidence < 1);
+
+const byLine = (words) => [...groupBy(words, ({ lineIndex }) => lineIndex).values()];
+
+function surround(words, rotation, right) {
+  const box = union(words.map((word) => word.box));
+  const height = Math.max(...words.map((word) => word.box.height));
+  const letter =
+    sum(words, (word) => word.box.width) /
+    Math.max(
+      1,
+      sum(words, ({ text }) => text.length),
+    );
+  const padded = boxBetween(
+    box.x - letter * BESIDE,
+    box.y - height * ABOVE_AND_BELOW,
+    right ?? rightOf(box) + letter * BESIDE,
+    bottomOf(box) + height * ABOVE_AND_BELOW,
+  );
+  return unturnBox(intersection(padded, WHOLE) ?? box, rotation);
+}
+
+/** One box a line around some words, with room for the edges of their letters. */
+export const boxesAround = ({ rotation }, words) => byLine(words).map((line) => surround(line, rotation));
+
+/** The same for a span that may stop inside a word, where the place is judged from the letters' widths. */
+export function boxesUpTo(pageText, span) {
+  const lines = byLine(wordsIn(pageText, span));
+  const last = lines.at(-1).at(-1);
+  const widthOf = (start, end) =>
+    sum([...pageText.text.slice(start, end)], (sign) => (NARROW_SIGNS.test(sign) ? 0.7 : 1));
+  const share = widthOf(last.start, span.end) / widthOf(last.start, last.end);
+  const right = share < 1 ? last.box.x + last.box.width * share : undefined;
+  return lines.map((line) => surround(line, pageText.rotation, line.includes(last) ? right : undefined));
+}
+
+/** The strip through the middle of a word. A mark on the line above or below does not reach it. */
+export const heartOf = ({ rotation }, { box }) =>
+  unturnBox({ ...box, y: box.y + box.height * 0.4, height: box.height * 0.2 }, rotation);
+
+/** Some words with what a mark and a list need of them. */
+export const passageOf = (pageText, words) => ({
+  text: words.map(({ text }) => text).join(' '),
+  boxes: boxesAround(pageText, words),
+  hearts: words.map((word) => heartOf(pageText, word)),
+});
+
+export const passageAt = (pageText, span) => passageOf(pageText, wordsIn(pageText, span));
+
+/** The page's lines, leaving out specks that were taken for punctuation. */
+export const linesOf = (pageText) =>
+  byLine(pageText.words)
+    .map((words) => passageOf(pageText, words))
+    .filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
