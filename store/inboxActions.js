@@ -1,35 +1,32 @@
-import { EXTENSIONS, identify } from '../services/evidence/fileTypes';
-import { INBOX, pathIn } from '../services/evidence/paths';
-import { without } from '../utils/lists';
-import { explain } from '../utils/problem';
+import { held, picked, takeIn } from '../pipeline/evidence/arrivals';
+import { importBatch } from '../pipeline/evidence/batch';
 import { CASE_PARTS } from '../records';
+import { INBOX, pathIn } from '../services/evidence/paths';
+import { explain } from '../utils/problem';
 
 /** Files shared into the app are held in the inbox until the merchant picks their case. */
-export function createInboxActions(
-  { records, device, read, setSession },
-  jobs,
-  { addFile, takeEach, readIncoming, discardAll },
-) {
+export function createInboxActions(core, jobs, { stageFile, commitFile }) {
+  const { records, device, read, setSession } = core;
   const { files } = device;
   let collecting = Promise.resolve();
-
-  async function hold(job, source) {
-    const bytes = await readIncoming(source);
-    const path = pathIn(INBOX, `${device.newId()}.${EXTENSIONS[identify(bytes)]}`);
-    await files.write(path, bytes);
-    job.check();
-    records.put([['inbox', null, [...read.inbox(), { path, name: source.name }]]]);
-  }
 
   /** A cancelled share is let go, or it would come back the next time the app is seen. */
   async function holdAll(sources) {
     try {
-      await jobs.run([INBOX], (job) => takeEach(job, sources, (source) => hold(job, source)));
+      await importBatch(core, jobs, {
+        folders: [INBOX],
+        arrivals: sources.map((source) => picked(files, source)),
+        stage: (_, arrival) => takeIn(files, arrival, pathIn(INBOX, device.newId())),
+        commit: ({ relativePath }, { name }, changes) =>
+          records.put([['inbox', null, [...read.inbox(), { path: relativePath, name }]], ...changes]),
+      });
     } catch (error) {
       if (error.code !== 'cancelled') throw error;
     }
-    await discardAll(sources);
+    await Promise.allSettled(sources.map(files.incoming.discard));
   }
+
+  const release = ({ path }) => ['inbox', null, read.inbox().filter((file) => file.path !== path)];
 
   const report = (error) =>
     setSession({ notAdded: { folder: INBOX, refused: [{ name: 'Shared files', cause: explain(error) }] } });
@@ -42,15 +39,12 @@ export function createInboxActions(
     /** A held file that the case refuses stays held. */
     async fileInbox(caseId) {
       await records.load(CASE_PARTS, caseId);
-      const add = (job, held) =>
-        addFile(
-          job,
-          { caseId },
-          held.name,
-          () => files.read(held.path),
-          () => [['inbox', null, without(read.inbox(), held)]],
-        );
-      await jobs.run([caseId, INBOX], (job) => takeEach(job, read.inbox(), (held) => add(job, held)));
+      await importBatch(core, jobs, {
+        folders: [caseId, INBOX],
+        arrivals: read.inbox().map((file) => held(files, file)),
+        stage: (job, arrival) => stageFile(job, caseId, arrival),
+        commit: (file, arrival, changes) => commitFile(file, [], [release(arrival), ...changes]),
+      });
     },
 
     discardInbox() {

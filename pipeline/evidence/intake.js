@@ -1,86 +1,64 @@
 import { evidenceItem } from '../../records/evidenceItem';
 import { linked } from '../../services/checklist/checklist';
-import { guidanceFor } from '../../services/checklist/guidance';
-import {
-  checkRoom,
-  checkSize,
-  EVIDENCE_LIMITS,
-  EXTENSIONS,
-  identify,
-} from '../../services/evidence/fileTypes';
+import { checkRoom, EVIDENCE_LIMITS } from '../../services/evidence/fileTypes';
+import { withPrivateFilesOut } from '../../services/evidence/links';
 import { pathIn } from '../../services/evidence/paths';
 import { replaceById } from '../../utils/lists';
-import { explain, Problem } from '../../utils/problem';
 import { clip } from '../../utils/text';
+import { made, takeIn } from './arrivals';
 import { prepareFile } from './prepareFile';
 
-/** The steps by which a picked, shared or sample file becomes evidence. */
-export function createIntake({ device, now, dossierOf, save, setSession }) {
+/** The steps by which a picked, shared, pasted or sample file becomes evidence. Each runs within a job. */
+export function createIntake(core) {
+  const { device, now, dossierOf, save } = core;
   const { files } = device;
 
-  async function readIncoming(source) {
-    const size = await files.incoming.sizeOf(source);
-    if (size === null) throw new Problem('It did not reach the app. Try adding it again.');
-    checkSize(size);
-    return files.incoming.read(source);
-  }
-
-  /** Takes each file in turn. One that fails is reported by name and cause, and the rest go on. */
-  async function takeEach(job, sources, take) {
-    const refused = [];
-    setSession({ notAdded: null });
-    for (const [index, source] of sources.entries()) {
-      job.report(`Adding file ${index + 1} of ${sources.length}`, index / sources.length);
-      try {
-        await take(source);
-      } catch (error) {
-        if (error.code === 'cancelled') throw error;
-        refused.push({ name: source.name, cause: explain(error) });
-      }
-    }
-    if (refused.length) setSession({ notAdded: { folder: job.folders[0], refused } });
-  }
-
-  async function addFile(job, { caseId, itemIds = [], picker }, name, readBytes, otherChanges = () => []) {
-    checkRoom(dossierOf(caseId).evidence.length);
-    const bytes = await readBytes();
-    const mimeType = identify(bytes);
+  /** Copies a file in and draws its first page, which shows that it can be drawn. Resolves to its unsaved record. */
+  async function stageFile(job, caseId, arrival, { text, fields } = {}) {
     const id = device.newId();
-    const relativePath = pathIn(caseId, `${id}.${EXTENSIONS[mimeType]}`);
-    const original = {
+    const stem = pathIn(caseId, id);
+    const file = evidenceItem.create({
+      ...(await takeIn(files, arrival, stem)),
       id,
       caseId,
-      mimeType,
-      relativePath,
-      byteSize: bytes.length,
-      rotation: 0,
-      chosenPages: null,
-      omittedParts: [],
-    };
-    await files.write(relativePath, bytes);
-    const preparation = await prepareFile(original, device, job, picker);
-    job.check();
-
-    const { evidence, items } = dossierOf(caseId);
-    const item = items.find((candidate) => candidate.id === itemIds[0]);
-    const file = evidenceItem.create({
-      ...original,
-      ...preparation,
-      pageCount: preparation.prepared.pageCount ?? 1,
-      fileName: clip(name, EVIDENCE_LIMITS.fileName),
-      caption: item?.label ?? '',
-      included: !(item && guidanceFor(item).forMerchant),
-      sortIndex: evidence.length,
+      fileName: clip(arrival.name, EVIDENCE_LIMITS.fileName),
+      textPath: text === undefined ? '' : `${stem}.txt`,
       addedAt: now(),
+      ...fields,
     });
-    const checklist = itemIds.reduce(
-      (list, itemId) => replaceById(list, itemId, (each) => linked(each, id)),
-      items,
-    );
-    save(caseId, { evidence: [...evidence, file], ...(item && { checklist }) }, otherChanges());
+    if (file.textPath) await files.write(file.textPath, new TextEncoder().encode(text));
+    const preparation = await prepareFile(file, device, job);
+    const pageCount = preparation.prepared.pageCount ?? 1;
+    job.check();
+    return { ...file, ...preparation, pageCount };
   }
 
-  const discardAll = (sources) => Promise.allSettled(sources.map(files.incoming.discard));
+  /** Saves a file's record as the case's last, linked to these checklist items. */
+  function commitFile(file, itemIds = [], otherChanges = []) {
+    const { evidence, items } = dossierOf(file.caseId);
+    checkRoom(evidence.length);
+    const isLinked = items.some(({ id }) => itemIds.includes(id));
+    const checklist = items.map((item) => (itemIds.includes(item.id) ? linked(item, file.id) : item));
+    const all = withPrivateFilesOut([...evidence, { ...file, sortIndex: evidence.length }], checklist);
+    save(file.caseId, { evidence: all, ...(isLinked && { checklist }) }, otherChanges);
+    return all.at(-1);
+  }
 
-  return { readIncoming, takeEach, addFile, discardAll };
+  /** For a file that the app makes itself. `extras` may hold the `text` that it was set from, and other `fields`. */
+  async function addFile(job, { caseId, itemIds }, name, readBytes, extras) {
+    checkRoom(dossierOf(caseId).evidence.length);
+    return commitFile(await stageFile(job, caseId, made(files, name, await readBytes()), extras), itemIds);
+  }
+
+  /** Gives an exhibit a new original. Marks and page choices pointed at the old one, so they go. */
+  async function replaceFile(job, caseId, id, bytes, extras) {
+    const fresh = await stageFile(job, caseId, made(files, '', bytes), extras);
+    const renew = ({ fileName, caption, included, sortIndex, addedAt }) => ({
+      ...fresh,
+      ...{ id, fileName, caption, included, sortIndex, addedAt },
+    });
+    save(caseId, { evidence: replaceById(dossierOf(caseId).evidence, id, renew) });
+  }
+
+  return { stageFile, commitFile, addFile, replaceFile };
 }

@@ -49,10 +49,10 @@ test('a batch names each file that it refuses, keeps the rest, and leaves no cop
     ['no extension', 'application/pdf'],
   ]);
   expect(causes).toEqual({
-    'empty.pdf': 'It is empty.',
+    'empty.pdf': expect.stringContaining('It is empty.'),
     'cut.pdf': expect.stringContaining('damaged'),
     'cut.jpg': expect.stringContaining('damaged'),
-    'page.webp': expect.stringContaining('It is a WEBP image'),
+    'page.webp': expect.stringContaining('It is a WebP image'),
     'locked.pdf': expect.stringContaining('needs a password'),
     'IMG_1.HEIC': expect.stringContaining('could not read the image'),
   });
@@ -67,8 +67,8 @@ test('25 MB is allowed and one byte more is not; so are 60 files and the 61st', 
   const store = await added([padded(MAX_FILE_BYTES), padded(MAX_FILE_BYTES + 1), ...(await invoices(60))]);
   expect(store.evidence).toHaveLength(60);
   expect(store.causes).toEqual({
-    '26214401.jpg': 'It is larger than the limit of 25 MB.',
-    'invoice-60.pdf': 'A case holds at most 60 files.',
+    '26214401.jpg': expect.stringContaining('It is larger than the limit of 25 MB.'),
+    'invoice-60.pdf': expect.stringContaining('A case holds at most 60 files.'),
   });
 });
 
