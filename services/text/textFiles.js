@@ -1,7 +1,7 @@
 import { Problem } from '../../utils/problem';
 import { plural } from '../../utils/words';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '../evidence/fileTypes';
-import { tidied, TEXT_LIMIT, TOO_LONG } from './pastedText';
+import { isTooLong, TEXT_LIMIT, tidied, TOO_LONG } from './pastedText';
 
 // No encoding takes more for one character.
 const MOST_BYTES_A_CHARACTER = 4;
@@ -38,6 +38,6 @@ export function offeredText(name, read) {
     throw new Problem('Its content is not plain text. Open it, copy the text and use Paste text.');
   const text = tidied(isEmailFile(name) ? emailText(read) : read.text);
   if (!text) throw new Problem('It is empty.');
-  if (text.length > TEXT_LIMIT) throw new Problem(TOO_LONG);
+  if (isTooLong(text)) throw new Problem(TOO_LONG);
   return text;
 }
