@@ -9,6 +9,7 @@ export const ROUTES = {
   event: 'EventEditor',
   evidenceFile: 'EvidenceFile',
   viewer: 'ImageViewer',
+  reuseFile: 'ReuseFile',
   markUp: 'MarkUp',
   pasteText: 'PasteText',
   packet: 'Packet',

@@ -10,6 +10,7 @@ import { createFileJobs } from '../pipeline/fileJobs';
 import { createInboxActions } from './inboxActions';
 import { createIntake } from '../pipeline/evidence/intake';
 import { createErrorLogActions } from './errorLogActions';
+import { createNotAddedActions } from './notAddedActions';
 import { createPacketActions } from './packetActions';
 import { createPickActions } from './pickActions';
 import { createPlanActions } from './planActions';
@@ -25,6 +26,7 @@ export function createStore({ records, device, clock, createBilling }) {
   const intake = createIntake(core);
   const { pickEvidence, resumeInterruptedPick, forgetPick } = createPickActions(core, jobs, intake);
   const { collectArrivals, ...inbox } = createInboxActions(core, jobs, intake);
+  const { dismissNotAdded, reportUnfinishedImport } = createNotAddedActions(core);
   const cases = createCaseActions(core, jobs);
   const { refreshEntitlement, ...plan } = createPlanActions(core, createBilling);
   const packets = createPacketActions(core, jobs);
@@ -48,6 +50,7 @@ export function createStore({ records, device, clock, createBilling }) {
       setSession({ phase: 'failed', openError });
       return;
     }
+    reportUnfinishedImport();
     setSession({ phase: 'ready' });
     refreshEntitlement();
     await tidyUp();
@@ -67,7 +70,7 @@ export function createStore({ records, device, clock, createBilling }) {
     ...inbox,
     ...createChecklistActions(core),
     ...createTimelineActions(core),
-    ...createEvidenceActions(core, jobs),
+    ...createEvidenceActions(core, jobs, intake),
     ...createErrorLogActions(core),
     ...createExportActions(core, jobs),
     ...createRestoreActions(core, jobs),
@@ -81,7 +84,7 @@ export function createStore({ records, device, clock, createBilling }) {
     copyText: device.copyText,
     openSystemSettings: device.openSettings,
     cancelJob: jobs.cancel,
-    dismissNotAdded: (folder) => read.session().notAdded?.folder === folder && setSession({ notAdded: null }),
+    dismissNotAdded,
     retrySave: () => records.flush().then(jobs.sweep),
     updateSettings: (changes) =>
       records.put([settingsChange({ ...read.settings(), ...settingsRecord.allow(changes) })]),

@@ -26,10 +26,11 @@ const numbered = (index, digits) => String(index + 1).padStart(digits, '0');
 function filesOfCase({ dispute, evidence, packets }, position) {
   const folder = `cases/${numbered(position, 4)} ${safeName(dispute.title)}`;
   return [
-    ...evidence.map(({ relativePath, fileName, mimeType }, index) => [
-      relativePath,
-      `${folder}/evidence/${numbered(index, 2)} ${safeName(fileName.replace(/\.\w{3,4}$/, ''))}.${EXTENSIONS[mimeType]}`,
-    ]),
+    ...evidence.flatMap(({ relativePath, textPath, fileName, mimeType }, index) => {
+      const name = `${numbered(index, 2)} ${safeName(fileName.replace(/\.\w{3,4}$/, ''))}`;
+      const original = [relativePath, `${folder}/evidence/${name}.${EXTENSIONS[mimeType]}`];
+      return textPath ? [original, [textPath, `${folder}/texts/${name}.txt`]] : [original];
+    }),
     ...packets.flatMap(({ version, filePath, uploadPath }) => [
       [filePath, `${folder}/packets/v${version} review draft.pdf`],
       [uploadPath, `${folder}/packets/v${version} upload copy.pdf`],
