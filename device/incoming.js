@@ -39,6 +39,9 @@ export const incoming = {
   readStart: async ({ uri }, length) => readAt(await localFile(uri), 0, length),
   copyTo: ({ uri }, path) => copyOut(nearestFile(uri), fileAt(path)),
 
+  /** An address that native code can read in ranges. */
+  uriOf: async ({ uri }) => (await localFile(uri)).uri,
+
   /** For a file too large to hold in memory. */
   async open({ uri }) {
     const file = await localFile(uri);

@@ -60,16 +60,17 @@ test('a shared link is never fetched, and does not cost the files beside it', as
 
 test('a second share that arrives during the first is kept too, and a cancelled one does not return', async () => {
   const [first, second] = [await paper('First'), await paper('Second')];
-  const write = jest.fn(device.files.write).mockImplementationOnce((...values) => {
+  const copyTo = jest.fn(device.files.incoming.copyTo).mockImplementationOnce((...values) => {
     phone.sharedIn = [second];
-    return device.files.write(...values);
+    return device.files.incoming.copyTo(...values);
   });
-  const { actions, read } = await storeWithCase({}, { device: { files: { ...device.files, write } } });
+  const files = { ...device.files, incoming: { ...device.files.incoming, copyTo } };
+  const { actions, read } = await storeWithCase({}, { device: { files } });
   phone.sharedIn = [first];
   await Promise.all([actions.wake(), actions.wake()]);
 
   phone.sharedIn = [await paper('Third')];
-  write.mockImplementationOnce(async () => actions.cancelJob());
+  copyTo.mockImplementationOnce(async () => actions.cancelJob());
   await Promise.all([actions.wake(), actions.wake()]);
   expect(read.inbox().map(({ name }) => name)).toEqual(['First.pdf', 'Second.pdf']);
 });
