@@ -20,6 +20,7 @@ import StatementScreen from '../screens/StatementScreen';
 import { colors } from '../theme/colors';
 import HomeTabs from './HomeTabs';
 import { ROUTES } from '../constants/routes';
+import PasteTextScreen from '../screens/PasteTextScreen';
 import ScreenGuard from './ScreenGuard';
 
 const Stack = createNativeStackNavigator();
@@ -38,6 +39,7 @@ const APP_SCREENS = {
   [ROUTES.viewer]: ImageViewerScreen,
   [ROUTES.packet]: PacketScreen,
   [ROUTES.statement]: StatementScreen,
+  [ROUTES.pasteText]: PasteTextScreen,
   [ROUTES.inbox]: InboxScreen,
   [ROUTES.deleteAll]: DeleteAllScreen,
   [ROUTES.paywall]: PaywallScreen,

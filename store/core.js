@@ -14,7 +14,14 @@ export function createCore({ records, device, clock }) {
   const listeners = new Set();
   const notify = () => listeners.forEach((listener) => listener());
   records.subscribe(notify);
-  let session = { phase: 'opening', openError: null, today: toDay(clock()), job: null, notAdded: null };
+  let session = {
+    phase: 'opening',
+    openError: null,
+    today: toDay(clock()),
+    job: null,
+    notAdded: null,
+    readings: {},
+  };
   let lastDossier = {};
 
   const defaults = settingsRecord.create({

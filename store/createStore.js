@@ -9,13 +9,17 @@ import { createExportActions } from './exportActions';
 import { createFileJobs } from '../pipeline/fileJobs';
 import { createInboxActions } from './inboxActions';
 import { createIntake } from '../pipeline/evidence/intake';
+import { createReader } from '../pipeline/reading/reader';
 import { createErrorLogActions } from './errorLogActions';
+import { createMarkActions } from './markActions';
 import { createNotAddedActions } from './notAddedActions';
 import { createPacketActions } from './packetActions';
 import { createPickActions } from './pickActions';
 import { createPlanActions } from './planActions';
+import { createReadingActions } from './readingActions';
 import { createRestoreActions } from './restoreActions';
 import { createSampleActions } from './sampleActions';
+import { createTextActions } from './textActions';
 import { createTimelineActions } from './timelineActions';
 
 /** The app without its screens. Storage, the device, billing and the clock are passed in. */
@@ -29,7 +33,8 @@ export function createStore({ records, device, clock, createBilling }) {
   const { dismissNotAdded, reportUnfinishedImport } = createNotAddedActions(core);
   const cases = createCaseActions(core, jobs);
   const { refreshEntitlement, ...plan } = createPlanActions(core, createBilling);
-  const packets = createPacketActions(core, jobs);
+  const reader = createReader(core, jobs);
+  const packets = createPacketActions(core, jobs, reader);
 
   const collectWaitingFiles = () => Promise.allSettled([resumeInterruptedPick(), collectArrivals()]);
 
@@ -72,6 +77,9 @@ export function createStore({ records, device, clock, createBilling }) {
     ...createTimelineActions(core),
     ...createEvidenceActions(core, jobs, intake),
     ...createErrorLogActions(core),
+    ...createTextActions(core, jobs, intake),
+    ...createMarkActions(core, jobs),
+    ...createReadingActions(core, jobs, reader),
     ...createExportActions(core, jobs),
     ...createRestoreActions(core, jobs),
     ...plan,
