@@ -14,7 +14,7 @@ export function createPageReadings(core, jobs) {
   const shelf = createCopyShelf(core);
   const underWay = new Map();
 
-  const held = () => read.session().readings ?? {};
+  const held = () => read.session().readings;
 
   /** The file as it is stored at this moment, if a reading that was begun for it still fits it. */
   const stillThere = (file) =>
@@ -61,7 +61,10 @@ export function createPageReadings(core, jobs) {
   }
 
   return {
-    isTried: (file, page) => readingPath(file, page) in held() || underWay.has(readingPath(file, page)),
+    isTried(file, page) {
+      const path = readingPath(file, page);
+      return underWay.has(path) || held()[path] === null || (path in held() && isChecked(file, page));
+    },
 
     /** Never rejects for a page that cannot be read: that is noted on its file. */
     readPage(file, page) {

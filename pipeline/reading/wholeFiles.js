@@ -15,8 +15,9 @@ export async function readForSearch(engine, file, { signal, onPage }) {
   const { rotation } = file;
   const readPages = (pages, ocr) =>
     inTurns(pages, ocr ? 2 : AT_ONCE, async (page) => {
+      if (signal.aborted) return [];
       const found = await engine.read(sourceOf(file), { page, rotation, ocr }, { signal }).catch(() => null);
-      if (signal.aborted) throw new Problem('Cancelled.', 'cancelled');
+      if (signal.aborted) return [];
       if (!ocr && !(found?.lines.length >= LEAST_LINES)) return [page];
       onPage(page, found && readingFrom(found, rotation));
       return [];

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import ToolPicker from '../../components/markUp/ToolPicker';
+import { Banner, Button, IconButton, Page, PageFooter, useUnsaved } from '../../components/ui';
+import { useActions } from '../../context/WorkbenchContext';
+import { useExhibitFacts } from '../../hooks/useExhibit';
+import { chosenPagesOf, printedPagesOf } from '../../services/evidence/choices';
+import { reshaped } from '../../services/marks/editing';
+import { colors } from '../../theme/colors';
+import { space } from '../../theme/spacing';
+import { explain } from '../../utils/problem';
+import Canvas from './Canvas';
+import LineList from './LineList';
+import NextStep from './NextStep';
+import PageTurner from './PageTurner';
+import QuoteForm from './QuoteForm';
+import { useMarking } from './useMarking';
+import { usePageFinds } from './usePageFinds';
+import { useScreenReader } from './useScreenReader';
+
+const TALL = 3;
+
+const aspectOf = ({ width, height }, rotation) => (rotation % 180 ? width / height : height / width);
+
+export default function Editor({ dossier, stored, params, onLeave }) {
+  const { saveMarks } = useActions();
+  const [page, setPage] = useState(params.page ?? printedPagesOf(stored)[0] ?? 1);
+  const marking = useMarking(stored, page, params.tool ?? 'cover');
+  const finds = usePageFinds(marking.file, page, dossier);
+  const { value: facts, error } = useExhibitFacts(stored);
+  const hasScreenReader = useScreenReader();
+  const [prefersLines, setPrefersLines] = useState(null);
+  const [quoting, setQuoting] = useState(null);
+  const withdraw = useUnsaved(marking.isChanged, 'Discard your marks?');
+  const showsLines = prefersLines ?? hasScreenReader;
+  const aspect = facts && aspectOf(facts.pages[page - 1], stored.rotation);
+  const turner = <PageTurner pages={chosenPagesOf(stored)} page={page} onTurn={setPage} />;
+
+  function save() {
+    if (marking.isChanged) saveMarks(stored.caseId, stored.id, marking.file.marks);
+    withdraw();
+    onLeave();
+  }
+
+  function endQuoting(quote) {
+    marking.replace(quote ? { ...quoting, quote } : reshaped(quoting, quoting.box));
+    setQuoting(null);
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon={showsLines ? 'image' : 'format-list-bulleted'}
+        label={showsLines ? 'Show the picture' : 'List the lines'}
+        color="inkInverse"
+        onPress={() => setPrefersLines(!showsLines)}
+      />
+      <IconButton
+        icon="undo"
+        label="Undo"
+        color="inkInverse"
+        disabled={!marking.canUndo}
+        onPress={marking.undo}
+      />
+    </>
+  );
+
+  return (
+    <Page
+      title={quoting ? 'Quote' : 'Mark up'}
+      subtitle={stored.pageCount > 1 ? `Page ${page} of ${stored.pageCount}` : stored.fileName}
+      onBack={quoting ? () => setQuoting(null) : onLeave}
+      actions={!quoting && actions}
+    >
+      {quoting && <QuoteForm offered={quoting.quote} onDone={endQuoting} />}
+      {/* Hidden and not removed, so that the picture keeps its zoom and place. */}
+      <View style={quoting ? styles.hidden : styles.fill}>
+        {showsLines && <LineList marking={marking} finds={finds} />}
+        {showsLines && turner}
+        <View style={showsLines ? styles.hidden : styles.fill}>
+          {facts ? (
+            <Canvas key={page} {...{ stored, page, aspect, marking, finds }} bar={turner} />
+          ) : (
+            <View style={styles.waiting}>
+              {error ? (
+                <Banner tone="bad" text={explain(error)} />
+              ) : (
+                <ActivityIndicator color={colors.ink} aria-label="Opening the page" />
+              )}
+            </View>
+          )}
+        </View>
+        <PageFooter>
+          <NextStep marking={marking} finds={finds} isTall={aspect > TALL} onQuote={setQuoting} />
+          <View style={styles.tools}>
+            <ToolPicker value={marking.tool} onChange={marking.chooseTool} />
+            <View style={styles.save}>
+              <Button look="main" label="Save" onPress={save} />
+            </View>
+          </View>
+        </PageFooter>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  waiting: { flex: 1, justifyContent: 'center', padding: space.lg },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  save: { flexGrow: 1 },
+});

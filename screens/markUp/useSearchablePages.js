@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+
+import { useActions } from '../../context/WorkbenchContext';
+
+const SHOW_EVERY_MS = 250;
+
+/** Every page's reading by its number, filling in once `isWanted`. They last only as long as the screen. */
+export function useSearchablePages({ relativePath, mimeType, pageCount, rotation }, isWanted) {
+  const { readForSearch } = useActions();
+  const [readings, setReadings] = useState({});
+  useEffect(() => {
+    if (!isWanted) return undefined;
+    const controller = new AbortController();
+    const found = {};
+    let timer = null;
+    function show() {
+      timer = null;
+      setReadings({ ...found });
+    }
+    function onPage(page, reading) {
+      found[page] = reading;
+      timer ??= setTimeout(show, SHOW_EVERY_MS);
+    }
+    const file = { relativePath, mimeType, pageCount, rotation };
+    readForSearch(file, { signal: controller.signal, onPage });
+    return () => {
+      controller.abort();
+      clearTimeout(timer);
+    };
+  }, [isWanted, readForSearch, relativePath, mimeType, pageCount, rotation]);
+  return readings;
+}
