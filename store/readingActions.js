@@ -3,13 +3,9 @@ import { Problem } from '../utils/problem';
 
 const MOST_NOTICE_FILES = 3;
 
-export function createReadingActions({ device }, jobs, reader) {
+export function createReadingActions({ device }, reader) {
   async function textOf(sources) {
-    const folder = device.newId();
-    const texts = [];
-    await jobs.run([folder], async (job) => {
-      for (const source of sources) texts.push(await readPicked(device, job, folder, source));
-    });
+    const texts = await Promise.all(sources.map((source) => readPicked(device, source)));
     const text = texts.join('\n').trim();
     if (!text)
       throw new Problem('No writing could be read in it. Copy the notice’s text and paste it instead.');

@@ -1,6 +1,5 @@
 import { allPagesOf, sourceOf } from '../../services/evidence/choices';
-import { checkSize, EXTENSIONS, identify } from '../../services/evidence/fileTypes';
-import { pathIn } from '../../services/evidence/paths';
+import { checkSize } from '../../services/evidence/fileTypes';
 import { readingFrom } from '../../services/reading/recording';
 import { inTurns } from '../../utils/inTurns';
 import { Problem } from '../../utils/problem';
@@ -26,22 +25,17 @@ export async function readForSearch(engine, file, { signal, onPage }) {
   await readPages(scans.flat(), true);
 }
 
-/** The text of a picked picture or PDF. Its copy goes in `folder`, which no record names and so is swept. */
-export async function readPicked({ files, engine, newId }, job, folder, picked) {
+/** The text of a picked picture or PDF, of which no copy is made. */
+export async function readPicked({ files, engine }, picked) {
   const size = await files.incoming.sizeOf(picked);
   if (size === null) throw new Problem('It did not reach the app. Try choosing it again.');
   checkSize(size);
-  const bytes = await files.incoming.read(picked);
-  const mimeType = identify(bytes);
-  const source = { path: pathIn(folder, `${newId()}.${EXTENSIONS[mimeType]}`), mimeType };
-  const { signal } = job;
-  await files.write(source.path, bytes);
+  const source = { incoming: picked };
   try {
-    const { pageCount } = await engine.inspect(source, { signal });
-    const pages = allPagesOf({ pageCount }).slice(0, MOST_NOTICE_PAGES);
-    const readings = await Promise.all(pages.map((page) => engine.read(source, { page }, { signal })));
+    const pages = allPagesOf(await engine.inspect(source)).slice(0, MOST_NOTICE_PAGES);
+    const readings = await Promise.all(pages.map((page) => engine.read(source, { page })));
     return readings.flatMap(({ lines }) => lines.map(({ text }) => text)).join('\n');
   } finally {
-    await engine.close(source.path);
+    await engine.close(source);
   }
 }

@@ -35,6 +35,7 @@ export default function Editor({ dossier, stored, params, onLeave }) {
   const withdraw = useUnsaved(marking.isChanged, 'Discard your marks?');
   const showsLines = prefersLines ?? hasScreenReader;
   const aspect = facts && aspectOf(facts.pages[page - 1], stored.rotation);
+  const subtitle = stored.pageCount > 1 ? `Page ${page} of ${stored.pageCount}` : stored.fileName;
   const turner = <PageTurner pages={chosenPagesOf(stored)} page={page} onTurn={setPage} />;
 
   function save() {
@@ -67,41 +68,38 @@ export default function Editor({ dossier, stored, params, onLeave }) {
   );
 
   return (
-    <Page
-      title={quoting ? 'Quote' : 'Mark up'}
-      subtitle={stored.pageCount > 1 ? `Page ${page} of ${stored.pageCount}` : stored.fileName}
-      onBack={quoting ? () => setQuoting(null) : onLeave}
-      actions={!quoting && actions}
-    >
-      {quoting && <QuoteForm offered={quoting.quote} onDone={endQuoting} />}
+    <>
+      {quoting && <QuoteForm offered={quoting.quote} onDone={endQuoting} onCancel={() => setQuoting(null)} />}
       {/* Hidden and not removed, so that the picture keeps its zoom and place. */}
       <View style={quoting ? styles.hidden : styles.fill}>
-        {showsLines && <LineList marking={marking} finds={finds} />}
-        {showsLines && turner}
-        <View style={showsLines ? styles.hidden : styles.fill}>
-          {facts ? (
-            <Canvas key={page} {...{ stored, page, aspect, marking, finds }} bar={turner} />
-          ) : (
-            <View style={styles.waiting}>
-              {error ? (
-                <Banner tone="bad" text={explain(error)} />
-              ) : (
-                <ActivityIndicator color={colors.ink} aria-label="Opening the page" />
-              )}
-            </View>
-          )}
-        </View>
-        <PageFooter>
-          <NextStep marking={marking} finds={finds} isTall={aspect > TALL} onQuote={setQuoting} />
-          <View style={styles.tools}>
-            <ToolPicker value={marking.tool} onChange={marking.chooseTool} />
-            <View style={styles.save}>
-              <Button look="main" label="Save" onPress={save} />
-            </View>
+        <Page title="Mark up" subtitle={subtitle} onBack={onLeave} actions={actions}>
+          {showsLines && <LineList marking={marking} finds={finds} />}
+          {showsLines && turner}
+          <View style={showsLines ? styles.hidden : styles.fill}>
+            {facts ? (
+              <Canvas key={page} {...{ stored, page, aspect, marking, finds }} bar={turner} />
+            ) : (
+              <View style={styles.waiting}>
+                {error ? (
+                  <Banner tone="bad" text={explain(error)} />
+                ) : (
+                  <ActivityIndicator color={colors.ink} aria-label="Opening the page" />
+                )}
+              </View>
+            )}
           </View>
-        </PageFooter>
+          <PageFooter>
+            <NextStep marking={marking} finds={finds} isTall={aspect > TALL} onQuote={setQuoting} />
+            <View style={styles.tools}>
+              <ToolPicker value={marking.tool} onChange={marking.chooseTool} />
+              <View style={styles.save}>
+                <Button look="main" label="Save" onPress={save} />
+              </View>
+            </View>
+          </PageFooter>
+        </Page>
       </View>
-    </Page>
+    </>
   );
 }
 
