@@ -20,6 +20,7 @@ import StatementScreen from '../screens/StatementScreen';
 import { colors } from '../theme/colors';
 import HomeTabs from './HomeTabs';
 import { ROUTES } from '../constants/routes';
+import MarkUpScreen from '../screens/MarkUpScreen';
 import PasteTextScreen from '../screens/PasteTextScreen';
 import ScreenGuard from './ScreenGuard';
 
@@ -40,6 +41,7 @@ const APP_SCREENS = {
   [ROUTES.packet]: PacketScreen,
   [ROUTES.statement]: StatementScreen,
   [ROUTES.pasteText]: PasteTextScreen,
+  [ROUTES.markUp]: MarkUpScreen,
   [ROUTES.inbox]: InboxScreen,
   [ROUTES.deleteAll]: DeleteAllScreen,
   [ROUTES.paywall]: PaywallScreen,

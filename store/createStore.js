@@ -79,7 +79,7 @@ export function createStore({ records, device, clock, createBilling }) {
     ...createErrorLogActions(core),
     ...createTextActions(core, jobs, intake),
     ...createMarkActions(core, jobs),
-    ...createReadingActions(core, jobs, reader),
+    ...createReadingActions(core, reader),
     ...createExportActions(core, jobs),
     ...createRestoreActions(core, jobs),
     ...plan,
