@@ -10,9 +10,12 @@ export const TOO_LONG = `It is over the limit of ${LIMIT_IN_WORDS}. Keep only th
 export const isTooLong = (text) =>
   text.length > TEXT_LIMIT || text.split('\n', LINE_LIMIT + 1).length > LINE_LIMIT;
 
+// A terminal's colour codes, control characters and byte order marks.
+const UNSEEN = /\x1B\[[\d;]{0,20}m|[\0-\x08\x0E-\x1F\x7F\uFEFF]/g;
+
 /** The same text whichever program wrote it: one kind of line end, and nothing that cannot be seen. */
 export function tidied(text) {
-  const lines = text.replace(/[\0-\x08\x0E-\x1F\x7F\uFEFF]/g, '').split(/\r\n|[\r\n\u0085\u2028\u2029\f\v]/);
+  const lines = text.replace(UNSEEN, '').split(/\r\n|[\r\n\u0085\u2028\u2029\f\v]/);
   const hasInk = lines.map((line) => line.trim() !== '');
   return lines.slice(hasInk.indexOf(true), hasInk.lastIndexOf(true) + 1).join('\n');
 }

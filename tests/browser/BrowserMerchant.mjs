@@ -35,10 +35,14 @@ export class BrowserMerchant extends Merchant {
   control = (role, name, state) => this.page.getByRole(role, { name: nameLike(name), ...state });
   field = (name) => this.page.getByLabel(name, { exact: true }).filter({ visible: true });
 
-  async press(name, role) {
+  async click(locator) {
     await (this.isPaced ??= this.page.addInitScript(paceClicks).then(() => this.page.evaluate(paceClicks)));
-    await this.control(role, name).last().click();
+    await locator.last().click();
   }
+
+  press = (name, role) => this.click(this.control(role, name));
+  pressIn = (group, name) =>
+    this.click(this.control('radiogroup', group).getByRole('radio', { name, exact: true }));
 
   /** Taps a button, and 150 ms later by the page's clock the same place, once `hasArrived` is true. */
   async doubleTap(name, hasArrived = () => true, across = 0.5) {

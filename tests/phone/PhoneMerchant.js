@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import App, { createAppStore } from '../../App';
 import { toDate } from '../../utils/dates';
@@ -39,21 +39,23 @@ export class PhoneMerchant extends Merchant {
     await this.launch(keepsProcess ? this.store : undefined);
   }
 
-  /** A press without a `touch` has no place, like a screen reader's, and so is never part of a double tap. */
-  async press(name, role, times = 1, touch) {
+  /** These presses have no place, like a screen reader's, so none is taken for half of a double tap. */
+  async press(name, role, times = 1) {
     await this.until(() => this.offers(name, role), `the ${role} ${name}`);
     const control = controls(name, role).at(-1);
     // Not awaited: a press that opens a dialog ends only when the dialog is answered.
-    await act(async () =>
-      Array.from({ length: times }, () => void fireEvent.press(control, touch && { nativeEvent: touch })),
-    );
+    await act(async () => Array.from({ length: times }, () => void fireEvent.press(control)));
+    await this.pause();
+  }
+
+  async pressIn(group, name) {
+    await this.until(() => screen.queryByLabelText(group), `the group ${group}`);
+    const radio = within(screen.getByLabelText(group)).getByRole('radio', { name });
+    await act(async () => void fireEvent.press(radio));
     await this.pause();
   }
 
   doubleTap = (name) => this.press(name, 'button', 2);
-
-  /** Taps a button at a place on the screen and at a time in milliseconds. */
-  tapAt = (name, [pageX, pageY], timestamp) => this.press(name, 'button', 1, { pageX, pageY, timestamp });
 
   async fill(name, text) {
     await this.until(() => screen.queryByLabelText(name), `the field ${name}`);

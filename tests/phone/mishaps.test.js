@@ -65,16 +65,20 @@ test('double taps make one case, one event, one PDF and one step back', async ()
   expect(await storedKeys('case/')).toHaveLength(1);
 });
 
-test('a screen that cannot be drawn shows a way back', async () => {
+test('a screen that cannot be drawn shows a way back, and is logged without its words', async () => {
   await app.newCases('Bookends');
   jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(figures, 'figuresOf').mockImplementation(() => {
-    throw new Error('a fault in a rule');
+    throw new TypeError('no figures for Bookends');
   });
   await app.tap(/^Bookends/);
   expect(app.shows('This screen could not be shown.')).toBe(true);
   await app.tap('Go back');
   expect(app.offers('New Case')).toBe(true);
+  const log = await AsyncStorage.getItem('errors');
+  expect(JSON.parse(log)).toMatchObject([{ screen: 'CaseDetail', kind: 'TypeError' }]);
+  expect(log).toMatch(/ \d+:\d+/);
+  expect(log).not.toContain('Bookends');
 });
 
 test('a changed verdict and an error are spoken', async () => {
