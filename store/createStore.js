@@ -34,6 +34,7 @@ export function createStore({ records, device, clock, createBilling }) {
   const cases = createCaseActions(core, jobs);
   const { refreshEntitlement, ...plan } = createPlanActions(core, createBilling);
   const reader = createReader(core, jobs);
+  const marks = createMarkActions(core, jobs);
   const packets = createPacketActions(core, jobs, reader);
 
   const collectWaitingFiles = () => Promise.allSettled([resumeInterruptedPick(), collectArrivals()]);
@@ -78,12 +79,18 @@ export function createStore({ records, device, clock, createBilling }) {
     ...createEvidenceActions(core, jobs, intake),
     ...createErrorLogActions(core),
     ...createTextActions(core, jobs, intake),
-    ...createMarkActions(core, jobs),
+    ...marks,
     ...createReadingActions(core, reader),
     ...createExportActions(core, jobs),
     ...createRestoreActions(core, jobs),
     ...plan,
-    ...createSampleActions(core, jobs, { ...cases, ...packets, ...intake }),
+    ...createSampleActions(core, jobs, {
+      ...cases,
+      ...packets,
+      ...intake,
+      ...marks,
+      readPage: reader.readPage,
+    }),
     pickEvidence,
     open,
     wake,
