@@ -6,6 +6,7 @@ import ErrorBoundary from './components/app/ErrorBoundary';
 import { DialogProvider, iconFont } from './components/ui';
 import { WorkbenchProvider } from './context/WorkbenchContext';
 import { device } from './device';
+import { EngineHost } from './device/engine/view';
 import { holdSplash, releaseSplash, useFontsSettled } from './device/launch';
 import RootNavigator from './navigation/RootNavigator';
 import { createBillingService } from './services/billing/BillingService';
@@ -30,10 +31,13 @@ export default function App({ store = processStore }) {
   return (
     <SafeAreaProvider style={styles.window}>
       <StatusBar style="light" />
+      <EngineHost />
       <View style={styles.column}>
         <WorkbenchProvider store={store}>
           <DialogProvider>
-            <ErrorBoundary>{hasFonts && <RootNavigator onShown={releaseSplash} />}</ErrorBoundary>
+            <ErrorBoundary onError={(error) => store.actions.logError(error, 'App')}>
+              {hasFonts && <RootNavigator onShown={releaseSplash} />}
+            </ErrorBoundary>
           </DialogProvider>
         </WorkbenchProvider>
       </View>

@@ -1,5 +1,5 @@
 // Nothing in these depends on the platform, so one preset is enough.
-const IOS_ONLY = ['<rootDir>/(records|services|utils)/', 'tests/store/(interruptions|sequences|room)'];
+const IOS_ONLY = ['<rootDir>/(engine|records|services|utils)/', 'tests/store/(interruptions|sequences|room)'];
 
 function projectFor(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
@@ -13,8 +13,16 @@ function projectFor(platform) {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(image-dimensions|@cantoo|culori|fflate|postal-mime|'),
     ),
-    moduleNameMapper: { '^sharp$': require.resolve('sharp') },
+    moduleNameMapper: {
+      '^sharp$': require.resolve('sharp'),
+      '/engine\\.html$': '<rootDir>/tests/phone/natives/engineAsset.js',
+    },
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  globalSetup: './tests/phone/sharedChromium.mjs',
+  globalTeardown: './tests/phone/stopSharedChromium.mjs',
+  testTimeout: 180_000,
+};

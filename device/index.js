@@ -6,6 +6,7 @@ import { getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 
 import { arrivals } from './arrivals';
+import { engine } from './engine';
 import { files } from './files';
 import { openPicture } from './images';
 import { pickers } from './pickers';
@@ -31,6 +32,7 @@ function onForeground(listener) {
 
 export const device = {
   arrivals,
+  engine,
   files,
   openPicture,
   pickers,

@@ -1,6 +1,7 @@
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const COMMENT = 0xfe;
+const EXIF = 0xe1;
 // JFIF, the colour profile and Adobe's colour transform change how pixels look; other headers only describe them.
 const NEEDED_HEADERS = { 0xe0: 'JFIF', 0xe2: 'ICC_', 0xee: 'Adob' };
 
@@ -51,3 +52,9 @@ export function withoutMetadata(bytes) {
   }
   return result;
 }
+
+/** The TIFF structure inside the EXIF header, if there is one. */
+export const exifOf = (bytes) =>
+  segmentsOf(bytes)
+    .find((segment) => segment[1] === EXIF && String.fromCharCode(...segment.subarray(4, 8)) === 'Exif')
+    ?.subarray(10);

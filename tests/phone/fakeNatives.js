@@ -2,6 +2,12 @@
 // The file system is Expo's own in-memory mock, with Android's content addresses added.
 jest.mock('@react-native-async-storage/async-storage', () => require('./natives/asyncStorage').default);
 jest.mock('expo-file-system', () => require('./natives/fileSystem'));
+jest.mock('expo-file-system/legacy', () => require('./natives/legacyFileSystem'));
+jest.mock('expo-asset', () => ({
+  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///cache/engine.html' }) }) },
+}));
+jest.mock('react-native-webview', () => require('./natives/webView'));
+jest.mock('../../device/engine', () => require('./quickEngine'));
 jest.mock('expo-document-picker', () => require('./natives/pickers'));
 jest.mock('expo-image-picker', () => require('./natives/pickers'));
 jest.mock('expo-image-manipulator', () => require('./natives/imageManipulator'));

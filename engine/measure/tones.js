@@ -1,0 +1,53 @@
+// What is on a picture decides how it is best stored.
+import { greyAt, histogramOf } from './grey';
+
+const VIVID = 40;
+const PATCH = 8;
+const DARKEST_PAPER = 200;
+const FAINTEST_MARK = 18;
+
+/** The share of pixels that are clearly coloured. */
+export function colourShareOf({ data }) {
+  const step = 7 * 4;
+  let coloured = 0;
+  for (let at = 0; at < data.length; at += step) {
+    const [red, green, blue] = [data[at], data[at + 1], data[at + 2]];
+    if (Math.max(red, green, blue) - Math.min(red, green, blue) > VIVID) coloured += 1;
+  }
+  return (coloured * step) / data.length;
+}
+
+/** Whether any patch is wholly a pale tint, on which four greys could lose pale writing. */
+function hasTints({ width, height, data }, white) {
+  let tinted = 0;
+  for (let top = 0; top + PATCH <= height; top += PATCH) {
+    for (let left = 0; left + PATCH <= width; left += PATCH) {
+      let index = 0;
+      for (; index < PATCH * PATCH; index += 1) {
+        const value = data[(top + (index >> 3)) * width + left + (index & 7)];
+        if (value >= white || value < 40) break;
+      }
+      if (index === PATCH * PATCH) tinted += 1;
+    }
+  }
+  return tinted > 8;
+}
+
+/**
+ * A table from each grey to one of a few, with the bits that they need. Plain ink on paper takes four, in which
+ * the palest mark is still darker than the paper. Anything else takes sixteen.
+ */
+export function paletteFor(grey) {
+  const counts = histogramOf(grey, 3);
+  const paper = greyAt(counts, 0.5);
+  const grain = greyAt(counts, 0.85) - paper;
+  const white = paper - Math.max(FAINTEST_MARK, grain * 4);
+  if (paper < DARKEST_PAPER || hasTints(grey, white))
+    return { bits: 4, table: Uint8Array.from(counts, (_, value) => Math.round(value / 17)) };
+  return {
+    bits: 2,
+    table: Uint8Array.from(counts, (_, value) =>
+      value >= white ? 3 : Math.min(2, Math.round((value * 3) / paper)),
+    ),
+  };
+}

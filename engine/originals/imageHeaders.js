@@ -1,0 +1,43 @@
+import { imageDimensionsFromData } from 'image-dimensions';
+
+import { exifOf, isWholeJpeg } from '../../utils/jpeg';
+import { damaged } from '../problems';
+
+const ORIENTATION_TAG = 0x0112;
+const FIRST_SIDEWAYS_ORIENTATION = 5;
+
+const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+function pngChunks(bytes) {
+  const chunks = new Map();
+  for (let at = 8; at + 12 <= bytes.length;) {
+    const end = at + 8 + viewOf(bytes).getUint32(at);
+    chunks.set(String.fromCharCode(...bytes.subarray(at + 4, at + 8)), bytes.subarray(at + 8, end));
+    at = end + 4;
+  }
+  return chunks;
+}
+
+function isSideways(exif) {
+  if (!exif || exif.length < 8) return false;
+  const view = viewOf(exif);
+  const isLittleEndian = exif[0] === 0x49;
+  const start = view.getUint32(4, isLittleEndian);
+  if (start + 2 > exif.length) return false;
+  const end = Math.min(exif.length, start + 2 + 12 * view.getUint16(start, isLittleEndian));
+  for (let at = start + 2; at + 12 <= end; at += 12) {
+    if (view.getUint16(at, isLittleEndian) === ORIENTATION_TAG)
+      return view.getUint16(at + 8, isLittleEndian) >= FIRST_SIDEWAYS_ORIENTATION;
+  }
+  return false;
+}
+
+/** The upright size, without decoding. Decoders draw half of a cut-off file in silence, so its ending is checked. */
+export function uprightSizeOf(bytes) {
+  const { type, width, height } = imageDimensionsFromData(bytes) ?? {};
+  const chunks = type === 'png' && pngChunks(bytes);
+  if (!width || !height || !(chunks ? chunks.has('IEND') : isWholeJpeg(bytes))) throw damaged();
+  return isSideways(chunks ? chunks.get('eXIf') : exifOf(bytes))
+    ? { width: height, height: width }
+    : { width, height };
+}

@@ -1,0 +1,72 @@
+import { fromBase64 } from './base64';
+
+// A job that is nearly done is cheaper to finish than its worker is to replace.
+const CANCEL_GRACE_MS = 300;
+// A worker never gives its WebAssembly memory back, except by ending.
+const IDLE_MS = 20_000;
+
+const payloads = new Map();
+
+/** The page carries its libraries as inert text, and unpacks each when a worker first asks for it. */
+function payload(name) {
+  if (!payloads.has(name)) {
+    const packed = new Blob([fromBase64(document.getElementById(name).textContent)]);
+    payloads.set(name, new Response(packed.stream().pipeThrough(new DecompressionStream('gzip'))).blob());
+  }
+  return payloads.get(name);
+}
+
+/** One worker for each named slot, started on demand. Every job gets exactly one reply. */
+export function createWorkers(tellApp) {
+  const slots = new Map();
+  let scriptUrl;
+
+  function end(name) {
+    const { worker, timer } = slots.get(name);
+    clearTimeout(timer);
+    worker.terminate();
+    slots.delete(name);
+  }
+
+  function setTimer(slot, ms, action) {
+    clearTimeout(slot.timer);
+    slot.timer = setTimeout(action, ms);
+  }
+
+  function finish(name, outcome) {
+    const slot = slots.get(name);
+    if (!slot?.job) return;
+    tellApp({ type: 'reply', id: slot.job.id, ...outcome });
+    slot.job = null;
+    if (['engine', 'cancelled'].includes(outcome.error?.code)) end(name);
+    else setTimer(slot, IDLE_MS, () => end(name));
+  }
+
+  function start(name) {
+    scriptUrl ??= URL.createObjectURL(
+      new Blob([document.getElementById('worker').textContent], { type: 'text/javascript' }),
+    );
+    const worker = new Worker(scriptUrl);
+    const fail = ({ message }) => finish(name, { error: { code: 'engine', message } });
+    worker.onerror = fail;
+    worker.onmessage = ({ data }) =>
+      data.needs
+        ? payload(data.needs).then((blob) => worker.postMessage({ payload: data.needs, blob }), fail)
+        : finish(name, data);
+    slots.set(name, { worker });
+  }
+
+  return {
+    run(name, job) {
+      if (!slots.has(name)) start(name);
+      const slot = Object.assign(slots.get(name), { job });
+      clearTimeout(slot.timer);
+      slot.worker.postMessage({ job });
+    },
+    cancel(name) {
+      if (slots.get(name)?.job)
+        setTimer(slots.get(name), CANCEL_GRACE_MS, () => finish(name, { error: { code: 'cancelled' } }));
+    },
+    forget: (key) => slots.forEach(({ worker }) => worker.postMessage({ forget: key })),
+  };
+}

@@ -1,0 +1,37 @@
+import { range } from '../../utils/lists';
+import { numbersFrom, pdfium } from './pdfium';
+
+export function withTextOf(handle, work) {
+  const text = pdfium.FPDFText_LoadPage(handle);
+  try {
+    return work(text);
+  } finally {
+    pdfium.FPDFText_ClosePage(text);
+  }
+}
+
+/** Every character that the page holds, seen or not, with the object that draws it. */
+export const lettersIn = (text) =>
+  range(pdfium.FPDFText_CountChars(text)).map((index) => ({
+    index,
+    code: pdfium.FPDFText_GetUnicode(text, index),
+    object: pdfium.FPDFText_GetTextObject(text, index),
+  }));
+
+/** The letter's cell: as wide as its advance, and as tall as its font. */
+export const cellOf = (text, { index }, place) =>
+  place(...numbersFrom(Float32Array, 4, (rect) => pdfium.FPDFText_GetLooseCharBox(text, index, rect)));
+
+export function inkBoxOf(text, { index }, place) {
+  const [left, right, bottom, top] = numbersFrom(Float64Array, 4, (...sides) =>
+    pdfium.FPDFText_GetCharBox(text, index, ...sides),
+  );
+  return place(left, top, right, bottom);
+}
+
+/** Fills and strokes an object in a colour given as red + 256 × green + 65536 × blue, as a pixel is read. */
+export function recolour(object, colour) {
+  const channels = [colour & 255, (colour >> 8) & 255, colour >> 16, 255];
+  pdfium.FPDFPageObj_SetFillColor(object, ...channels);
+  pdfium.FPDFPageObj_SetStrokeColor(object, ...channels);
+}

@@ -1,0 +1,86 @@
+// A PDF's text includes what is covered, clipped, cropped, switched off or white on white. To tell which letters
+// can be seen, each text object is drawn in a colour of its own, and each letter is looked for in the result.
+import { bottomOf, intersection, rightOf, union, WHOLE } from '../../utils/boxes';
+import { frameOf, grown, pixelsTouching } from '../layout/pixelBoxes';
+import { withoutHighlights } from './annotations';
+import { drawPage } from './drawing';
+import { cellOf, inkBoxOf, lettersIn, recolour, withTextOf } from './letters';
+
+const LEAST_CONTRAST = 16;
+const LEAST_INK = 0.08;
+const LINE_END_HYPHEN = 2;
+
+// Scattered, so that a picture on the page is unlikely to hold the same colour in the same place.
+const colourNumber = (count) => (Math.imul(count + 1, 0x9e3779b1) >>> 8) | 0x010000;
+
+function isSeen({ inkBox, colour }, coded, grey) {
+  const inkArea = pixelsTouching(inkBox, grey);
+  const area = intersection(grown(inkArea, 1), frameOf(grey));
+  if (!area) return false;
+  const [ink, ground] = [0, 0].map(() => ({ count: 0, sum: 0 }));
+  for (let y = area.y; y < bottomOf(area); y += 1) {
+    for (let at = y * grey.width + area.x; at < y * grey.width + rightOf(area); at += 1) {
+      const side = (coded[at] & 0xffffff) === colour ? ink : ground;
+      side.count += 1;
+      side.sum += grey.data[at];
+    }
+  }
+  return (
+    ink.count >= LEAST_INK * inkArea.width * inkArea.height &&
+    Math.abs(ink.sum / ink.count - ground.sum / ground.count) >= LEAST_CONTRAST
+  );
+}
+
+function linesOf(letters) {
+  const lines = [[[]]];
+  for (const letter of letters) {
+    const words = lines.at(-1);
+    if (letter.isSeen) words.at(-1).push(letter);
+    else words.push([]);
+    if (letter.endsLine) lines.push([[]]);
+  }
+  const wordOf = (word) => ({
+    text: word.map(({ character }) => character).join(''),
+    box: intersection(union(word.map(({ box }) => box)), WHOLE),
+    confidence: 1,
+  });
+  return lines
+    .map((words) => words.filter((word) => word.length).map(wordOf))
+    .map((words) => words.filter(({ box }) => box))
+    .filter((words) => words.length);
+}
+
+/** Lines, each a list of words. `grey` is the upright page as it prints. */
+export async function visibleLines(page, grey) {
+  return page.withSpare(async (handle) => {
+    const letters = withTextOf(handle, (text) =>
+      lettersIn(text).map((letter) => ({
+        ...letter,
+        character: letter.code === LINE_END_HYPHEN ? '-' : String.fromCodePoint(letter.code),
+        box: cellOf(text, letter, page.place),
+        inkBox: inkBoxOf(text, letter, page.place),
+      })),
+    );
+    if (!letters.length) return [];
+    const objects = [...new Set(letters.map(({ object }) => object).filter(Boolean))];
+    const colours = new Map(objects.map((object, count) => [object, colourNumber(count)]));
+    colours.forEach((colour, object) => recolour(object, colour));
+    const drawing = await withoutHighlights(handle, () =>
+      drawPage({ handle }, WHOLE, grey, { hasHardEdges: true }),
+    );
+    const coded = new Uint32Array(drawing.data.buffer);
+    const supplied = new Set(page.glyphs.map(({ index }) => index));
+    const isUncovered = ({ inkBox }) => !page.redactions.some((box) => intersection(box, inkBox));
+    return linesOf(
+      letters.map((letter) => ({
+        ...letter,
+        endsLine: letter.character === '\n' || letter.code === LINE_END_HYPHEN,
+        isSeen:
+          /[^\s\p{Cc}]/u.test(letter.character) &&
+          isUncovered(letter) &&
+          (supplied.has(letter.index) ||
+            isSeen({ ...letter, colour: colours.get(letter.object) }, coded, grey)),
+      })),
+    );
+  });
+}

@@ -1,0 +1,36 @@
+import { buf as crcOf } from 'crc-32';
+
+const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+
+const bigEndian = (number) => [24, 16, 8, 0].map((shift) => (number >>> shift) & 255);
+const bytesOf = async (parts) => new Uint8Array(await new Response(parts).arrayBuffer());
+
+function chunk(name, data) {
+  const type = new TextEncoder().encode(name);
+  return [
+    Uint8Array.from(bigEndian(data.length)),
+    type,
+    data,
+    Uint8Array.from(bigEndian(crcOf(data, crcOf(type)))),
+  ];
+}
+
+/** Each row starts with a zero, PNG's mark for "not filtered". */
+function packedRows({ width, height, data }, { bits, table }) {
+  const stride = 1 + Math.ceil((width * bits) / 8);
+  const rows = new Uint8Array(stride * height);
+  for (let y = 0; y < height; y += 1) {
+    for (let x = 0, bit = 0; x < width; x += 1, bit += bits)
+      rows[y * stride + 1 + (bit >> 3)] |= table[data[y * width + x]] << (8 - bits - (bit & 7));
+  }
+  return rows;
+}
+
+/** A canvas writes only full-colour PNGs, which are several times larger. */
+export async function greyPng(grey, palette) {
+  const rows = new Blob([packedRows(grey, palette)]);
+  const header = Uint8Array.of(...bigEndian(grey.width), ...bigEndian(grey.height), palette.bits, 0, 0, 0, 0);
+  const data = await bytesOf(rows.stream().pipeThrough(new CompressionStream('deflate')));
+  const chunks = [chunk('IHDR', header), chunk('IDAT', data), chunk('IEND', new Uint8Array())];
+  return bytesOf(new Blob([SIGNATURE, ...chunks.flat()]));
+}

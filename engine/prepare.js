@@ -1,0 +1,76 @@
+import { outOf, turnBox, unturnBox } from '../utils/boxes';
+import { planFor } from './layout/plan';
+import { remainderOf } from './layout/remainder';
+import { rungAt } from './layout/sizing';
+import { consume, resized, scaled } from './pixels/canvas';
+import { asJpeg, asSmallest } from './pixels/encode';
+import { croppedTo, render, sizeOf } from './pixels/render';
+import { survey } from './survey';
+
+const OUTLINE_POINTS = 2.2;
+const THUMBNAIL_QUALITY = 70;
+
+function thumbnailOf(canvas, longEdge) {
+  const small = resized(
+    canvas,
+    scaled(canvas, Math.min(1, longEdge / Math.max(canvas.width, canvas.height))),
+  );
+  return consume(small, () => asJpeg(small, THUMBNAIL_QUALITY));
+}
+
+export async function prepare(page, { rotation, look, levels = [0], thumbnail, ...request }) {
+  const marks = request.marks ?? {};
+  const crop = croppedTo(marks.crop);
+  const surveyed = await survey(page, crop, rotation);
+  const plan = planFor(surveyed, { isPdf: page.isPdf, look });
+  const onPage = (box) => outOf(box, turnBox(crop, rotation));
+  const frame = unturnBox(onPage(plan.frame), rotation);
+  const leftOut = (marks.leftOut ?? []).map((box) => turnBox(box, rotation));
+  const isDrawn = surveyed.isFlat && plan.look !== 'object';
+
+  const aspectOf = (region) => {
+    const { width, height } = sizeOf(page, region, rotation);
+    return height / width;
+  };
+  const paint = (region, width, shownMarks) =>
+    render(page, {
+      region,
+      rotation,
+      width,
+      frame,
+      marks: shownMarks,
+      outlineShare: OUTLINE_POINTS / plan.printWidth,
+    });
+
+  async function partAt(shown) {
+    const box = unturnBox(shown, rotation);
+    const kept = remainderOf(shown, leftOut);
+    const region = kept ? unturnBox(kept, rotation) : box;
+    const part = { box, isLeftOut: !kept, aspect: aspectOf(region), pictures: {} };
+    for (const level of kept ? levels : []) {
+      const { width, quality } = rungAt(level, { ...plan, aspect: part.aspect });
+      await consume(await paint(region, width, marks), async (canvas) => {
+        part.pictures[level] = await (isDrawn ? asSmallest : asJpeg)(canvas, quality, level);
+        if (thumbnail) part.thumbnail ??= await thumbnailOf(canvas, thumbnail);
+      });
+    }
+    if (thumbnail && !part.thumbnail) {
+      const width = (thumbnail * 2) / Math.max(1, part.aspect);
+      const canvas = await paint(region, width, kept ? marks : { ...marks, leftOut: [] });
+      part.thumbnail = await consume(canvas, () => thumbnailOf(canvas, thumbnail));
+    }
+    return part;
+  }
+
+  const parts = [];
+  for (const part of plan.parts) parts.push(await partAt(onPage(part)));
+  const { printWidth, em, isBlank } = plan;
+  return {
+    look: plan.look,
+    printWidth,
+    textSize: em && em * printWidth,
+    isBlank,
+    remarks: page.remarks,
+    parts,
+  };
+}

@@ -1,0 +1,2 @@
+// What Metro makes of a bundled file: the number under which it is registered.
+module.exports = 1;
