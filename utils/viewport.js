@@ -38,7 +38,12 @@ export function kept(frame, view) {
 
 export function openingView(frame) {
   const scale = fullWidthScale(frame);
-  return kept(frame, { scale: 1 / scale < LEAST_OPENING_WIDTH ? scale : 1, x: frame.inset, y: frame.inset });
+  const view = kept(frame, {
+    scale: 1 / scale < LEAST_OPENING_WIDTH ? scale : 1,
+    x: frame.inset,
+    y: frame.inset,
+  });
+  return frame.opensAt ? showing(frame, view, frame.opensAt) : view;
 }
 
 export const panned = (frame, view, dx, dy) => kept(frame, { ...view, x: view.x + dx, y: view.y + dy });

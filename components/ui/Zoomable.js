@@ -13,7 +13,7 @@ import ZoomBar from './zoom/ZoomBar';
  * Content that can be pinched, dragged, double-tapped and scrolled, on every platform. `aspect` is its
  * height over its width. It is laid out again at each zoom that it rests on, so that it stays sharp, and
  * a child function is told that size and the band in sight. It takes no touches itself: see `tool` in
- * zoom/touches.js. `bar` leads the row of zoom buttons.
+ * zoom/touches.js. `opensAt` is a box to show first, and `bar` leads the row of zoom buttons.
  */
 export default function Zoomable({
   ref,
@@ -21,6 +21,7 @@ export default function Zoomable({
   aspect,
   fit = 'width',
   inset = space.md,
+  opensAt,
   tool,
   bar,
   testID,
@@ -29,6 +30,7 @@ export default function Zoomable({
   const screen = useWindowDimensions();
   const viewport = useRef(null);
   const [measured, setMeasured] = useState(null);
+  const [firstBox] = useState(opensAt);
   const [rest, setRest] = useState(null);
   const [camera] = useState(() => createCamera(setRest));
   const [touches] = useState(() => createTouches(camera));
@@ -38,8 +40,8 @@ export default function Zoomable({
   };
 
   useLayoutEffect(
-    () => camera.setFrame({ width, height, aspect, fit, inset }),
-    [camera, width, height, aspect, fit, inset],
+    () => camera.setFrame({ width, height, aspect, fit, inset, opensAt: firstBox }),
+    [camera, width, height, aspect, fit, inset, firstBox],
   );
   useLayoutEffect(() => touches.setTool(tool), [touches, tool]);
   useEffect(() => listenToDesktop(viewport.current, camera), [camera]);
