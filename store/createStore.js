@@ -109,6 +109,7 @@ export function createStore({ records, device, clock, createBilling }) {
     async deleteAllData() {
       setSession({ phase: 'opening', notAdded: null });
       jobs.cancel();
+      device.engine.reset();
       await jobs
         .enqueue(() => records.erase(device.files.removeAll))
         .then(
