@@ -1,6 +1,6 @@
 import { batchesWithin } from '../../utils/lists';
 import { PICTURE_AREA } from '../../utils/printing';
-import { htmlDocument, markup } from '../packet/markup';
+import { markup } from '../packet/markup';
 import { CELL, columnWidths, linesOf, LONG_NUMBER, rowHeight } from './measure';
 import { tableIn } from './table';
 
@@ -16,6 +16,9 @@ export const TEXT_PAPER = {
 
 const PROSE = { size: 11, lineHeight: 15 };
 const STYLE = `
+* { box-sizing: border-box; margin: 0; }
+body { font-family: Helvetica, Arial, "Liberation Sans", sans-serif; overflow-wrap: anywhere; font-kerning: none;
+  font-variant-ligatures: none; -webkit-text-size-adjust: 100%; }
 .line { font-size: ${PROSE.size}pt; line-height: ${PROSE.lineHeight}pt; min-height: ${PROSE.lineHeight}pt; white-space: pre-wrap; }
 .envelope { padding-bottom: 8pt; border-bottom: 1px solid black; }
 .cells { display: flex; padding: ${CELL.padding}pt 0; border-bottom: 1px solid silver; break-inside: avoid; }
@@ -98,5 +101,6 @@ function tabled(table) {
 /** A tidied text as a document to print. Whatever it holds stays text. */
 export function textHtml(text) {
   const table = tableIn(text);
-  return htmlDocument(table ? tabled(table) : prose(text), STYLE);
+  const body = markup`${table ? tabled(table) : prose(text)}`.source;
+  return `<!DOCTYPE html><html><head><meta charset="utf-8"><style>${STYLE}</style></head><body>${body}</body></html>`;
 }

@@ -8,6 +8,8 @@ const FRESH = () => ({
   allowsCamera: true,
   /** 'outline' makes blank pages at once; 'chromium' really prints. */
   printer: 'outline',
+  /** 'text' takes only a PDF's own text, at once; 'ocr' really reads pictures. */
+  reader: 'text',
   /** The next picker's files, as { name, buffer }; null backs out. */
   picked: null,
   /** Expo Go on Android, where some libraries write to the host's cache. */
