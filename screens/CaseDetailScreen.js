@@ -1,11 +1,12 @@
+import { useState } from 'react';
+
 import StatusControl from '../components/cases/StatusControl';
 import { EmptyState, IconButton, Page, PageBody, Segments, useDialog, useLeaveGuard } from '../components/ui';
-import { useActions, useRead, useToday } from '../context/WorkbenchContext';
+import { useActions, useRead } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
-import { REASONS } from '../locales/en';
+import { useNow } from '../hooks/useNow';
 import { ROUTES } from '../constants/routes';
-import { deadlineOf } from '../services/cases/deadlines';
-import { shortDay } from '../utils/dates';
+import { headlineOf } from '../services/cases/standing';
 import ChecklistPane from './caseDetail/ChecklistPane';
 import DecisionPane from './caseDetail/DecisionPane';
 import EvidencePane from './caseDetail/EvidencePane';
@@ -35,27 +36,44 @@ function UnreadablePane() {
   );
 }
 
-function CaseDetailScreen({ navigation, params: { caseId, pane = 'decision', itemId }, dossier }) {
+function CaseDetailScreen({ navigation, params: { caseId, pane: chosen, itemId }, dossier }) {
   const { dispute } = dossier;
-  const { moveCase, deleteCase } = useActions();
+  const [firstPane] = useState(dispute.status === 'closed' ? 'outcome' : 'decision');
+  const pane = chosen ?? firstPane;
+  const now = useNow();
+  const { moveCase, deleteCase, checkRoomForCase } = useActions();
   const { confirmLeave } = useLeaveGuard();
   const dialog = useDialog();
   const [attempt] = useAttempt();
   const isUnreadable = useRead((read) => read.isUnreadable(PANES[pane].record, caseId));
   const Pane = isUnreadable ? UnreadablePane : PANES[pane].Pane;
-  const isOverdue = deadlineOf(dispute, useToday())?.daysLeft < 0;
 
   async function showPane(next) {
     if (next !== pane && (await confirmLeave())) navigation.setParams({ pane: next, itemId: undefined });
   }
 
+  async function move({ status, needsDeadline }) {
+    if (needsDeadline) return navigation.navigate(ROUTES.editor, { caseId, cameBack: true });
+    if (status === 'closed') return showPane('outcome');
+    // Accepting puts the outcome's form away.
+    if (status === 'accepted' && !(await confirmLeave())) return undefined;
+    return attempt(() => moveCase(caseId, status));
+  }
+
+  function startCopy() {
+    checkRoomForCase();
+    navigation.navigate(ROUTES.editor, { copyOf: caseId });
+  }
+
   async function openMenu() {
     const choices = [
       { label: 'Edit case', icon: 'edit', value: 'edit' },
+      ...(dispute.isRealCase ? [{ label: 'Copy case', icon: 'content-copy', value: 'copy' }] : []),
       { label: 'Delete case', icon: 'delete-outline', value: 'delete' },
     ];
     const choice = await dialog.choose({ title: dispute.title, choices });
     if (choice === 'edit') navigation.navigate(ROUTES.editor, { caseId });
+    if (choice === 'copy' && (await confirmLeave())) await attempt(startCopy);
     const loss = 'Its files and PDFs are deleted with it. This cannot be undone.';
     if (choice === 'delete' && (await dialog.confirmLoss('Delete', 'Delete this case?', loss))) {
       deleteCase(caseId);
@@ -66,30 +84,20 @@ function CaseDetailScreen({ navigation, params: { caseId, pane = 'decision', ite
   return (
     <Page
       title={dispute.title}
-      subtitle={`${REASONS[dispute.reasonCategory]} · ${isOverdue ? 'Overdue' : `due ${shortDay(dispute.dueDate)}`}`}
+      subtitle={headlineOf(dispute, dossier.outcome, now)}
       onBack={navigation.goBack}
       actions={
         <>
-          <StatusControl
-            dispute={dispute}
-            onMove={(status) =>
-              status === 'closed' ? showPane('outcome') : attempt(() => moveCase(caseId, status))
-            }
-          />
+          <StatusControl dispute={dispute} onMove={move} />
           <IconButton icon="more-vert" label="Case options" color="inkInverse" onPress={openMenu} />
         </>
       }
       segments={<Segments options={LABELS} value={pane} onChange={showPane} />}
     >
-      <Pane
-        key={`${caseId}/${itemId}`}
-        dossier={dossier}
-        navigation={navigation}
-        showPane={showPane}
-        itemId={itemId}
-      />
+      <Pane key={itemId} dossier={dossier} navigation={navigation} showPane={showPane} itemId={itemId} />
     </Page>
   );
 }
 
-export default withDossier(CaseDetailScreen);
+// A copy arrives as new params of this same screen, and starts afresh.
+export default withDossier((props) => <CaseDetailScreen key={props.params.caseId} {...props} />);

@@ -1,111 +1,81 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-
 import FreePacketNote from '../components/packet/FreePacketNote';
-import {
-  Button,
-  DateField,
-  Field,
-  Fold,
-  MoneyField,
-  Page,
-  PageBody,
-  Panel,
-  SectionTitle,
-  Spread,
-} from '../components/ui';
-import { useActions, useIsPro, useSettings, useSigns, useToday } from '../context/WorkbenchContext';
+import { Banner, Button, Choice, Field, Page, PageBody, Panel, SectionTitle } from '../components/ui';
+import { useIsPro, useRead, useSettings, useSigns, useToday } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useForm } from '../hooks/useForm';
-import { CASE_DETAILS } from '../locales/en';
-import { ROUTES } from '../constants/routes';
+import { PRODUCT_TYPES } from '../locales/en';
+import { caseRecord } from '../records/case';
 import { packetAccess } from '../services/billing/limits';
-import { blankCaseForm, caseFormOf, readCaseForm, TEXT_LIMITS, titleOf } from '../services/cases/caseForm';
-import { currencyName, readCurrency } from '../utils/currencies';
+import { caseFormOf, factsToOffer } from '../services/cases/caseForm';
+import { readCaseForm } from '../services/cases/readCaseForm';
+import { readCurrency } from '../utils/currencies';
+import AmountFields from './caseEditor/AmountFields';
+import DateFields from './caseEditor/DateFields';
+import MoreDetails from './caseEditor/MoreDetails';
+import ProcessorFields from './caseEditor/ProcessorFields';
 import ReasonFields from './caseEditor/ReasonFields';
+import { useSaveCase } from './caseEditor/useSaveCase';
 import withDossier from './common/withDossier';
 
-const PRINTED_DETAILS = ['disputeId', 'customerName', 'carrier', 'trackingNumber', 'otherOrderRef'];
+function useScene({ copyOf, cameBack }, dossier) {
+  return {
+    dispute: dossier?.dispute,
+    outcome: dossier?.dispute.status === 'closed' ? dossier.outcome : undefined,
+    source: useRead((read) => copyOf && read.cases().find(({ id }) => id === copyOf)),
+    cameBack,
+    settings: useSettings(),
+    today: useToday(),
+    signs: useSigns(),
+  };
+}
+
+function titleOf({ dispute, source, cameBack }) {
+  if (dispute) return cameBack ? 'New deadline' : 'Edit case';
+  return source ? 'Copy case' : 'New case';
+}
 
 function CaseEditorScreen({ navigation, params, dossier }) {
-  const { newId, createCase, editCase } = useActions();
-  const settings = useSettings();
-  const isPro = useIsPro();
-  const today = useToday();
-  const signs = useSigns();
-  const [caseId] = useState(() => params.caseId ?? newId());
-  const outcome = dossier?.dispute.status === 'closed' ? dossier.outcome : undefined;
-  const { form, field, update, errors, failedSaves, submit } = useForm(
-    () =>
-      dossier ? caseFormOf(dossier.dispute, outcome, signs) : blankCaseForm(settings.defaultCurrency, today),
-    (typed) => readCaseForm(typed, signs, outcome),
+  const scene = useScene(params, dossier);
+  const editor = useForm(
+    () => ({}),
+    (form) => readCaseForm(form, scene),
+    (typed) => caseFormOf(typed, scene),
   );
-  const [attempt] = useAttempt();
-
-  function save() {
-    if (!submit((values) => (dossier ? editCase : createCase)(caseId, values))) return;
-    if (dossier || params.returnsAfterSave) navigation.goBack();
-    else navigation.replace(ROUTES.case, { caseId });
-  }
-
+  const save = useSaveCase({ navigation, params, scene, editor });
+  const [attempt, isBusy] = useAttempt();
+  const access = packetAccess({ id: 'new', isRealCase: true }, scene.settings, useIsPro());
+  const { form, typed, field, update, errors, failedSaves } = editor;
   const currency = readCurrency(form.currency).value;
-  const money = (name) => ({ currency, signs, ...field(name) });
-  const text = (name) => ({ label: CASE_DETAILS[name], limit: TEXT_LIMITS[name], ...field(name) });
-  const access = packetAccess({ id: caseId, isRealCase: true }, settings, isPro);
+  const fields = { form, field, update, currency, scene };
+  const { limits } = caseRecord;
 
   return (
-    <Page title={dossier ? 'Edit case' : 'New case'} onBack={navigation.goBack}>
+    <Page title={titleOf(scene)} onBack={navigation.goBack}>
       <PageBody
         failedSaves={failedSaves}
-        footer={<Button look="main" label="Save" onPress={() => attempt(save)} />}
+        footer={<Button look="main" label="Save" busy={isBusy} onPress={() => attempt(save)} />}
       >
         {!dossier && access === 'needs_pro' && <FreePacketNote access={access} />}
-        <SectionTitle title="From the notice" />
+        {scene.source && (
+          <Banner text="The customer, your answers and the files carry over. Give the new charge’s amount, references and dates." />
+        )}
         <Panel>
-          <Spread style={{ alignItems: 'flex-start' }}>
-            <View style={{ flexGrow: 9, flexBasis: 180 }}>
-              <MoneyField large label="Disputed amount" {...money('amountMinor')} />
-            </View>
-            <View style={{ flexGrow: 1, flexBasis: 96 }}>
-              <Field
-                label="Currency"
-                hint={currency && currencyName(currency)}
-                autoCapitalize="characters"
-                autoCorrect={false}
-                selectTextOnFocus
-                {...field('currency')}
-              />
-            </View>
-          </Spread>
-          {outcome && <MoneyField label="Amount recovered" {...money('recoveredMinor')} />}
-          <ReasonFields form={form} field={field} update={update} />
-          <DateField label="Dispute date" {...field('disputeDate')} />
-          <DateField
-            label="Response due date"
-            hint="Copy it from the notice. A missed deadline is a loss."
-            {...field('dueDate')}
-          />
-          <MoneyField label="Dispute fee" hint="Leave it blank if there was none." {...money('feeMinor')} />
-          <Field autoCorrect={false} {...text('orderRef')} />
+          <AmountFields {...fields} />
+          <ReasonFields {...fields} />
+          <DateFields {...fields} />
+          <Choice label="What did you sell?" options={PRODUCT_TYPES} {...field('productType')} />
+          <ProcessorFields {...fields} />
         </Panel>
+        <MoreDetails
+          facts={factsToOffer(form, typed)}
+          startsOpen={params.showsDetails || Boolean(scene.source)}
+          signs={scene.signs}
+          {...{ field, errors, currency }}
+        />
         <SectionTitle title="For you only" aside="Never printed" />
         <Panel>
-          <Field {...text('title')} value={titleOf(form)} />
-          <Field hint="Any name, such as Card processor A." {...text('processorLabel')} />
-          <Field multiline {...text('customerNote')} />
-        </Panel>
-        <Panel rows>
-          <Fold
-            title="More details for the packet"
-            summary="Dispute ID, customer, payment date, tracking"
-            startsOpen={params.showsDetails}
-            forceOpen={[...PRINTED_DETAILS, 'paymentDate'].some((name) => errors[name])}
-          >
-            {PRINTED_DETAILS.map((name) => (
-              <Field key={name} autoCorrect={false} {...text(name)} />
-            ))}
-            <DateField optional label="Payment date" {...field('paymentDate')} />
-          </Fold>
+          <Field label="Title" limit={limits.title} {...field('title')} />
+          <Field multiline label="Customer note" limit={limits.customerNote} {...field('customerNote')} />
         </Panel>
       </PageBody>
     </Page>

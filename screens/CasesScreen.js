@@ -3,8 +3,9 @@ import { useCallback, useMemo } from 'react';
 import HeaderPill from '../components/app/HeaderPill';
 import AtStakePanel from '../components/cases/AtStakePanel';
 import { Banner, Button, EmptyState, Page, PageFooter, Stack } from '../components/ui';
-import { useActions, useIsPro, useRead, useSigns, useToday } from '../context/WorkbenchContext';
+import { useActions, useIsPro, useRead, useSigns } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
+import { useNow } from '../hooks/useNow';
 import { useWhileFocused } from '../hooks/useWhileFocused';
 import { ROUTES } from '../constants/routes';
 import { countActive, FREE_ACTIVE_CASES } from '../services/billing/limits';
@@ -20,7 +21,7 @@ export default function CasesScreen({ navigation }) {
   const heldCount = useRead((read) => read.inbox().length);
   const unreadableCount = useRead((read) => read.unreadableCount());
   const isPro = useIsPro();
-  const today = useToday();
+  const now = useNow();
   const signs = useSigns();
   const { checkRoomForCase, createSample } = useActions();
   const [attempt] = useAttempt();
@@ -46,7 +47,7 @@ export default function CasesScreen({ navigation }) {
           <Button look="link" label="Choose a case" onPress={() => navigation.navigate(ROUTES.inbox)} />
         </Banner>
       )}
-      {overview.atStake.length > 0 && <AtStakePanel overview={overview} today={today} signs={signs} />}
+      {overview.atStake.length > 0 && <AtStakePanel overview={overview} now={now} signs={signs} />}
       {(cases.length === 0 || isMakingSample) && unreadableCount === 0 && (
         <EmptyState icon="folder-open" title="No disputes yet. Add one when a notice arrives.">
           <Button

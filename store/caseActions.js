@@ -1,12 +1,13 @@
-import { caseRecord } from '../records/case';
+import { CASE_PARTS } from '../records';
 import { outcomeRecord } from '../records/outcome';
 import { FREE_ACTIVE_CASES, hasRoomForCase } from '../services/billing/limits';
-import { editedCase, newCase } from '../services/cases/caseChanges';
-import { withRate } from '../services/cases/rates';
+import { editedCase, newCase, withDecisionInput } from '../services/cases/caseChanges';
+import { closingTime, outcomeAfterEdit } from '../services/cases/outcome';
+import { rateFor, withRate } from '../services/cases/rates';
 import { isActive, moved } from '../services/cases/status';
 import { fitChecklist } from '../services/checklist/checklist';
+import { withCorrections } from '../services/processors/terms';
 import { Problem } from '../utils/problem';
-import { CASE_PARTS } from '../records';
 
 const SHAPES_CHECKLIST = ['reasonCategory', 'productType', 'defences'];
 
@@ -28,45 +29,77 @@ export function createCaseActions(core, jobs) {
     };
   }
 
+  const changesTo = (settings) => (settings === read.settings() ? [] : [settingsChange(settings)]);
+
+  /** A currency's first rate, and what the merchant corrects about a processor, serve later cases. */
+  function remembering(dispute, changes) {
+    const settings = withCorrections(read.settings(), dispute, changes);
+    const { laborRateMinor = null } = changes;
+    const isFirstRate =
+      laborRateMinor !== null && dispute.isRealCase && rateFor(settings, dispute.currency) === undefined;
+    return changesTo(isFirstRate ? withRate(settings, dispute.currency, laborRateMinor) : settings);
+  }
+
+  function saveEdit(dossier, before, { recoveredMinor, ...details }) {
+    const dispute = editedCase(before, details, read.settings());
+    const outcome = outcomeAfterEdit(dossier, dispute, recoveredMinor);
+    const changes = Object.entries(details).filter(([field, value]) => value !== before[field]);
+    save(
+      dispute.id,
+      { ...withChecklist(dossier, dispute), ...(outcome !== dossier.outcome && { outcome }) },
+      remembering(dispute, Object.fromEntries(changes)),
+    );
+  }
+
+  function saveInput(id, field, value, othersOf) {
+    const edited = withDecisionInput(dossierOf(id).dispute, field, value);
+    const dispute = edited.status === 'draft' ? moved(edited, 'evaluating', now()) : edited;
+    save(id, { case: touched(dispute) }, othersOf(dispute));
+  }
+
   return {
     checkRoomForCase,
 
     loadCase: (id) => records.load(CASE_PARTS, id),
 
-    loadOutcomes: () => records.load(['outcome']),
+    /** Every case's, or one case's. */
+    loadOutcomes: (id) => records.load(['outcome'], id),
 
     /** The editor chooses the id, so a double tap on Save makes one case. */
     createCase(id, details) {
       if (records.get('case', id)) return;
       const dispute = newCase(id, details, read.settings(), now());
       if (dispute.isRealCase) checkRoomForCase();
-      save(id, { case: dispute, checklist: fitChecklist([], dispute, device.newId) });
-    },
-
-    editCase(id, { recoveredMinor, ...details }) {
-      const dossier = dossierOf(id);
-      const dispute = editedCase(dossier.dispute, details, read.settings());
-      const outcome = recoveredMinor !== undefined && {
-        ...dossier.outcome,
-        recoveredMinor,
-        currency: dispute.currency,
-      };
-      save(id, { ...withChecklist(dossier, dispute), ...(outcome && { outcome }) });
-    },
-
-    setDecisionInput(id, field, value) {
-      const { dispute } = dossierOf(id);
-      const edited = {
-        ...dispute,
-        ...caseRecord.allow({ [field]: value }),
-        setByMerchant: [...new Set([...dispute.setByMerchant, field])],
-      };
-      const remembersRate = field === 'laborRateMinor' && dispute.asksForRate;
       save(
         id,
-        { case: touched(dispute.status === 'draft' ? moved(edited, 'evaluating', now()) : edited) },
-        remembersRate ? [settingsChange(withRate(read.settings(), dispute.currency, value))] : [],
+        { case: dispute, checklist: fitChecklist([], dispute, device.newId) },
+        remembering(dispute, details),
       );
+    },
+
+    editCase(id, details) {
+      const dossier = dossierOf(id);
+      saveEdit(dossier, dossier.dispute, details);
+    },
+
+    /** A submitted case that came back with a new deadline awaits a response again. */
+    answerAgain(id, details) {
+      const dossier = dossierOf(id);
+      saveEdit(dossier, moved(dossier.dispute, 'fighting', now()), { ...details, uploadTicks: [] });
+    },
+
+    setDecisionInput: (id, field, value) =>
+      saveInput(id, field, value, (dispute) => remembering(dispute, { [field]: value })),
+
+    /** Sets a case's rate and its currency's together, for as long as the first one is being typed. */
+    giveFirstRate: (id, rateMinor) =>
+      saveInput(id, 'laborRateMinor', rateMinor, ({ currency }) =>
+        changesTo(withRate(read.settings(), currency, rateMinor)),
+      ),
+
+    setDefaultRate(rateMinor) {
+      const settings = read.settings();
+      records.put(changesTo(withRate(settings, settings.defaultCurrency, rateMinor)));
     },
 
     /** Closing goes through saveOutcome, which has the result to record. */
@@ -81,14 +114,13 @@ export function createCaseActions(core, jobs) {
 
     saveOutcome(id, values) {
       const { dispute, outcome } = dossierOf(id);
-      const isCorrection = dispute.status === 'closed';
       save(id, {
-        case: touched(isCorrection ? dispute : moved(dispute, 'closed', now())),
+        case: touched(dispute.status === 'closed' ? dispute : moved(dispute, 'closed', now())),
         outcome: {
           ...outcomeRecord.allow(values),
           caseId: id,
           currency: dispute.currency,
-          closedAt: (isCorrection && outcome?.closedAt) || now(),
+          closedAt: closingTime(dispute, outcome, values, now()),
         },
       });
     },

@@ -22,8 +22,14 @@ const SPOKEN_NAMES = {
   CNY: /^(元|RMB)$/,
 };
 
+// ISO 4217 gives these decimals, but CLDR gives their cash none.
+const COUNTED_WHOLE =
+  'AFN ALL AMD COP CRC CZK GYD HUF IDR IQD IRR KPW LAK LBP MGA MMK MNT MUR NOK PKR RSD SEK SOS SYP TWD TZS UZS YER';
+
 export const isCurrency = (code) => CURRENCIES.has(code);
 export const digitsOf = (code) => CURRENCIES.get(code).digits;
+/** The smallest unit in everyday use, in minor units. */
+export const everydayUnitOf = (code) => (COUNTED_WHOLE.includes(code) ? 10 ** digitsOf(code) : 1);
 export const currencyName = (code) => CURRENCIES.get(code).name;
 export const prefixOf = (code) => SHOWN_SYMBOLS[code] ?? `${code}\u00A0`;
 

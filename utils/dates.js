@@ -11,6 +11,7 @@ export const toDay = (date) => format(date, 'yyyy-MM-dd');
 export const toTime = (date) => format(date, 'HH:mm');
 export const toDate = (moment) => parseISO(moment);
 export const toMoment = (day, time) => (time ? `${day}T${time}` : day);
+export const momentAt = (date) => toMoment(toDay(date), toTime(date));
 export const dayOf = (moment) => moment.slice(0, 10);
 export const timeOf = (moment) => moment.slice(11, 16);
 

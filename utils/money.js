@@ -1,7 +1,7 @@
-import { digitsOf, namesCurrency, prefixOf } from './currencies';
+import { digitsOf, everydayUnitOf, namesCurrency, prefixOf } from './currencies';
 import { ENGLISH_SIGNS, plainDigits, readScaled } from './numbers';
 
-const MAX_MINOR = 10_000_000;
+const MOST_UNITS = 10_000_000;
 
 /** Digits alone, as a field holds them: "1240.00". */
 export function formatDigits(minor, currency, { decimal, grouping = '' }) {
@@ -28,7 +28,7 @@ const ABBREVIATION = /^(rs|kr|fr)\.(?=\d)/i;
 export function readMoney(typed, currency, signs) {
   const text = plainDigits(typed)
     .replace(ABBREVIATION, '$1 ')
-    .replace(/(\d)[.,]-+$/, '$1');
+    .replace(/(\d) ?(?:[.,/]-+|\/=)$/, '$1');
   if (!text) return { value: 0 };
   const stranger = text.match(CURRENCY_WORD)?.find((word) => !namesCurrency(word, currency));
   if (stranger && /\d/.test(text)) {
@@ -43,7 +43,8 @@ export function readMoney(typed, currency, signs) {
     signs,
     digits ? `Too many decimals: ${currency} takes ${digits}.` : `${currency} takes no decimals.`,
   );
-  return reading.value > MAX_MINOR
-    ? { error: `The most this app takes is ${formatMoney(MAX_MINOR, currency, signs)}.` }
+  const most = MOST_UNITS * everydayUnitOf(currency);
+  return reading.value > most
+    ? { error: `The most this app takes is ${formatMoney(most, currency, signs)}.` }
     : reading;
 }

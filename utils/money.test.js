@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { formatMoney, formatTyped, formatWithCode, readMoney } from './money';
-import { ENGLISH_SIGNS, readHours, readPercent } from './numbers';
+import { ENGLISH_SIGNS, formatHours, readHours, readPercent } from './numbers';
 
 const GERMAN = { decimal: ',', grouping: '.' };
 const FRENCH = { decimal: ',', grouping: '\u00A0' };
@@ -22,6 +22,13 @@ test.each([
   ['1.240', 'EUR', GERMAN, 124_000],
   ['1.240', 'KWD', ENGLISH_SIGNS, 1240],
   ['2,980円', 'JPY', ENGLISH_SIGNS, 2980],
+  ['₹24,000/-', 'INR', ENGLISH_SIGNS, 2_400_000],
+  ['२४,०००.५०', 'INR', ENGLISH_SIGNS, 2_400_050],
+  ['১২৯', 'BDT', ENGLISH_SIGNS, 12_900],
+  ['฿๑๒๙', 'THB', ENGLISH_SIGNS, 12_900],
+  ['350000', 'IDR', ENGLISH_SIGNS, 35_000_000],
+  ['180000', 'COP', ENGLISH_SIGNS, 18_000_000],
+  ['120000', 'HUF', ENGLISH_SIGNS, 12_000_000],
   ['Rs.1,00,000', 'INR', ENGLISH_SIGNS, 10_000_000],
 ])('%j in %s reads as meant', (typed, currency, signs, value) => {
   expect(readMoney(typed, currency, signs)).toEqual({ value });
@@ -36,6 +43,10 @@ test.each([
   ['(5.00)', 'USD', /negative/],
   ['1,24,0', 'USD', /Type a number/],
   ['twelve', 'USD', /Type a number/],
+  ['10000001', 'IDR', /IDR.10,000,000/],
+  ['100000.01', 'USD', /\$100,000\.00/],
+  ['twelve', 'JPY', /such as 1200\.$/],
+  ['2.980', 'JPY', /if you mean thousands\.$/],
   ['10000001', 'JPY', /¥10,000,000/],
 ])('%j in %s is refused with its cause', (typed, currency, message) => {
   expect(readMoney(typed, currency, ENGLISH_SIGNS)).toEqual({ error: expect.stringMatching(message) });
@@ -57,6 +68,22 @@ test('any formatted amount reads back as itself, with 0, 2 or 3 digits', () => {
 test('amounts take ISO 4217’s digits', () => {
   const printed = ['JPY', 'HUF', 'IQD'].map((currency) => formatWithCode(2980, currency));
   expect(printed).toEqual(['JPY 2,980', 'HUF 29.80', 'IQD 2.980']);
+});
+
+test.each([
+  ...['1h30', '1 h 30', '1h30m', '1 hr 30 mins', '1 hour and 30 minutes', '90m', '90 min', '१:३०'].map(
+    (typed) => [typed, '1.5 hours'],
+  ),
+  ['1:20', '1.33 hours'],
+  ['0:10', '0.17 hours'],
+  ['1h5m', '1.08 hours'],
+  ['60m', '1 hour'],
+])('%j is understood as %s', (typed, words) => {
+  expect(formatHours(readHours(typed, ENGLISH_SIGNS).value, ENGLISH_SIGNS)).toBe(words);
+});
+
+test.each(['1:75', '1h3', '1.333', '200h01', 'h'])('%j is not taken as hours', (typed) => {
+  expect(readHours(typed, ENGLISH_SIGNS).value).toBeUndefined();
 });
 
 test('hours and percentages read as people type them', () => {

@@ -8,7 +8,7 @@ import { formatMoney } from '../../utils/money';
 import { plural } from '../../utils/words';
 import { Cells, Panel, Spread, Stat } from '../ui';
 
-export default function AtStakePanel({ overview: { atStake, nextDue, undecided }, today, signs }) {
+export default function AtStakePanel({ overview: { atStake, nextDue, undecided }, now, signs }) {
   return (
     <Panel lead style={styles.panel}>
       <Spread>
@@ -26,7 +26,7 @@ export default function AtStakePanel({ overview: { atStake, nextDue, undecided }
         <Stat
           label="Next response due"
           value={nextDue ? weekDay(nextDue.dueDate) : 'None'}
-          color={nextDue && deadlineOf(nextDue, today).isUrgent ? 'badInk' : 'ink'}
+          color={nextDue && deadlineOf(nextDue, now).isUrgent ? 'badInk' : 'ink'}
         />
         <Stat label="Awaiting your decision" value={plural(undecided, 'case')} />
       </Cells>

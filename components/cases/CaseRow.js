@@ -1,19 +1,18 @@
 import { memo } from 'react';
 
-import { STATUSES } from '../../locales/en';
 import { deadlineOf } from '../../services/cases/deadlines';
-import { isActive } from '../../services/cases/status';
+import { standingOf } from '../../services/cases/standing';
 import { space } from '../../theme/spacing';
-import { shortDay } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { Badge, Copy, Panel, Spread, Touch } from '../ui';
 import DueBadge from './DueBadge';
 
-function CaseRow({ dispute, today, signs, onPress }) {
-  const deadline = deadlineOf(dispute, today);
+function CaseRow({ dispute, outcome, now, signs, onPress }) {
+  const deadline = deadlineOf(dispute, now);
+  const { when, result, tone } = standingOf(dispute, outcome);
   const amount = formatMoney(dispute.amountMinor, dispute.currency, signs);
-  const detail = [dispute.processorLabel, `Due ${shortDay(dispute.dueDate)}`].filter(Boolean).join(' · ');
-  const label = [dispute.title, amount, detail, deadline?.label ?? STATUSES[dispute.status]];
+  const detail = [dispute.processorLabel, when].filter(Boolean).join(' · ');
+  const label = [dispute.title, amount, detail, deadline?.label ?? result];
   return (
     <Touch label={label} onPress={() => onPress(dispute.id)}>
       <Panel style={{ gap: space.xs, paddingVertical: space.md }}>
@@ -27,8 +26,7 @@ function CaseRow({ dispute, today, signs, onPress }) {
           <Copy variant="caption" color="inkSoft">
             {detail}
           </Copy>
-          {deadline && <DueBadge deadline={deadline} />}
-          {!isActive(dispute) && <Badge label={STATUSES[dispute.status]} />}
+          {deadline ? <DueBadge deadline={deadline} /> : <Badge label={result} tone={tone} />}
         </Spread>
       </Panel>
     </Touch>

@@ -7,9 +7,9 @@ export default function StatusControl({ dispute, onMove }) {
   const dialog = useDialog();
   const label = STATUSES[dispute.status];
   async function chooseMove() {
-    const choices = movesFrom(dispute).map((move) => ({ label: move.label, value: move.status }));
-    const status = await dialog.choose({ title: `Status: ${label}`, choices });
-    if (status) onMove(status);
+    const choices = movesFrom(dispute).map((move) => ({ label: move.label, value: move }));
+    const move = await dialog.choose({ title: `Status: ${label}`, choices });
+    if (move) onMove(move);
   }
   return (
     <Touch label={`Status: ${label}`} onPress={chooseMove}>

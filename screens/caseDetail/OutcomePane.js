@@ -1,9 +1,22 @@
-import { Banner, Button, Choice, Field, MoneyField, PageBody, Panel } from '../../components/ui';
+import { useState } from 'react';
+
+import HoursField from '../../components/cases/HoursField';
+import {
+  Banner,
+  Button,
+  Choice,
+  Field,
+  FooterNote,
+  MoneyField,
+  PageBody,
+  Panel,
+  useAnnouncement,
+} from '../../components/ui';
 import { useActions, useSigns } from '../../context/WorkbenchContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useForm } from '../../hooks/useForm';
 import { RESULTS, ROOT_CAUSES } from '../../locales/en';
-import { outcomeFormOf, readOutcomeForm, recoveredPrefill } from '../../services/cases/outcome';
+import { outcomeFormOf, readOutcomeForm } from '../../services/cases/outcome';
 import { NOTE_LIMIT } from '../../records/fields';
 
 function AcceptedCause({ dispute }) {
@@ -12,7 +25,11 @@ function AcceptedCause({ dispute }) {
     <PageBody>
       <Banner
         title="You accepted this dispute"
-        text="It counts as money lost in Insights, but not in your win rate."
+        text={
+          dispute.isRealCase
+            ? 'It counts as money lost in Insights, but not in your win rate.'
+            : 'The sample is left out of Insights.'
+        }
       />
       <Panel>
         <Choice
@@ -33,17 +50,35 @@ function OutcomeForm({ dispute, outcome }) {
   const { saveOutcome } = useActions();
   const signs = useSigns();
   const [attempt] = useAttempt();
-  const { form, field, update, failedSaves, submit } = useForm(
-    () => outcomeFormOf(dispute, outcome, signs),
-    (typed) => readOutcomeForm(typed, dispute, signs),
+  const [wasCorrected, setCorrected] = useState(false);
+  // Fields that were not typed in follow the saved outcome, which Edit case may change meanwhile.
+  const { form, field, update, isChanged, failedSaves, submit, reset } = useForm(
+    () => ({}),
+    (whole) => readOutcomeForm(whole, dispute, signs),
+    (typed) => outcomeFormOf(typed, dispute, outcome, signs),
   );
-  const chooseResult = (result) =>
-    result !== form.result && update({ result, recoveredMinor: recoveredPrefill(result, dispute, signs) });
-  const save = () => attempt(() => submit((values) => saveOutcome(dispute.id, values)));
+  const isClosed = dispute.status === 'closed' && Boolean(outcome);
+  const confirmation = wasCorrected && isClosed && !isChanged && 'Correction saved.';
+  useAnnouncement(confirmation);
+  const chooseResult = (result) => result !== form.result && update({ result, recoveredMinor: undefined });
+
+  function save() {
+    if (!submit((values) => saveOutcome(dispute.id, values))) return;
+    setCorrected(isClosed);
+    reset();
+  }
+
+  const footer = (
+    <>
+      {confirmation && <FooterNote>{confirmation}</FooterNote>}
+      <Button look="main" label="Save outcome" onPress={() => attempt(save)} />
+    </>
+  );
 
   return (
-    <PageBody failedSaves={failedSaves} footer={<Button look="main" label="Save outcome" onPress={save} />}>
-      {dispute.status === 'closed' && outcome && (
+    // The key returns the page to its top, where the result appears.
+    <PageBody key={isClosed} failedSaves={failedSaves} footer={footer}>
+      {isClosed && (
         <Banner
           alert
           tone="good"
@@ -65,13 +100,7 @@ function OutcomeForm({ dispute, outcome }) {
           signs={signs}
           {...field('recoveredMinor')}
         />
-        <Field
-          label="Actual hours"
-          suffix="hours"
-          inputMode="decimal"
-          selectTextOnFocus
-          {...field('actualHours')}
-        />
+        <HoursField label="Actual hours" signs={signs} {...field('actualHours')} />
         <Choice
           label="Root cause"
           hint="Friendly fraud is a real customer disputing a real purchase."
@@ -86,8 +115,5 @@ function OutcomeForm({ dispute, outcome }) {
 
 export default function OutcomePane({ dossier: { dispute, outcome } }) {
   if (dispute.status === 'accepted') return <AcceptedCause dispute={dispute} />;
-  // A new key starts the form again from what was saved, here or in the case editor.
-  return (
-    <OutcomeForm key={JSON.stringify([outcome, dispute.currency])} dispute={dispute} outcome={outcome} />
-  );
+  return <OutcomeForm dispute={dispute} outcome={outcome} />;
 }

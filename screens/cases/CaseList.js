@@ -1,9 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import CaseRow from '../../components/cases/CaseRow';
 import { Copy, Grow, Icon, Panel, SectionTitle, Touch } from '../../components/ui';
-import { useSigns, useToday } from '../../context/WorkbenchContext';
+import { useActions, useRead, useSigns } from '../../context/WorkbenchContext';
+import { useNow } from '../../hooks/useNow';
 import { STATUSES } from '../../locales/en';
 import { latestFirst } from '../../services/cases/overview';
 import { space } from '../../theme/spacing';
@@ -30,9 +31,18 @@ function FinishedToggle({ count, isOpen, onPress }) {
   );
 }
 
+/** Loads its own outcome, so that a long history is read only as far as it is scrolled. */
+function ClosedRow(props) {
+  const { id } = props.dispute;
+  const { loadOutcomes } = useActions();
+  useEffect(() => void loadOutcomes(id), [loadOutcomes, id]);
+  const outcome = useRead((read) => read.outcomes().find(({ caseId }) => caseId === id));
+  return <CaseRow outcome={outcome} {...props} />;
+}
+
 /** One virtual list, so that only the rows in sight cost anything. Finished cases fold away behind active ones. */
 export default function CaseList({ overview: { groups, finished }, header, onPress }) {
-  const today = useToday();
+  const now = useNow();
   const signs = useSigns();
   const [choice, setChoice] = useState(null);
   const showsFinished = choice ?? groups.length === 0;
@@ -60,9 +70,10 @@ export default function CaseList({ overview: { groups, finished }, header, onPre
             onPress={() => setChoice(!showsFinished)}
           />
         );
-      return <CaseRow dispute={item} today={today} signs={signs} onPress={onPress} />;
+      const Row = item.status === 'closed' ? ClosedRow : CaseRow;
+      return <Row dispute={item} now={now} signs={signs} onPress={onPress} />;
     },
-    [showsFinished, today, signs, onPress],
+    [showsFinished, now, signs, onPress],
   );
 
   return (

@@ -1,33 +1,57 @@
-import { LiveField, LiveMoney } from '../../components/ui';
+import { useState } from 'react';
+
+import AskedMoney from '../../components/cases/AskedMoney';
+import { Banner, LiveField } from '../../components/ui';
 import { useActions, useSettings, useSigns } from '../../context/WorkbenchContext';
+import { rateFor } from '../../services/cases/rates';
 import { currencyName, readCurrency } from '../../utils/currencies';
+import { formatMoney } from '../../utils/money';
 
 /** The default currency and its hourly rate, as the first-run notice and Settings both ask for them. */
 export default function DefaultRate() {
-  const { defaultCurrency, laborRateMinor } = useSettings();
-  const { setDefaultCurrency, updateSettings } = useActions();
+  const settings = useSettings();
+  const { setDefaultCurrency, setDefaultRate } = useActions();
   const signs = useSigns();
+  const currency = settings.defaultCurrency;
+  const rate = rateFor(settings, currency) ?? null;
+  const [leftBehind, setLeftBehind] = useState(null);
+
+  function changeCurrency(code) {
+    if (rate > 0) setLeftBehind(formatMoney(rate, currency, signs));
+    setDefaultCurrency(code);
+  }
+
   return (
     <>
       <LiveField
         label="Currency"
-        value={defaultCurrency}
+        value={currency}
         read={readCurrency}
-        onCommit={setDefaultCurrency}
-        hint={currencyName(defaultCurrency)}
+        onCommit={changeCurrency}
+        hint={currencyName(currency)}
         autoCapitalize="characters"
         autoCorrect={false}
         selectTextOnFocus
       />
-      <LiveMoney
+      <AskedMoney
+        key={currency}
         label="Labor rate"
         suffix="per hour"
+        placeholder="0"
         hint="What an hour of your time is worth, for new cases."
-        currency={defaultCurrency}
+        currency={currency}
         signs={signs}
-        value={laborRateMinor}
-        onCommit={(minor) => updateSettings({ laborRateMinor: minor })}
+        value={rate}
+        onCommit={setDefaultRate}
       />
+      {leftBehind && rate === null && (
+        <Banner
+          alert
+          tone="caution"
+          title={`What is your rate in ${currency}?`}
+          text={`Your ${leftBehind} an hour stays with its own currency, and is not converted.`}
+        />
+      )}
     </>
   );
 }

@@ -1,31 +1,82 @@
 import { caseRecord } from '../../records/case';
 import { startingGuess } from '../decision/odds';
+import { isSameProcessor, termsOf } from '../processors/terms';
+import { kindOf } from './kinds';
 import { rateFor } from './rates';
+import { awaitsResponse } from './status';
+import { hasOwnTitle, suggestedTitle } from './title';
 
-function moneyIn(currency, settings) {
-  const rate = rateFor(settings, currency);
-  return { laborRateMinor: rate ?? 0, asksForRate: rate === undefined, responseFeeMinor: 0 };
+const ASKED_BY = { laborRateMinor: 'asksForRate', responseFeeMinor: 'asksForResponseFee' };
+
+/** A rate or response fee that is null or undefined is held as 0, with the flag that has Decision ask for it. */
+function withAsking(values) {
+  const asked = Object.entries(ASKED_BY)
+    .filter(([field]) => field in values)
+    .flatMap(([field, flag]) => [
+      [field, values[field] ?? 0],
+      [flag, (values[field] ?? null) === null],
+    ]);
+  return { ...values, ...Object.fromEntries(asked) };
 }
 
-export const newCase = (id, details, settings, now) =>
-  caseRecord.create({
+function allowed(changes) {
+  const values = withAsking(changes);
+  caseRecord.allow(Object.fromEntries(Object.keys(changes).map((field) => [field, values[field]])));
+  return values;
+}
+
+export function newCase(id, details, settings, now) {
+  const { feeMinor = 0, ...terms } = termsOf(details, settings);
+  return caseRecord.create({
     ...startingGuess(details.reasonCategory),
-    ...moneyIn(details.currency, settings),
-    ...details,
+    ...withAsking({ laborRateMinor: rateFor(settings, details.currency), feeMinor, ...terms, ...details }),
     id,
     createdAt: now,
     updatedAt: now,
   });
+}
 
-/** A new reason moves only the guesses that the merchant never set. A new currency carries no digits over. */
-export function editedCase(dispute, details, settings) {
-  const next = { ...dispute, ...caseRecord.allow(details) };
-  const guesses = Object.entries(startingGuess(next.reasonCategory)).filter(
-    ([field]) => next.reasonCategory !== dispute.reasonCategory && !dispute.setByMerchant.includes(field),
-  );
+const unlessSet = ({ setByMerchant }, values) =>
+  Object.fromEntries(Object.entries(values).filter(([field]) => !setByMerchant.includes(field)));
+
+/** Digits never cross into another currency, and a fee that was charged does not quietly become none. */
+function inNewCurrency(dispute, next, settings) {
+  const { responseFeeMinor } = termsOf(next, settings);
+  return withAsking({
+    laborRateMinor: rateFor(settings, next.currency),
+    responseFeeMinor: dispute.responseFeeMinor > 0 && !responseFeeMinor ? null : responseFeeMinor,
+  });
+}
+
+function onNewTerms(dispute, next, settings) {
+  const { responseFeeMinor, feeRecoverable, uploadLimit } = termsOf(next, settings);
+  const isOwnFee = dispute.setByMerchant.includes('responseFeeMinor') && kindOf(next) === kindOf(dispute);
   return {
-    ...next,
-    ...Object.fromEntries(guesses),
-    ...(next.currency !== dispute.currency && moneyIn(next.currency, settings)),
+    ...(!isOwnFee && withAsking({ responseFeeMinor })),
+    ...unlessSet(dispute, { feeRecoverable }),
+    ...(!isSameProcessor(dispute, next) && { uploadLimit }),
   };
 }
+
+/** What the app filled in follows the edit. What the merchant set, and a finished case's figures, stay. */
+export function editedCase(dispute, details, settings) {
+  const changes = allowed(details);
+  const next = { ...dispute, ...changes };
+  const isOpen = awaitsResponse(dispute);
+  const hasNewTerms = !isSameProcessor(dispute, next) || kindOf(next) !== kindOf(dispute);
+  const hasNewReason = next.reasonCategory !== dispute.reasonCategory;
+  return {
+    ...next,
+    ...(!hasOwnTitle(dispute) && { title: suggestedTitle(next) }),
+    ...(isOpen && hasNewReason && unlessSet(dispute, startingGuess(next.reasonCategory))),
+    ...(isOpen && hasNewTerms && onNewTerms(dispute, next, settings)),
+    ...(next.currency !== dispute.currency && inNewCurrency(dispute, next, settings)),
+    ...changes,
+  };
+}
+
+export const withDecisionInput = (dispute, field, value) => ({
+  ...dispute,
+  ...allowed({ [field]: value }),
+  setByMerchant: [...new Set([...dispute.setByMerchant, field])],
+});

@@ -1,113 +1,97 @@
-import { REASONS } from '../../locales/en';
 import { readCurrency } from '../../utils/currencies';
-import { readDay } from '../../utils/dates';
 import { formatTyped, readMoney } from '../../utils/money';
-import { clip } from '../../utils/text';
-import { caseRecord, PRODUCT_TYPE_KEYS, REASON_KEYS } from '../../records/case';
-import { readChoice, readForm, readText } from '../../utils/forms';
-import { readRecovered } from './outcome';
-import { lookUpReasonCode } from './reasonCodes';
+import { isSameProcessor, termsOf } from '../processors/terms';
+import { recoveredOf } from './outcome';
+import { rateFor } from './rates';
+import { SALE_FACTS } from './saleFacts';
+import { awaitsResponse } from './status';
+import { hasOwnTitle, suggestedTitle } from './title';
 
-export const TEXT_LIMITS = caseRecord.limits;
+// The editor's `scene` is { dispute, outcome, source, cameBack, settings, today, signs }: `dispute` is the case
+// being edited, with its `outcome` if it is closed, and `source` the case being copied.
 
-const TEXTS = [
-  'title',
-  'processorLabel',
-  'orderRef',
-  'reasonCode',
-  'disputeId',
-  'customerName',
-  'carrier',
-  'trackingNumber',
-  'otherOrderRef',
-  'customerNote',
+export const FACTS = Object.keys(SALE_FACTS).filter((name) => SALE_FACTS[name].type !== 'money');
+export const OWN_TEXTS = ['processorLabel', 'reasonCode', 'customerNote'];
+
+const CHOSEN = ['currency', 'reasonCategory', 'productType', 'stage', 'disputeDate', 'dueDate', 'dueTime'];
+const TRUE_OF_ANOTHER_CHARGE = [
+  ...['processorLabel', 'currency', 'reasonCategory', 'productType', 'itemDescription'],
+  ...['customerName', 'customerEmail', 'billingAddress', 'shippingAddress', 'cardLastFour'],
 ];
+const HELD_IN_CURRENCY = ['feeMinor', 'refundedMinor', 'suppliedMinor', 'laborRateMinor', 'responseFeeMinor'];
 
-const eachText = (valueOf) => Object.fromEntries(TEXTS.map((name) => [name, valueOf(name)]));
+const each = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
 
-/** A null title follows the reason and order until the merchant types one. */
-export const blankCaseForm = (currency, today) => ({
-  ...eachText(() => ''),
-  title: null,
-  currency,
-  amountMinor: '',
-  feeMinor: '',
-  reasonCategory: null,
-  chosenReason: null,
-  productType: 'physical',
-  disputeDate: today,
-  dueDate: '',
-  paymentDate: '',
-});
-
-export function caseFormOf(dispute, outcome, signs) {
-  const typed = (minor) => formatTyped(minor, dispute.currency, signs);
-  const { currency, reasonCategory, productType, disputeDate, dueDate, paymentDate } = dispute;
+function startOf({ dispute, source, cameBack, settings, today, signs }) {
+  if (dispute) {
+    return {
+      ...each([...FACTS, ...OWN_TEXTS, ...CHOSEN], (name) => dispute[name]),
+      amountMinor: formatTyped(dispute.amountMinor, dispute.currency, signs),
+      ...(hasOwnTitle(dispute) && { title: dispute.title }),
+      ...(cameBack && { stage: 'chargeback', dueDate: '', dueTime: '' }),
+    };
+  }
   return {
-    ...eachText((name) => dispute[name]),
-    ...{ currency, reasonCategory, productType, disputeDate, dueDate, paymentDate },
-    chosenReason: reasonCategory,
-    amountMinor: typed(dispute.amountMinor),
-    feeMinor: dispute.feeMinor ? typed(dispute.feeMinor) : '',
-    ...(outcome && { recoveredMinor: typed(outcome.recoveredMinor) }),
+    ...each([...FACTS, ...OWN_TEXTS, 'amountMinor', 'dueDate', 'dueTime'], () => ''),
+    currency: settings.defaultCurrency,
+    reasonCategory: null,
+    productType: 'physical',
+    stage: 'chargeback',
+    disputeDate: today,
+    ...(source && each(TRUE_OF_ANOTHER_CHARGE, (name) => source[name])),
   };
 }
 
-/**
- * A code with one meaning picks the reason. Otherwise the merchant's own choice stands if the code allows it,
- * and is cleared if not, so that they are asked and nothing is guessed.
- */
-export function withReasonCode({ chosenReason }, reasonCode) {
-  const { reasons } = lookUpReasonCode(reasonCode);
-  const allowed = !reasons.length || reasons.includes(chosenReason) ? chosenReason : null;
-  return { reasonCode, reasonCategory: reasons.length === 1 ? reasons[0] : allowed };
+/** The saved figures that a change of currency leaves behind, and that must be asked for again. */
+export function figuresLeftBehind(currency, { dispute }) {
+  if (!dispute || !currency || currency === dispute.currency) return [];
+  return HELD_IN_CURRENCY.filter((name) => dispute[name] > 0);
 }
 
-export function titleOf({ title, reasonCategory, orderRef }) {
-  const suggestion = [REASONS[reasonCategory], orderRef.trim()].filter(Boolean).join(' · ');
-  return title ?? clip(suggestion, TEXT_LIMITS.title);
+/** A saved fee follows a new processor, or an inquiry's turning into a chargeback, unless it was corrected. */
+function savedFeeOf(sale, { dispute, cameBack, settings }) {
+  const hasNewTerms = !isSameProcessor(dispute, sale) || sale.stage !== dispute.stage;
+  const follows =
+    hasNewTerms &&
+    (cameBack || awaitsResponse(dispute)) &&
+    [0, termsOf(dispute, settings).feeMinor].includes(dispute.feeMinor);
+  return (follows ? termsOf(sale, settings).feeMinor : undefined) ?? dispute.feeMinor;
 }
 
-const refusing = (reading, isWrong, error) =>
-  !reading.error && isWrong(reading.value) ? { error } : reading;
+function figuresOf(sale, scene) {
+  const { dispute, outcome, settings, signs } = scene;
+  const { currency } = sale;
+  const { feeMinor, responseFeeMinor } = termsOf(sale, settings);
+  const amountMinor = readMoney(sale.amountMinor, currency, signs).value || undefined;
+  const figures =
+    dispute?.currency === currency
+      ? { feeMinor: savedFeeOf(sale, scene), refundedMinor: dispute.refundedMinor }
+      : { feeMinor, responseFeeMinor, laborRateMinor: rateFor(settings, currency) };
+  const recovered = outcome && recoveredOf(dispute, outcome, { amountMinor, currency });
+  return {
+    ...each(HELD_IN_CURRENCY, (name) => (figures[name] ? formatTyped(figures[name], currency, signs) : '')),
+    recoveredMinor: recovered === undefined ? '' : formatTyped(recovered, currency, signs),
+  };
+}
 
-/** `outcome` is given for a closed case, whose recovered amount must still fit the edited one. */
-export function readCaseForm(form, signs, outcome) {
-  const currency = readCurrency(form.currency);
-  const money = (text) => (currency.error ? {} : readMoney(text, currency.value, signs));
-  const amountMinor = refusing(
-    money(form.amountMinor),
-    (minor) => minor === 0,
-    'Enter an amount greater than 0.',
-  );
-  const disputeDate = readDay(form.disputeDate, 'Choose the date of the dispute.');
-  return readForm({
-    ...eachText((name) => readText(form[name] ?? '', TEXT_LIMITS[name])),
-    title: readText(titleOf(form), TEXT_LIMITS.title, 'Give the case a title.'),
-    currency,
-    amountMinor,
-    feeMinor: money(form.feeMinor),
-    reasonCategory: readChoice(form.reasonCategory, REASON_KEYS, 'Choose the reason given on the notice.'),
-    productType: readChoice(form.productType, PRODUCT_TYPE_KEYS, 'Choose what you sold.'),
-    disputeDate,
-    dueDate: refusing(
-      readDay(form.dueDate, 'Copy the due date from the notice.'),
-      (day) => day < disputeDate.value,
-      'The due date must be on or after the dispute date.',
-    ),
-    paymentDate: refusing(
-      readDay(form.paymentDate),
-      (day) => day > disputeDate.value,
-      'The payment must be on or before the dispute date.',
-    ),
-    ...(outcome &&
-      amountMinor.value && {
-        recoveredMinor: readRecovered(
-          form.recoveredMinor,
-          outcome.result,
-          { amountMinor: amountMinor.value, currency: currency.value },
-          signs,
-        ),
-      }),
-  });
+/** The whole form, given what has been typed. The title, fees and recovered amount follow it until they are typed. */
+export function caseFormOf(typed, scene) {
+  const form = { ...startOf(scene), ...typed };
+  const currency =
+    readCurrency(form.currency).value ?? scene.dispute?.currency ?? scene.settings.defaultCurrency;
+  return { title: suggestedTitle(form), ...figuresOf({ ...form, currency }, scene), ...form };
+}
+
+const SHIPPING_MATTERS = ['fraud', 'not_received', 'not_as_described', 'duplicate'];
+
+/** The facts that the editor folds away: those that this kind of dispute uses, and any that it already holds. */
+export function factsToOffer(form, typed) {
+  const isShipped = form.productType === 'physical' && SHIPPING_MATTERS.includes(form.reasonCategory);
+  const used = [
+    ...['disputeId', 'customerName', 'paymentDate', 'refundedMinor'],
+    ...(isShipped ? ['carrier', 'trackingNumber'] : []),
+    ...(form.reasonCategory === 'duplicate' ? ['otherOrderRef'] : []),
+  ];
+  const held = FACTS.filter((name) => name !== 'orderRef' && (form[name] || name in typed));
+  return [...new Set([...used, ...held])];
 }

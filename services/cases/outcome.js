@@ -17,22 +17,49 @@ export function readRecovered(text, result, { amountMinor, currency }, signs) {
   return { value };
 }
 
-/** What a result puts in the recovered field. A withdrawn dispute returns the money, like a win. */
-export function recoveredPrefill(result, dispute, signs) {
-  if (result === 'partial') return '';
-  return formatTyped(result === 'lost' ? 0 : dispute.amountMinor, dispute.currency, signs);
+const wasPaidInFull = (dispute, outcome) =>
+  outcome.currency === dispute.currency && outcome.recoveredMinor === dispute.amountMinor;
+
+/** What was recovered of an edited case: all of it if it was all, and undefined where the merchant must say. */
+export function recoveredOf(dispute, outcome, { amountMinor, currency }) {
+  if (wasPaidInFull(dispute, outcome)) return amountMinor;
+  return currency === outcome.currency || outcome.recoveredMinor === 0 ? outcome.recoveredMinor : undefined;
 }
 
-export const outcomeFormOf = (dispute, outcome, signs) => ({
-  result: outcome?.result ?? null,
-  recoveredMinor:
-    outcome?.currency === dispute.currency
-      ? formatTyped(outcome.recoveredMinor, dispute.currency, signs)
-      : '',
-  actualHours: formatDecimal(outcome?.actualHours ?? dispute.estHours, signs),
-  rootCause: outcome?.rootCause ?? null,
-  notes: outcome?.notes ?? '',
-});
+export function outcomeAfterEdit({ dispute, outcome }, edited, given) {
+  const recoveredMinor = outcome && (given ?? recoveredOf(dispute, outcome, edited));
+  if (recoveredMinor === undefined) return outcome;
+  const isSame = recoveredMinor === outcome.recoveredMinor && edited.currency === outcome.currency;
+  return isSame ? outcome : { ...outcome, recoveredMinor, currency: edited.currency };
+}
+
+/** A correction keeps its date, and so does a reopened case that ends as it did before. */
+export function closingTime(dispute, earlier, { result, recoveredMinor }, now) {
+  const isSameEnd = earlier?.result === result && earlier.recoveredMinor === recoveredMinor;
+  return earlier && (dispute.status === 'closed' || isSameEnd) ? earlier.closedAt : now;
+}
+
+/** What a result puts in the recovered field. A withdrawn dispute returns the money, like a win. */
+function recoveredPrefill(result, dispute, outcome) {
+  if (outcome?.result === result && outcome.currency === dispute.currency) return outcome.recoveredMinor;
+  return { won: dispute.amountMinor, withdrawn: dispute.amountMinor, lost: 0 }[result];
+}
+
+/** The form, given what has been typed into it. */
+export function outcomeFormOf(typed, dispute, outcome, signs) {
+  const result = typed.result ?? outcome?.result ?? null;
+  const recovered = recoveredPrefill(result, dispute, outcome);
+  return {
+    actualHours: formatDecimal(outcome?.actualHours ?? dispute.estHours, signs),
+    rootCause: outcome?.rootCause ?? null,
+    notes: outcome?.notes ?? '',
+    ...typed,
+    result,
+    recoveredMinor:
+      typed.recoveredMinor ??
+      (recovered === undefined ? '' : formatTyped(recovered, dispute.currency, signs)),
+  };
+}
 
 export const readOutcomeForm = (form, dispute, signs) =>
   readForm({

@@ -1,11 +1,13 @@
 import { ascending, groupBy, sum } from '../../utils/lists';
 import { ACTIVE_STATUSES, awaitsResponse, isActive, isUndecided } from './status';
 
+const lastMinute = ({ dueDate, dueTime }) => `${dueDate}T${dueTime || '24:00'}`;
+
 /** The Cases list: active cases by status, soonest due first, and what is at stake in each currency. */
 export function overviewOf(cases) {
   const active = cases
     .filter(isActive)
-    .sort((a, b) => ascending(a.dueDate, b.dueDate) || ascending(a.createdAt, b.createdAt));
+    .sort((a, b) => ascending(lastMinute(a), lastMinute(b)) || ascending(a.createdAt, b.createdAt));
   const byStatus = groupBy(active, ({ status }) => status);
   const real = active.filter(({ isRealCase }) => isRealCase);
   return {

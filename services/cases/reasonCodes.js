@@ -27,7 +27,7 @@ function entriesSpelled(text, source) {
   const matches = ENTRIES.filter(
     (entry) => (!source || entry.source === source) && entry.spellings.includes(compact(text)),
   );
-  const exact = matches.filter(({ code }) => code === text.replace(/ /g, '').replace(',', '.'));
+  const exact = matches.filter(({ code }) => code === text.replace(/ /g, ''));
   return exact.length ? exact : matches;
 }
 
@@ -35,6 +35,7 @@ function entriesSpelled(text, source) {
 export function lookUpReasonCode(typed) {
   const text = plainDigits(typed)
     .toLowerCase()
+    .replace(/(\d) ?[.,] ?(?=\d)/g, '$1.')
     .replace(/american express/, 'amex')
     .replace(/\bmc\b|master card/, 'mastercard');
   const source = NAMED_SOURCE.exec(text)?.[0];
@@ -49,4 +50,14 @@ export function lookUpReasonCode(typed) {
     network: isCardCode ? only.source : (CARD_NETWORKS.find((network) => network === source) ?? null),
     code: isCardCode ? only.code : null,
   };
+}
+
+/**
+ * A code with one meaning picks the reason. Otherwise the merchant's own choice stands if the code allows it,
+ * and is cleared if not, so that they are asked and nothing is guessed.
+ */
+export function reasonFor(code, chosen) {
+  const { reasons } = lookUpReasonCode(code);
+  if (reasons.length === 1) return reasons[0];
+  return !reasons.length || reasons.includes(chosen) ? chosen : null;
 }

@@ -1,25 +1,23 @@
 import { REASONS } from '../../locales/en';
-import { withReasonCode } from './caseForm';
-import { lookUpReasonCode } from './reasonCodes';
+import { lookUpReasonCode, reasonFor } from './reasonCodes';
 import CODES from './reasonCodes.json';
 
 test.each([
   ...['13.1', ' 13 . 1 ', '13,1', '1310', 'Visa 13.1', 'Reason code: 13.1 - Merchandise not received'],
+  ...['Visa 13,1 - Merchandise', '13, 1 Merchandise', '१३.१'],
   ...['C08', 'c 08', 'AMEX C-08', 'Ｃ０８', 'product_not_received', 'Product Not Received'],
 ])('%j picks Not received', (code) => {
-  expect(withReasonCode({ chosenReason: 'fraud' }, code).reasonCategory).toBe('not_received');
+  expect(reasonFor(code, 'fraud')).toBe('not_received');
 });
 
 test('a code that spans several reasons asks, unless the merchant has already chosen one of them', () => {
   expect(lookUpReasonCode('4853').reasons.length).toBeGreaterThan(1);
-  const picked = [null, 'fraud', 'not_as_described'].map(
-    (chosenReason) => withReasonCode({ chosenReason }, '4853').reasonCategory,
-  );
+  const picked = [null, 'fraud', 'not_as_described'].map((chosenReason) => reasonFor('4853', chosenReason));
   expect(picked).toEqual([null, null, 'not_as_described']);
 });
 
 test('an unknown code leaves the merchant’s choice alone', () => {
-  expect(withReasonCode({ chosenReason: 'fraud' }, 'ZZ99').reasonCategory).toBe('fraud');
+  expect(reasonFor('ZZ99', 'fraud')).toBe('fraud');
 });
 
 test('every listed code is found under its source’s name, and maps to real reasons', () => {

@@ -44,7 +44,11 @@ function labelOf(dispute, status) {
 }
 
 /** The moves that the status control offers. Evaluating is reached by editing the decision, not chosen. */
-export const movesFrom = (dispute) =>
-  MOVES[dispute.status]
+export const movesFrom = (dispute) => [
+  ...MOVES[dispute.status]
     .filter((status) => status !== 'evaluating')
-    .map((status) => ({ status, label: labelOf(dispute, status) }));
+    .map((status) => ({ status, label: labelOf(dispute, status) })),
+  ...(dispute.status === 'submitted'
+    ? [{ status: 'fighting', label: 'It came back with a new deadline', needsDeadline: true }]
+    : []),
+];

@@ -1,0 +1,25 @@
+import { DateField, Toggle } from '../../components/ui';
+import Pair from './Pair';
+
+export default function DateFields({ form, field, update, scene: { today } }) {
+  return (
+    <>
+      <Pair>
+        <DateField
+          label="Dispute date"
+          hint={form.disputeDate > today && 'This is in the future.'}
+          {...field('disputeDate')}
+        />
+        <DateField label="Response due date" {...field('dueDate')} />
+      </Pair>
+      <Pair>
+        <DateField optional mode="time" label="Due time" {...field('dueTime')} />
+        <Toggle
+          label="Only an inquiry"
+          value={form.stage === 'inquiry'}
+          onChange={(isInquiry) => update({ stage: isInquiry ? 'inquiry' : 'chargeback' })}
+        />
+      </Pair>
+    </>
+  );
+}
