@@ -7,11 +7,11 @@ import { allFiles, phone, resetPhone } from '../phone/phone';
 async function textIn(name, content) {
   phone.picked = [{ name, buffer: Buffer.from(content) }];
   const [source] = await device.pickers.document();
-  return readTextFile(device, source, 'a').finally(() => device.files.incoming.discard(source));
+  return readTextFile(device, source).finally(() => device.files.incoming.discard(source));
 }
 
 beforeEach(resetPhone);
-afterEach(() => expect(allFiles()).toEqual([]));
+afterEach(() => expect(allFiles().map(({ uri }) => uri)).toEqual([]));
 
 const LOG = 'day;client\n4;Zoë paid 5 €';
 const utf16 = Buffer.from(`\uFEFF${LOG}`, 'utf16le');
@@ -82,7 +82,7 @@ test.each([
 );
 
 test('a file far past the limit is refused unread', async () => {
-  const copyTo = jest.spyOn(device.files.incoming, 'copyTo');
+  const textOf = jest.spyOn(device.engine, 'textOf');
   await expect(textIn('log.csv', Buffer.alloc(800_001, 'a'))).rejects.toThrow(TOO_LONG);
-  expect(copyTo).not.toHaveBeenCalled();
+  expect(textOf).not.toHaveBeenCalled();
 });
