@@ -3,7 +3,7 @@ import { readAsStringAsync } from 'expo-file-system/legacy';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { unreadableHeic } from '../../engine/problems';
-import { bytesOfBase64 } from '../../utils/base64';
+import { fromBase64 } from '../../utils/base64';
 import { isOutOfSpace } from '../../utils/problem';
 import { removeIfThere } from '../fileEntries';
 import { files } from '../files';
@@ -40,7 +40,7 @@ let converting = Promise.resolve();
 /** Passes a source to `append` as base64 pieces. A WebView may not read HEIC, so the system converts it first. */
 export async function send({ path, incoming }, size, append) {
   const uri = await (path ? files.uriOf(path) : files.incoming.uriOf(incoming));
-  const readAt = async (position, length) => bytesOfBase64(await base64At(uri, position, length));
+  const readAt = async (position, length) => fromBase64(await base64At(uri, position, length));
   if (!(await isWholeHeic(size, readAt))) return sendPieces(uri, size, append);
   converting = converting.catch(() => {}).then(() => convertToJpeg(uri));
   const jpeg = await converting;

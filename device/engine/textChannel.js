@@ -1,4 +1,4 @@
-import { bytesOfBase64 } from '../../utils/base64';
+import { fromBase64 } from '../../utils/base64';
 
 // Decoding this many pieces takes a few tens of milliseconds without a JIT, and then the screens get a turn.
 const PIECES_AT_ONCE = 3;
@@ -15,7 +15,7 @@ export function textReceiver(onMessage) {
     let at = 0;
     for (const piece of own) {
       if ((decoded += 1) % PIECES_AT_ONCE === 0) await nextTurn();
-      const part = bytesOfBase64(piece);
+      const part = fromBase64(piece);
       bytes.set(part, at);
       at += part.length;
     }

@@ -1,4 +1,4 @@
-import { fromBase64, toBase64 } from './base64';
+import { fromBase64, toBase64 } from '../../utils/base64';
 
 // Small enough for the app to decode in a few milliseconds without a JIT.
 const PIECE_BYTES = 96 * 1024;

@@ -1,4 +1,4 @@
-import { fromBase64 } from './base64';
+import { fromBase64 } from '../../utils/base64';
 
 // A job that is nearly done is cheaper to finish than its worker is to replace.
 const CANCEL_GRACE_MS = 300;

@@ -23,7 +23,8 @@ export function printWithWebKit(html, { width, height, margins }) {
   const folder = mkdtempSync(path.join(tmpdir(), 'webkit-'));
   const [page, pdf] = ['page.html', 'page.pdf'].map((name) => path.join(folder, name));
   try {
-    writeFileSync(page, html);
+    // With a byte order mark, since a phone is told the encoding and a file is not.
+    writeFileSync(page, `\uFEFF${html}`);
     const paper = JSON.stringify({ width, height, margins });
     execFileSync('xvfb-run', [...VIEW, pathToFileURL(page).href, pdf, paper], {
       env,
