@@ -60,19 +60,6 @@ export const PACKET_SECTIONS = {
   checklist: 'Checklist (review draft only)',
 };
 
-export const CASE_DETAILS = {
-  title: 'Title',
-  processorLabel: 'Processor',
-  orderRef: 'Order reference',
-  reasonCode: 'Reason code',
-  disputeId: 'Dispute ID',
-  customerName: 'Customer name',
-  carrier: 'Carrier',
-  trackingNumber: 'Tracking number',
-  otherOrderRef: 'Other order',
-  customerNote: 'Customer note',
-};
-
 export const DISCLAIMER =
   'This app is a decision aid, not legal advice, and there is no guarantee that you will recover anything.';
 

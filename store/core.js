@@ -3,8 +3,8 @@ import { settingsRecord } from '../records/settings';
 import { hasPro, NO_ENTITLEMENT } from '../services/billing/limits';
 import { INBOX } from '../services/evidence/paths';
 import { isCurrency } from '../utils/currencies';
-import { toDay } from '../utils/dates';
 import { Problem } from '../utils/problem';
+import { timeAt } from './ticking';
 
 const NONE = Object.freeze([]);
 
@@ -17,7 +17,7 @@ export function createCore({ records, device, clock }) {
   let session = {
     phase: 'opening',
     openError: null,
-    today: toDay(clock()),
+    ...timeAt(clock()),
     job: null,
     notAdded: null,
     readings: {},

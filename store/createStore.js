@@ -1,6 +1,5 @@
 import { settingsRecord } from '../records/settings';
 import { withDefaultCurrency } from '../services/cases/rates';
-import { toDay } from '../utils/dates';
 import { createCaseActions } from './caseActions';
 import { createChecklistActions } from './checklistActions';
 import { createCore } from './core';
@@ -20,6 +19,7 @@ import { createReadingActions } from './readingActions';
 import { createRestoreActions } from './restoreActions';
 import { createSampleActions } from './sampleActions';
 import { createTextActions } from './textActions';
+import { keepTime, timeAt } from './ticking';
 import { createTimelineActions } from './timelineActions';
 
 /** The app without its screens. Storage, the device, billing and the clock are passed in. */
@@ -64,7 +64,7 @@ export function createStore({ records, device, clock, createBilling }) {
 
   /** Deadlines and the plan are read against the clock, so they are refreshed whenever the app is seen again. */
   function wake() {
-    setSession({ today: toDay(clock()) });
+    setSession(timeAt(clock()));
     if (read.session().phase !== 'ready') return undefined;
     refreshEntitlement();
     return collectWaitingFiles();
@@ -127,7 +127,7 @@ export function createStore({ records, device, clock, createBilling }) {
     subscribe: core.subscribe,
     /** Opens the data, the first time, and listens to the device. Returns a function that stops listening. */
     start() {
-      const stops = [device.arrivals.watch(wake), device.onForeground(wake)];
+      const stops = [device.arrivals.watch(wake), device.onForeground(wake), keepTime(core)];
       if (hasStarted) wake();
       else open();
       hasStarted = true;

@@ -10,6 +10,7 @@ export function restoredSettings(here, exported) {
   return {
     ...rates.reduce((settings, currency) => withRate(settings, currency, rateFor(exported, currency)), here),
     businessName: here.businessName || exported.businessName,
+    processorTerms: { ...exported.processorTerms, ...here.processorTerms },
     packetWorkflowsUsed,
     freePacketCaseId,
   };

@@ -1,4 +1,6 @@
 export const upgradeCase = (dispute, { packets = [] }) => ({
   ...dispute,
+  // In format 1 this stayed true after a rate was given, and was false for a default of 0.
+  asksForRate: dispute.laborRateMinor === 0 && !dispute.setByMerchant?.includes('laborRateMinor'),
   lastPacketVersion: Math.max(0, ...packets.map(({ version }) => version)),
 });
