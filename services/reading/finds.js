@@ -1,7 +1,7 @@
 import { dayOf, shortDay } from '../../utils/dates';
 import { isMostlyIn, sightOf } from '../marks/printed';
 import { findDates, mayMean } from './dates';
-import { boxesUpTo, heartOf, pageTextOf, passageAt, passageOf, wordsIn } from './pageText';
+import { boxesUpTo, heartOf, pageTextOf, passageAt, lineHolding, wordsIn } from './pageText';
 import { findPrivateDetails } from './privateDetails';
 import { findCode, findTrackingNumbers, referencesOf } from './references';
 
@@ -14,6 +14,7 @@ const daysOf = ({ dispute, events }) =>
 
 function detailAt(pageText, span) {
   const passage = passageAt(pageText, span);
+  if (span.kind === 'note') return { ...lineHolding(pageText, wordsIn(pageText, span)[0]), kind: span.kind };
   if (span.kind !== 'card') return { ...passage, kind: span.kind };
   // Only a word's start is sure to be under a cover that stops short of the last four digits.
   const hearts = wordsIn(pageText, span).map((word) => {
@@ -25,11 +26,7 @@ function detailAt(pageText, span) {
 
 /** A fact is outlined with its line, which says what it is. */
 function factAt(pageText, span, name) {
-  const [{ lineIndex }] = wordsIn(pageText, span);
-  const line = passageOf(
-    pageText,
-    pageText.words.filter((word) => word.lineIndex === lineIndex),
-  );
+  const line = lineHolding(pageText, wordsIn(pageText, span)[0]);
   return { ...line, name, hearts: passageAt(pageText, span).hearts };
 }
 

@@ -16,6 +16,9 @@ import { plainDigits } from '../../utils/numbers';
 
 const ABOVE_AND_BELOW = 0.16;
 const BESIDE = 0.35;
+// In letters.
+const WIDE_LINE = 70;
+const COLUMN_GAP = 4;
 const NARROW_SIGNS = /[.,:;'|()[\]-]/;
 
 const known = new WeakMap();
@@ -58,15 +61,12 @@ export const isGuessed = (pageText, span) => wordsIn(pageText, span).some(({ con
 
 const byLine = (words) => [...groupBy(words, ({ lineIndex }) => lineIndex).values()];
 
+const letterWidthOf = (words) => sum(words, ({ box }) => box.width) / sum(words, ({ text }) => text.length);
+
 function surround(words, rotation, right) {
   const box = union(words.map((word) => word.box));
   const height = Math.max(...words.map((word) => word.box.height));
-  const letter =
-    sum(words, (word) => word.box.width) /
-    Math.max(
-      1,
-      sum(words, ({ text }) => text.length),
-    );
+  const letter = letterWidthOf(words);
   const padded = boxBetween(
     box.x - letter * BESIDE,
     box.y - height * ABOVE_AND_BELOW,
@@ -103,8 +103,30 @@ export const passageOf = (pageText, words) => ({
 
 export const passageAt = (pageText, span) => passageOf(pageText, wordsIn(pageText, span));
 
+/** A line that was recognised across a wide page may run through columns that have nothing in common. */
+function columnsOf(line) {
+  const letter = letterWidthOf(line);
+  const isWide = rightOf(line.at(-1).box) - line[0].box.x > WIDE_LINE * letter;
+  if (!isWide || line.every(({ confidence }) => confidence === 1)) return [line];
+  const columns = [];
+  line.forEach((word, index) => {
+    if (!index || word.box.x - rightOf(line[index - 1].box) > COLUMN_GAP * letter) columns.push([]);
+    columns.at(-1).push(word);
+  });
+  return columns;
+}
+
+export const lineHolding = (pageText, word) =>
+  passageOf(
+    pageText,
+    columnsOf(pageText.words.filter(({ lineIndex }) => lineIndex === word.lineIndex)).find((line) =>
+      line.includes(word),
+    ),
+  );
+
 /** The page's lines, leaving out specks that were taken for punctuation. */
 export const linesOf = (pageText) =>
   byLine(pageText.words)
+    .flatMap(columnsOf)
     .map((words) => passageOf(pageText, words))
     .filter(({ text }) => /[\p{L}\p{N}]/u.test(text));

@@ -8,7 +8,7 @@ const NOBODY =
 const ACCOUNT =
   /\b(?:account|acct|a\/c|routing|aba|sort code|bsb)(?:[\s#:.]|number|no|is)*(\d{6,18}|\d{2,4}(?:[ -]\d{2,7}){1,4})\b(?![.,/]\d)/gi;
 const IBAN = /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){2,7}(?: ?[A-Z\d]{1,3})?\b/g;
-const STAFF_NOTE = /\b(?:staff|internal|private) (?:note|comment)s?:.*/gi;
+const STAFF_NOTE = /\b(?:staff|internal|private) (?:note|comment)s?:/gi;
 
 const lettersOf = (text) =>
   text
