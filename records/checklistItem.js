@@ -11,9 +11,13 @@ export const checklistItem = declareRecord('checklist item', {
     reason: oneOf(['', ...REASON_KEYS], ''),
     label: requiredText(80),
     required: flag(),
+    /** Work kept from another reason, product type or defence. It answers nothing in the case as it stands. */
+    isAside: flag(),
     state: oneOf(['open', 'done', 'unavailable'], 'open'),
     unavailableReason: text(200),
     answer: text(NOTE_LIMIT),
+    /** The files in exhibit order when the answer was written, so that a letter typed in it follows its file. */
+    exhibitIds: list(id()),
     evidenceIds: list(id()),
   },
 });

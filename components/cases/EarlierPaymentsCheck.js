@@ -4,7 +4,7 @@ import { MATCHING_DETAILS } from '../../services/timeline/earlierPayments';
 import { toggled } from '../../utils/lists';
 import { Banner, CheckRow, Copy, DateField, Fold, Panel } from '../ui';
 
-const TONES = { may_qualify: 'good', borderline: 'caution', no: 'note', unknown: 'note' };
+const TONES = { may_qualify: 'good', no: 'note', unknown: 'note' };
 
 export default function EarlierPaymentsCheck({ payments, check, onChange }) {
   const day = (name) => ({

@@ -1,27 +1,34 @@
-import { Fragment, useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 
 import Briefing from '../../components/checklist/Briefing';
 import ChecklistRow from '../../components/checklist/ChecklistRow';
 import ProgressPanel from '../../components/checklist/ProgressPanel';
-import { Banner, Button, PageBody, Panel, SectionTitle, useLeaveGuard } from '../../components/ui';
-import { useActions } from '../../context/WorkbenchContext';
-import { progressOf } from '../../services/checklist/checklist';
+import { Banner, Button, Fold, PageBody, Panel, SectionTitle, useLeaveGuard } from '../../components/ui';
+import { useActions, useSigns } from '../../context/WorkbenchContext';
+import { useNow } from '../../hooks/useNow';
+import { progressOf, sectionsOf } from '../../services/checklist/checklist';
 import { adviceForStatus } from '../../services/decision/advice';
+import { tallyOf } from '../../services/decision/answers';
+import { assess } from '../../services/decision/assessment';
+import { routeOf } from '../../services/decision/route';
 import { plural } from '../../utils/words';
 import ItemWork from './ItemWork';
 import OwnItemForm from './OwnItemForm';
 import PreviewButton from './PreviewButton';
+import Questions from './Questions';
+
+const TITLES = { required: 'Required', optional: 'Optional', aside: 'Kept from before' };
 
 export default function ChecklistPane({ dossier, navigation, itemId }) {
   const { dispute, items, evidence } = dossier;
-  const { tickItem, editCase } = useActions();
+  const { tickItem } = useActions();
   const { confirmLeave } = useLeaveGuard();
+  const now = useNow();
+  const signs = useSigns();
+  const { odds, obstacle } = useMemo(() => assess(dossier, now, signs), [dossier, now, signs]);
   const [openId, setOpenId] = useState(itemId);
   const [isAdding, setAdding] = useState(false);
-  const sections = {
-    Required: items.filter(({ required }) => required),
-    Optional: items.filter(({ required }) => !required),
-  };
+  const tally = tallyOf(odds.answers);
 
   async function toggleOpen(id) {
     if (!openId || (await confirmLeave())) setOpenId(id === openId ? null : id);
@@ -29,14 +36,25 @@ export default function ChecklistPane({ dossier, navigation, itemId }) {
 
   return (
     <PageBody footer={<PreviewButton caseId={dispute.id} navigation={navigation} />}>
+      {obstacle?.blocks && <Banner tone="bad" title={obstacle.title} text={obstacle.text} />}
       <ProgressPanel progress={progressOf(items)} />
-      <Briefing dispute={dispute} onEdit={(changes) => editCase(dispute.id, changes)} />
-      {Object.entries(sections).map(
-        ([title, group]) =>
+      {tally.total > 0 && (
+        <Panel rows>
+          <Fold title="Quick questions" summary={`${tally.words}. They shape this list.`}>
+            <Questions dossier={dossier} answers={odds.answers} />
+          </Fold>
+          {routeOf(dispute) === 'ordinary' && <Briefing dispute={dispute} />}
+        </Panel>
+      )}
+      {Object.entries(sectionsOf(items)).map(
+        ([section, group]) =>
           group.length > 0 && (
-            <Fragment key={title}>
-              <SectionTitle title={title} aside={plural(group.length, 'item')} />
-              <Panel rows testID={`${title.toLowerCase()}-items`}>
+            <Fragment key={section}>
+              <SectionTitle
+                title={TITLES[section]}
+                aside={section === 'aside' ? 'Not part of this answer' : plural(group.length, 'item')}
+              />
+              <Panel rows testID={`${section}-items`}>
                 {group.map((item) => (
                   <ChecklistRow
                     key={item.id}
@@ -58,7 +76,7 @@ export default function ChecklistPane({ dossier, navigation, itemId }) {
       ) : (
         <Button look="link" icon="add" label="Add an item of your own" onPress={() => setAdding(true)} />
       )}
-      {dispute.status === 'fighting' && <Banner text={adviceForStatus(dispute)} />}
+      {dispute.status === 'fighting' && !obstacle?.blocks && <Banner text={adviceForStatus(dispute)} />}
     </PageBody>
   );
 }

@@ -1,110 +1,75 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import FeesPanel from '../../components/cases/FeesPanel';
 import Findings from '../../components/cases/Findings';
-import OddsPanel from '../../components/cases/OddsPanel';
-import OddsSuggestion from '../../components/cases/OddsSuggestion';
-import VerdictNotes from '../../components/cases/VerdictNotes';
-import VerdictPanel from '../../components/cases/VerdictPanel';
-import AnswerFold from '../../components/checklist/AnswerFold';
+import FeesPanel from '../../components/decision/FeesPanel';
+import OddsPanel from '../../components/decision/OddsPanel';
+import OddsReasons from '../../components/decision/OddsReasons';
+import VerdictPanel from '../../components/decision/VerdictPanel';
 import FreePacketNote from '../../components/packet/FreePacketNote';
-import {
-  Banner,
-  Button,
-  Cells,
-  FooterNote,
-  LiveText,
-  PageBody,
-  Panel,
-  useLeaveGuard,
-} from '../../components/ui';
-import { useActions, useIsPro, useSettings, useSigns, useToday } from '../../context/WorkbenchContext';
-import { useAttempt } from '../../hooks/useAttempt';
-import { packetAccess } from '../../services/billing/limits';
-import { awaitsResponse, isUndecided } from '../../services/cases/status';
-import { adviceForStatus } from '../../services/decision/advice';
-import { figuresOf } from '../../services/decision/figures';
-import { suggestOdds } from '../../services/decision/odds';
-import { findingsOf } from '../../services/timeline/findings';
+import { Banner, Fold, LiveText, PageBody, Panel } from '../../components/ui';
+import { useActions, useIsPro, useSettings, useSigns } from '../../context/WorkbenchContext';
+import { useNow } from '../../hooks/useNow';
 import { NOTE_LIMIT } from '../../records/fields';
-import PreviewButton from './PreviewButton';
+import { packetAccess } from '../../services/billing/limits';
+import { awaitsResponse } from '../../services/cases/status';
+import { adviceForStatus } from '../../services/decision/advice';
+import { tallyOf } from '../../services/decision/answers';
+import { assess } from '../../services/decision/assessment';
+import DecisionButtons from './DecisionButtons';
+import Questions from './Questions';
+import RateField from './RateField';
+import ResponseFeeField from './ResponseFeeField';
 
-const RECORDED = { fight: 'You decided to fight', accept: 'You decided to accept' };
-
-function DecisionButtons({ dispute, navigation, onRecord }) {
-  const { hasUnsaved } = useLeaveGuard();
-  const canAccept = awaitsResponse(dispute);
-  return (
-    <>
-      <FooterNote isProblem={hasUnsaved}>
-        {hasUnsaved
-          ? 'The figures leave out the field marked in red.'
-          : 'An estimate, not legal advice or a guarantee.'}
-      </FooterNote>
-      {canAccept && (
-        <Cells>
-          <Button label="Accept" disabled={hasUnsaved} onPress={() => onRecord('accepted')} />
-          {isUndecided(dispute) ? (
-            <Button
-              look="main"
-              label="Fight this dispute"
-              disabled={hasUnsaved}
-              onPress={() => onRecord('fighting')}
-            />
-          ) : (
-            <PreviewButton caseId={dispute.id} navigation={navigation} />
-          )}
-        </Cells>
-      )}
-    </>
-  );
-}
-
-export default function DecisionPane({ dossier: { dispute, items, events }, navigation, showPane }) {
-  const { setDecisionInput, editCase, moveCase } = useActions();
-  const settings = useSettings();
-  const isPro = useIsPro();
-  const today = useToday();
+export default function DecisionPane({ dossier, navigation, showPane }) {
+  const { dispute } = dossier;
+  const { setDecisionInput, followOdds, refreshOdds } = useActions();
+  const access = packetAccess(dispute, useSettings(), useIsPro());
+  const now = useNow();
   const signs = useSigns();
-  const [attempt] = useAttempt();
-  const figures = figuresOf(dispute);
-  const findings = useMemo(() => findingsOf(dispute, events, today), [dispute, events, today]);
-  const access = packetAccess(dispute, settings, isPro);
+  const assessment = useMemo(() => assess(dossier, now, signs), [dossier, now, signs]);
+  const { odds, notes, findings, leansToAccept, isStale } = assessment;
+  const isOpen = awaitsResponse(dispute);
+  const tally = tallyOf(odds.answers);
   const advice = adviceForStatus(dispute);
   const inputs = { dispute, signs, onChange: (field, value) => setDecisionInput(dispute.id, field, value) };
 
-  async function record(status) {
-    moveCase(dispute.id, status);
-    if (status === 'fighting') await showPane('checklist');
-  }
+  // The field stays in the card once it is there, since the first digit typed removes the obstacle.
+  const [asksRateInCard, setAsksRateInCard] = useState(false);
+  if (isOpen && dispute.asksForRate && !asksRateInCard) setAsksRateInCard(true);
+  const rateField = <RateField dispute={dispute} />;
 
-  const footer = (
-    <DecisionButtons
-      dispute={dispute}
-      onRecord={(status) => attempt(() => record(status))}
-      navigation={navigation}
-    />
-  );
+  useEffect(() => {
+    if (isStale) refreshOdds(dispute.id);
+  }, [isStale, dispute.id, refreshOdds]);
 
   return (
     // The key returns the page to its top, where the advice on accepting appears.
-    <PageBody key={dispute.status === 'accepted'} footer={footer}>
-      {dispute.status === 'accepted' && <Banner alert title={RECORDED.accept} text={advice} />}
-      <VerdictPanel dispute={dispute} figures={figures} signs={signs} />
-      <VerdictNotes dispute={dispute} verdict={figures.verdict} signs={signs} />
-      <Findings findings={findings.filter(({ decisive }) => decisive)} />
-      <OddsPanel {...inputs} />
-      <OddsSuggestion
-        suggestion={suggestOdds(dispute, items, findings)}
-        current={dispute.winProbability}
-        onApply={(percent) => inputs.onChange('winProbability', percent)}
-      />
-      <Findings findings={findings.filter(({ decisive }) => !decisive)} />
-      <Panel rows>
-        <AnswerFold dispute={dispute} onEdit={(changes) => editCase(dispute.id, changes)} />
-      </Panel>
-      <FeesPanel {...inputs} />
-      {dispute.decision === 'fight' && advice && <Banner title={RECORDED.fight} text={advice} />}
+    <PageBody
+      key={dispute.status === 'accepted'}
+      footer={<DecisionButtons {...{ dispute, leansToAccept, navigation, showPane }} />}
+    >
+      {dispute.status === 'accepted' && <Banner alert title="You decided to accept" text={advice} />}
+      <VerdictPanel dispute={dispute} assessment={assessment} signs={signs}>
+        {asksRateInCard && rateField}
+      </VerdictPanel>
+      {tally.total > 0 && (
+        <Panel rows>
+          <Fold title="Quick questions" summary={tally.words} startsOpen={isOpen && tally.left > 0}>
+            <Questions dossier={dossier} answers={odds.answers} />
+          </Fold>
+        </Panel>
+      )}
+      {isOpen && <Findings findings={findings} />}
+      {notes.length > 1 && <Banner text={notes.slice(1).map(({ text }) => text)} />}
+      <OddsPanel {...inputs} rateField={!asksRateInCard && rateField}>
+        {isOpen && (
+          <OddsReasons dispute={dispute} assessment={assessment} onFollow={() => followOdds(dispute.id)} />
+        )}
+      </OddsPanel>
+      <FeesPanel {...inputs}>
+        <ResponseFeeField dispute={dispute} />
+      </FeesPanel>
+      {dispute.decision === 'fight' && advice && <Banner title="You decided to fight" text={advice} />}
       {access === 'needs_pro' && <FreePacketNote access={access} />}
       <Panel>
         <LiveText

@@ -10,32 +10,49 @@ export const isOwnItem = (item) => !item.templateKey;
 const hasProof = (item) => item.evidenceIds.length > 0 || Boolean(item.answer);
 export const isWorkedOn = (item) => item.state !== 'open' || hasProof(item);
 
-/** The checklist that a case should have now. Work that the template no longer asks for stays, as optional. */
+/** The items that answer the case as it stands, the merchant's own included. */
+export const currentItems = (items) => items.filter(({ isAside }) => !isAside);
+
+/** Reasons share item keys, but work carries over only where the item asks the same thing. */
+function itemFor(entry, items, reason) {
+  const namesakes = items.filter(({ templateKey }) => templateKey === entry.templateKey);
+  return (
+    namesakes.find((item) => item.reason === reason) ??
+    namesakes.find((item) => entry.templateKey === 'receipt' || guidanceFor(item).label === entry.label)
+  );
+}
+
+const changed = (item, fields) =>
+  Object.keys(fields).every((name) => item[name] === fields[name]) ? item : { ...item, ...fields };
+
+/**
+ * The checklist that a case should have, and the same array if it has it already. Work that the template
+ * does not ask for is set aside: it stays, and counts again when its question comes back.
+ */
 export function fitChecklist(items, dispute, newId) {
-  const template = templateFor(dispute);
-  const fitted = template.map(({ templateKey, label, required }) => ({
-    ...(items.find((item) => item.templateKey === templateKey) ?? newItem(newId(), dispute.id, { label })),
-    templateKey,
-    reason: dispute.reasonCategory,
-    label,
-    required,
-  }));
+  const reason = dispute.reasonCategory;
+  const fitted = templateFor(dispute).flatMap((entry) => {
+    const { templateKey, label, required, isRuledOut } = entry;
+    const item = itemFor(entry, items, reason);
+    if (isRuledOut && !(item && isWorkedOn(item))) return [];
+    const fields = { templateKey, reason, label, required, isAside: false };
+    return item ? changed(item, fields) : newItem(newId(), dispute.id, fields);
+  });
   const kept = items
-    .filter((item) => !template.some(({ templateKey }) => templateKey === item.templateKey))
-    .filter((item) => isOwnItem(item) || isWorkedOn(item))
-    .map((item) => ({ ...item, required: false }));
-  return [...fitted, ...kept];
+    .filter((item) => !fitted.some(({ id }) => id === item.id) && (isOwnItem(item) || isWorkedOn(item)))
+    .map((item) => changed(item, { required: false, isAside: !isOwnItem(item) }));
+  const next = [...fitted, ...kept];
+  return next.length === items.length && next.every((item, index) => item === items[index]) ? items : next;
 }
 
-const withState = (item, state) => ({ ...item, state, unavailableReason: '' });
-
-export const ticked = (item, isDone) => withState(item, isDone ? 'done' : 'open');
-
-export function markedUnavailable(item, unavailableReason) {
-  return unavailableReason
-    ? { ...item, state: 'unavailable', unavailableReason }
-    : ticked(item, hasProof(item));
+/** A tick hides why an item was not available, so that taking the tick away brings the reason back. */
+export function ticked(item, isDone) {
+  const undone = item.unavailableReason ? 'unavailable' : 'open';
+  return { ...item, state: isDone ? 'done' : undone };
 }
+
+export const markedUnavailable = (item, unavailableReason) =>
+  ticked({ ...item, unavailableReason }, !unavailableReason && hasProof(item));
 
 export function answered(item, answer) {
   const next = { ...item, answer };
@@ -50,6 +67,12 @@ export function unlinked(item, evidenceId) {
   const next = { ...item, evidenceIds: without(item.evidenceIds, evidenceId) };
   return next.state === 'done' && !hasProof(next) ? ticked(next, false) : next;
 }
+
+export const sectionsOf = (items) => ({
+  required: items.filter(({ required }) => required),
+  optional: currentItems(items).filter(({ required }) => !required),
+  aside: items.filter(({ isAside }) => isAside),
+});
 
 export function progressOf(items) {
   const required = items.filter((item) => item.required);
@@ -75,5 +98,11 @@ export const ticksWithoutFile = (items, printedIds) =>
 export const itemsLinkedTo = (items, evidenceId) =>
   items.filter((item) => item.evidenceIds.includes(evidenceId));
 
+export const itemsOfKeys = (items, templateKeys) =>
+  currentItems(items).filter((item) => templateKeys.includes(item.templateKey));
+
 export const evidenceOfKeys = (items, templateKeys) =>
-  items.filter((item) => templateKeys.includes(item.templateKey)).flatMap((item) => item.evidenceIds);
+  itemsOfKeys(items, templateKeys).flatMap((item) => item.evidenceIds);
+
+export const isAnyIn = (state, items, templateKeys = []) =>
+  itemsOfKeys(items, templateKeys).some((item) => item.state === state);

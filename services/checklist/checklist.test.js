@@ -4,6 +4,7 @@ import { PRODUCT_TYPES, REASONS } from '../../locales/en';
 import { dossierWith, disputeWith } from '../../tests/support/cases';
 import {
   answered,
+  evidenceOfKeys,
   fitChecklist,
   isWorkedOn,
   linked,
@@ -30,6 +31,42 @@ test('“not available” needs a reason and is not progress', () => {
   expect(markedUnavailable(receipt, '').state).toBe('open');
   const progress = progressOf([markedUnavailable(receipt, 'The shop closed')]);
   expect(progress).toMatchObject({ total: 1, done: 0, open: [], unavailable: [{ id: receipt.id }] });
+});
+
+test('a tick or a file that is taken away again brings back why the item was not available', () => {
+  const lost = markedUnavailable(receipt, 'The shop closed');
+  expect(ticked(lost, true).state).toBe('done');
+  expect(ticked(ticked(lost, true), false)).toEqual(lost);
+  expect(unlinked(linked(lost, 'a'), 'a')).toEqual(lost);
+  expect(markedUnavailable(lost, '')).toEqual(receipt);
+});
+
+test('after a change of reason, work counts only for the question that it answered', () => {
+  const fit = (items, reasonCategory) => fitChecklist(items, disputeWith({ reasonCategory }), randomUUID);
+  const worked = fit([], 'subscription_canceled').map((item) =>
+    ['messages', 'receipt'].includes(item.templateKey)
+      ? linked(answered(item, 'None'), item.templateKey)
+      : item,
+  );
+  const changed = fit(worked, 'not_as_described');
+  const labelled = (label) => changed.find((item) => item.label === label);
+  expect(labelled('Messages about the complaint')).toMatchObject({ state: 'open', answer: '' });
+  expect(labelled('Cancellation messages')).toMatchObject({ answer: 'None', required: false, isAside: true });
+  expect(evidenceOfKeys(changed, ['messages', 'receipt'])).toEqual(['receipt']);
+  expect(fit(changed, 'subscription_canceled').filter(isWorkedOn)).toEqual(worked.filter(isWorkedOn));
+});
+
+test('a Yes requires its proof, and a No takes an optional item off the list unless it holds work', () => {
+  const photoIn = (answer, items = []) =>
+    fitChecklist(items, disputeWith({ answers: { drop_off: answer } }), randomUUID).find(
+      ({ templateKey }) => templateKey === 'delivery_location',
+    );
+  expect(['yes', 'unsure', 'no'].map((answer) => photoIn(answer)?.required)).toEqual([
+    true,
+    false,
+    undefined,
+  ]);
+  expect(photoIn('no', [linked(photoIn('yes'), 'a')])).toMatchObject({ evidenceIds: ['a'], isAside: false });
 });
 
 test('no series of changes to reason, product type or defence loses any work', () => {

@@ -1,11 +1,9 @@
 import { PRODUCT_TYPES, REASONS } from '../../locales/en';
 import { disputeWith } from '../../tests/support/cases';
-import ODDS from '../decision/odds.json';
 import { RULES } from '../timeline/findings';
 import timeline from '../timeline/starters.json';
-import common from './common.json';
-import { acceptSituationsFor, briefingFor, defencesFor, templateFor } from './guidance';
-import templates from './templates.json';
+import { acceptSituationsFor, briefingFor, defencesFor, questionsFor, templateFor } from './guidance';
+import { COMMON, TEMPLATES } from './templates';
 
 const KINDS = Object.keys(REASONS).flatMap((reasonCategory) =>
   Object.keys(PRODUCT_TYPES).map((productType) => disputeWith({ reasonCategory, productType })),
@@ -16,7 +14,7 @@ const repeats = (keys) => keys.filter((key, index) => keys.indexOf(key) !== inde
 
 describe.each(KINDS)('$reasonCategory, $productType', (dispute) => {
   const defences = defencesFor(dispute);
-  const items = templateFor({ ...dispute, defences: defences.map(({ key }) => key) });
+  const items = defences.flatMap(({ key }) => templateFor({ ...dispute, defences: [key] }));
 
   test('has a briefing, a short required list, and situations in which to accept', () => {
     const { claim, prove, mistakes } = briefingFor(dispute);
@@ -27,13 +25,25 @@ describe.each(KINDS)('$reasonCategory, $productType', (dispute) => {
   });
 
   test('has unique keys and whole guidance, and mentions shipping only for goods', () => {
-    expect(repeats([...keysOf(items), ...items.map(({ label }) => label)])).toEqual([]);
+    const labels = new Map(items.map(({ templateKey, label }) => [templateKey, label]));
+    expect(repeats([...labels.values()])).toEqual([]);
     expect(repeats(defences.map(({ key }) => key))).toEqual([]);
     expect(
       items.filter((item) => ['label', 'hint', 'why', 'show', 'where'].some((part) => !item[part])),
     ).toEqual([]);
     const shipping = items.filter(({ label, show }) => /\bship|tracking|carrier/i.test(label + show));
     expect(dispute.productType === 'physical' ? [] : shipping).toEqual([]);
+  });
+
+  test('asks two to four questions, whatever the code', () => {
+    for (const reasonCode of ['', '10.5', '13.4', '13.5', 'noncompliant']) {
+      const keys = questionsFor({ ...dispute, reasonCode }).map(({ key }) => key);
+      expect([reasonCode, keys.length >= 2 && keys.length <= 4, repeats(keys)]).toEqual([
+        reasonCode,
+        true,
+        [],
+      ]);
+    }
   });
 
   test('lets every defence require an item that its sentence can cite', () => {
@@ -49,28 +59,39 @@ test('no two of the 21 checklists are the same', () => {
   expect(repeats(KINDS.map((dispute) => keysOf(templateFor(dispute)).join()))).toEqual([]);
 });
 
-test('defences, odds and starters name only items and findings that exist', () => {
-  const unknown = (names, known) => names.filter((name) => name && !known.includes(name));
-  for (const [reason, { items, defences }] of Object.entries(templates)) {
-    const named = [...defences, ...ODDS[reason].strong].flatMap((rule) =>
-      [rule.requires, rule.waives, rule.needs].flat(),
-    );
-    expect(repeats(keysOf(items))).toEqual([]);
-    expect(unknown(named, keysOf([...items, ...common.items]))).toEqual([]);
-    expect(
-      unknown(
-        ODDS[reason].strong.map(({ finding }) => finding),
-        RULES.map(({ key }) => key),
-      ),
-    ).toEqual([]);
-  }
-  const allKeys = keysOf([common, ...Object.values(templates)].flatMap(({ items }) => items));
+const unknown = (names, known) => names.flat(2).filter((name) => name && !known.includes(name));
+const named = (entries) => entries.map(({ key }) => key);
+
+test.each(Object.keys(TEMPLATES))('the data of %s names only what exists', (reason) => {
+  const [items, defences, questions] = ['items', 'defences', 'questions'].map((part) => [
+    ...TEMPLATES[reason][part],
+    ...COMMON[part],
+  ]);
+  const { acceptWhen } = TEMPLATES[reason];
+  const sides = questions.flatMap(({ yes, no }) => [yes, no]);
+  const all = (field) => [...questions, ...sides, ...defences, ...acceptWhen].map((entry) => entry[field]);
+  expect(repeats(keysOf(TEMPLATES[reason].items))).toEqual([]);
+  expect(repeats(named([...defences, ...acceptWhen]))).toEqual([]);
+  expect(unknown(['requires', 'waives', 'proof'].map(all), keysOf(items))).toEqual([]);
+  expect(unknown(['replaces', 'follows'].map(all), named(questions))).toEqual([]);
+  expect(unknown(all('dates'), named(RULES))).toEqual([]);
   expect(
-    unknown(
-      Object.values(timeline.starters).flatMap(({ cites }) => cites),
-      allKeys,
-    ),
+    unknown(['defence', 'next', 'unless'].map(all), named([...defences, ...acceptWhen, ...RULES])),
   ).toEqual([]);
+  expect(sides.filter(({ points, because }) => points !== 0 && !because)).toEqual([]);
+  expect(defences.filter(({ network, source }) => network && !source)).toEqual([]);
+});
+
+test('a question’s key has one meaning, so that an answer survives a change of reason only where it is the same', () => {
+  const questions = [COMMON, ...Object.values(TEMPLATES)].flatMap((template) => template.questions);
+  const keys = new Map(questions.map(({ key, text }) => [`${key} ${text}`, key]));
+  expect(repeats([...keys.values()])).toEqual([]);
+});
+
+test('starters cite only items that exist', () => {
+  const items = [COMMON, ...Object.values(TEMPLATES)].flatMap((template) => template.items);
+  const cited = Object.values(timeline.starters).map(({ cites }) => cites);
+  expect(unknown(cited, keysOf(items))).toEqual([]);
 });
 
 test('a full refund leaves only the receipt and its own proof required', () => {

@@ -29,12 +29,25 @@ export function breakEvenOf(dispute) {
   );
 }
 
-/** The most hours that still leave `netWanted`; null when time is free or no hours are few enough. */
-export function mostHoursFor(dispute, netWanted = 0) {
+/** What is left for labor once `netWanted` is set aside. */
+function roomForLabor(dispute, netWanted) {
   const { net, labor } = figuresOf(dispute);
-  const room = net + labor - netWanted;
-  if (dispute.laborRateMinor === 0 || room <= 0) return null;
-  return Math.floor((room * 100) / dispute.laborRateMinor) / 100;
+  return net + labor - netWanted;
+}
+
+/** The most hours that still leave `netWanted`, down to a quarter. Null when time is free or none are few enough. */
+export function mostHoursFor(dispute, netWanted = 0) {
+  if (dispute.laborRateMinor === 0) return null;
+  const quarters = Math.floor((roomForLabor(dispute, netWanted) * 4) / dispute.laborRateMinor);
+  return quarters > 0 ? quarters / 4 : null;
+}
+
+/** The hourly rate below which fighting pays, down to two significant digits. Null when no rate does. */
+export function breakEvenRateOf(dispute) {
+  const rate = Math.floor((roomForLabor(dispute, 0) * 100) / toHundredths(dispute.estHours));
+  if (!Number.isFinite(rate) || rate <= 0) return null;
+  const unit = 10 ** Math.max(0, String(rate).length - 2);
+  return rate - (rate % unit);
 }
 
 /** The odds, or else the hours, at which the verdict becomes Fight. Either is null when out of reach. */

@@ -1,83 +1,147 @@
+import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
-import { PRODUCT_TYPES, REASONS } from '../../locales/en';
-import { disputeWith, dossierWith, SETTINGS, TODAY } from '../../tests/support/cases';
-import { editedCase } from '../cases/caseChanges';
-import { templateFor } from '../checklist/guidance';
+import { PRODUCT_TYPE_KEYS, REASON_KEYS } from '../../records/case';
+import { dossierWith, eventOf, TODAY } from '../../tests/support/cases';
+import { replaceById } from '../../utils/lists';
+import { fitChecklist, linked, markedUnavailable, ticked } from '../checklist/checklist';
+import { questionsFor } from '../checklist/guidance';
+import { startersFor } from '../timeline/events';
 import { findingsOf } from '../timeline/findings';
-import { suggestOdds } from './odds';
+import { answersOf, worthAsking } from './answers';
+import { assess } from './assessment';
+import { laidOut, withAnswer, withDefence, withSituation } from './choices';
+import { oddsOf, withFollowedOdds } from './odds';
 import ODDS from './odds.json';
 
-function suggestionFor(details) {
-  const { dispute, items, events } = dossierWith(details);
-  return suggestOdds(dispute, items, findingsOf(dispute, events, TODAY));
+const SIGNS = { decimal: '.', group: ',' };
+const KINDS = REASON_KEYS.flatMap((reasonCategory) =>
+  PRODUCT_TYPE_KEYS.map((productType) => ({ reasonCategory, productType })),
+);
+const CODES = {
+  fraud: ['10.4', '4837', '10.5'],
+  not_as_described: ['13.3', '13.4', '13.5'],
+  other: ['C028'],
+};
+const DAYS = ['2026-10-01', '2027-02-01', '2027-02-10', '2027-02-25', '2027-03-01', '2027-03-07'];
+
+const percentOf = (dossier) => oddsOf(dossier, TODAY).percent;
+const pick = (list, n) => list[n % list.length];
+const asked = (dossier) => worthAsking(answersOf(dossier, TODAY));
+const refitted = (dossier, dispute) => ({
+  ...dossier,
+  dispute,
+  items: fitChecklist(dossier.items, dispute, randomUUID),
+});
+const answering = (dossier, { key }, answer) => refitted(dossier, withAnswer(dossier.dispute, key, answer));
+const working = (dossier, { id }, work) =>
+  refitted({ ...dossier, items: replaceById(dossier.items, id, work) }, dossier.dispute);
+const dating = (dossier, { key }, day) => ({ ...dossier, events: [...dossier.events, eventOf(key, day)] });
+
+// What a merchant can do, each steered by two numbers.
+const MOVES = [
+  (dossier, n, m) =>
+    answering(dossier, pick(questionsFor(dossier.dispute), n), pick(['yes', 'no', 'unsure'], m)),
+  (dossier, n) => working(dossier, pick(dossier.items, n), (item) => ticked(item, item.state !== 'done')),
+  (dossier, n) => working(dossier, pick(dossier.items, n), (item) => markedUnavailable(item, 'Lost')),
+  (dossier, n, m) => {
+    const starters = startersFor(dossier.dispute, dossier.events);
+    return starters.length ? dating(dossier, pick(starters, n), pick(DAYS, m)) : dossier;
+  },
+  (dossier, n) => {
+    const { chosen, others, asked: questions } = laidOut(dossier.dispute, answersOf(dossier, TODAY));
+    const choice = pick([...chosen, ...others, ...questions.flatMap(({ followUps }) => followUps)], n);
+    const choose = choice.isDefence ? withDefence : withSituation;
+    return refitted(dossier, choose(dossier.dispute, choice.key, !choice.isChosen));
+  },
+];
+
+const casesOf = (kind) =>
+  fc
+    .tuple(
+      fc.constantFrom('', '', ...(CODES[kind.reasonCategory] ?? [])),
+      fc.constantFrom(0, 0, 4000),
+      fc.array(fc.tuple(fc.constantFrom(...MOVES), fc.nat(99), fc.nat(99)), { maxLength: 10 }),
+    )
+    .map(([reasonCode, refundedMinor, moves]) =>
+      moves.reduce(
+        (dossier, [move, n, m]) => move(dossier, n, m),
+        dossierWith({ ...kind, reasonCode, refundedMinor }),
+      ),
+    );
+
+const RUNS = Number(process.env.RUNS ?? 20);
+const forCasesOf = (kind, check) => fc.assert(fc.property(casesOf(kind), check), { seed: 1, numRuns: RUNS });
+
+/** Named, so that a failure says which step moved the odds the wrong way. */
+const movesOf = (dossier, steps) => {
+  const before = percentOf(dossier);
+  return steps.map(([name, after]) => ({ name, by: percentOf(after) - before }));
+};
+
+function helpingDates(dossier) {
+  const found = ({ dispute, events, items }) => findingsOf(dispute, events, TODAY, items);
+  const before = found(dossier);
+  const isHelped = (after) => {
+    const added = found(after).filter(({ key }) => !before.some((finding) => finding.key === key));
+    return added.length > 0 && added.every(({ effect }) => effect === 'helps');
+  };
+  return startersFor(dossier.dispute, dossier.events)
+    .flatMap((starter) =>
+      DAYS.slice(1).map((day) => [`${starter.key} ${day}`, dating(dossier, starter, day)]),
+    )
+    .filter(([, after]) => isHelped(after));
 }
 
-function withAllRequired({ done = [], ...details }) {
-  const required = templateFor(dossierWith(details).dispute).filter((item) => item.required);
-  return { ...details, done: [...done, ...required.map(({ templateKey }) => templateKey)] };
-}
+describe.each(KINDS)('$reasonCategory, $productType', (kind) => {
+  const { start, low, high } = ODDS[kind.reasonCategory];
 
-const LATE_CANCEL = { renewed: '2027-03-01', canceled: '2027-03-04' };
-const LATE_REQUEST = { window_closed: '2027-02-01', refund_asked: '2027-02-05' };
-
-test.each([
-  ['fraud', 15, 5, 35, { done: ['possession'] }],
-  ['fraud', 15, 5, 60, { defences: ['three_ds'], done: ['three_ds'] }],
-  ['not_received', 35, 10, 55, { done: ['delivery_location'] }],
-  ['not_received', 35, 10, 40, { productType: 'digital', done: ['digital_delivery'] }],
-  ['not_as_described', 25, 10, 40, { done: ['remedy'] }],
-  ['duplicate', 40, 5, 60, { done: ['both_shipments'] }],
-  ['subscription_canceled', 25, 5, 45, { productType: 'digital', done: ['access_log'], dates: LATE_CANCEL }],
-  ['credit_not_processed', 25, 5, 45, { dates: LATE_REQUEST }],
-  ['other', 20, 10, 40, { done: ['agreed_amount'] }],
-])('%s starts at %i%%, falls to %i%% and rises to %i%%', (reasonCategory, start, low, high, strong) => {
-  expect(disputeWith({ reasonCategory }).winProbability).toBe(start);
-  expect(suggestionFor({ reasonCategory })).toBeNull();
-  expect(suggestionFor({ reasonCategory, done: ['receipt'] }).percent).toBe(low);
-  expect(suggestionFor(withAllRequired({ reasonCategory })).percent).toBe(start);
-  expect(suggestionFor(withAllRequired({ reasonCategory, ...strong })).percent).toBe(high);
-});
-
-test('digital fraud with only a receipt names the identity and usage proof that is missing', () => {
-  const { percent, reasons } = suggestionFor({
-    reasonCategory: 'fraud',
-    productType: 'digital',
-    done: ['receipt'],
+  test('starts at the default, and the questions alone span the range', () => {
+    const fresh = dossierWith(kind);
+    const questions = questionsFor(fresh.dispute).filter(({ yes }) => yes.defence !== 'refunded');
+    const all = (answer) =>
+      percentOf(questions.reduce((dossier, question) => answering(dossier, question, answer), fresh));
+    expect([percentOf(fresh), all('unsure')]).toEqual([start, start]);
+    expect(all('no')).toBeLessThanOrEqual(low);
+    expect(all('yes')).toBeGreaterThanOrEqual(Math.min(high, start + 15));
+    for (const question of questions)
+      expect(percentOf(answering(fresh, question, 'yes'))).toBeGreaterThan(start);
   });
-  expect(percent).toBe(5);
-  expect(reasons[0]).toMatch(/Still missing:.*buyer’s identity.*Proof of usage/);
-});
 
-test('a refund counts only once it is proved, and a concession ends the case', () => {
-  expect(suggestionFor({ defences: ['refunded'], done: ['receipt'] }).percent).toBe(10);
-  expect(suggestionFor({ defences: ['refunded'], done: ['refund_proof'] }).percent).toBe(75);
-  expect(suggestionFor(withAllRequired({ acceptSituations: ['never_sent'] }))).toEqual({
-    percent: 0,
-    reasons: ['You said: “I never supplied it”.'],
+  test('a Yes, a tick, a file or a helping date never lowers the odds, and a No never raises them', () => {
+    forCasesOf(kind, (dossier) => {
+      // A Yes to a question that a defence has replaced takes that defence back, which is a new story.
+      const open = asked(dossier).filter(({ isReplaced }) => !isReplaced);
+      const answers = (entries, answer) =>
+        entries.map(({ question }) => [`${answer} ${question.key}`, answering(dossier, question, answer)]);
+      const work = (name, change) =>
+        dossier.items.map((item) => [`${name} ${item.templateKey}`, working(dossier, item, change)]);
+      const good = [
+        ...answers(open, 'yes'),
+        ...work('tick', (item) => ticked(item, true)),
+        ...work('file', (item) => linked(item, 'file')),
+        ...helpingDates(dossier),
+      ];
+      const bad = [
+        ...answers(asked(dossier), 'no'),
+        ...work('lose', (item) => markedUnavailable(item, 'Lost')),
+      ];
+      expect(movesOf(dossier, good).filter(({ by }) => by < 0)).toEqual([]);
+      expect(movesOf(dossier, bad).filter(({ by }) => by > 0)).toEqual([]);
+    });
   });
-});
 
-test('ticking one more item never lowers a suggestion, which stays within its reason’s range', () => {
-  const kinds = fc.record({
-    reasonCategory: fc.constantFrom(...Object.keys(REASONS)),
-    productType: fc.constantFrom(...Object.keys(PRODUCT_TYPES)),
+  test('the merchant’s figure and a submitted case’s stay, and an obstacle is never green', () => {
+    forCasesOf(kind, (dossier) => {
+      const having = (changes) => ({ ...dossier, dispute: { ...dossier.dispute, ...changes } });
+      const own = { winProbability: 99, setByMerchant: ['winProbability'] };
+      expect(withFollowedOdds(dossier, TODAY).winProbability).toBe(percentOf(dossier));
+      for (const kept of [own, { winProbability: 99, status: 'submitted' }])
+        expect(withFollowedOdds(having(kept), TODAY).winProbability).toBe(99);
+      for (const changes of [{}, { dueDate: '2027-03-07' }, { laborRateMinor: 0, asksForRate: true }]) {
+        const { obstacle, tone, figures, odds } = assess(having({ ...own, ...changes }), TODAY, SIGNS);
+        if (Object.keys(changes).length || odds.against.length) expect(obstacle).not.toBeNull();
+        expect([figures.verdict, tone === 'good']).toEqual(['fight', !obstacle]);
+      }
+    });
   });
-  const orders = kinds.chain((kind) => {
-    const keys = templateFor(disputeWith(kind)).map(({ templateKey }) => templateKey);
-    return fc.tuple(fc.constant(kind), fc.shuffledSubarray(keys, { minLength: 2 }));
-  });
-  const property = fc.property(orders, ([kind, done]) => {
-    const { low, strong } = ODDS[kind.reasonCategory];
-    const [fewer, more] = [done.slice(1), done].map((keys) => suggestionFor({ ...kind, done: keys }).percent);
-    expect(fewer).toBeGreaterThanOrEqual(low);
-    expect(more).toBeGreaterThanOrEqual(fewer);
-    expect(more).toBeLessThanOrEqual(strong[0].percent);
-  });
-  fc.assert(property, { seed: 1 });
-});
-
-test('a new reason moves the starting guess, but never odds that the merchant set', () => {
-  const toFraud = (dispute) => editedCase(dispute, { reasonCategory: 'fraud' }, SETTINGS).winProbability;
-  expect(toFraud(disputeWith())).toBe(15);
-  expect(toFraud(disputeWith({ winProbability: 70, setByMerchant: ['winProbability'] }))).toBe(70);
 });

@@ -6,6 +6,7 @@ const CREDIT = ['credit_not_processed'];
 const REMINDER_DAYS = 7;
 const DOUBLE_CLICK_MINUTES = 10;
 const CAPTURE_DAYS = { visa: 10, amex: 7 };
+const VISA_SHORT_CAPTURE_DAYS = 5;
 
 const usedAfterCanceling = (facts) =>
   facts.all('access').some((moment) => isBefore(facts.canceled, moment) && dayOf(moment) <= facts.opened);
@@ -21,12 +22,20 @@ function minutesBetweenOrders(facts) {
 const requestOf = (facts) =>
   [facts.all('refund_request')[0], facts.canceled, facts.returned].filter(Boolean).sort()[0];
 const daysFrom = (from, to) => (from && to ? daysBetween(from, to) : undefined);
+const captureDays = (facts) => daysFrom(facts.started('authorized')[0], facts.started('captured')[0]);
+const isCapturedLate = (facts) => captureDays(facts) > (CAPTURE_DAYS[facts.network] ?? CAPTURE_DAYS.visa);
+
+const claimsRefund = (facts) =>
+  facts.argues('refunded', 'part_refunded', 'refunded_otherwise', 'credit_only');
+const wasSentAgain = ({ all, returned }) =>
+  [...all('shipment'), ...all('delivery')].some((moment) => isBefore(returned, moment));
 
 export const BILLING = [
   helps({
     key: 'refunded_before_dispute',
     title: 'Refunded before the dispute',
-    detail: 'A refund to the card is close to decisive. Choose “I already refunded” and attach its record.',
+    detail: (facts) =>
+      `A refund to the card is close to decisive. ${claimsRefund(facts) ? 'Attach' : 'Under Decision, say whether it was all or part, then attach'} its record.`,
     holds: ({ refunded, opened, charged }) => isBefore(refunded, opened) && !isBefore(refunded, charged),
   }),
   hurts({
@@ -40,7 +49,8 @@ export const BILLING = [
     key: 'canceled_after_charge',
     reasons: SUBSCRIPTION,
     title: 'Canceled after the renewal',
-    detail: 'The plan was active when you charged. This is strong for you.',
+    detail: (facts) =>
+      `The plan was active when you charged. This is strong for you.${mayBe('visa', facts) ? ' Visa is reported to treat such a dispute as invalid: raise it with your processor.' : ''}`,
     holds: ({ charged, canceled }) => isBefore(charged, canceled),
   }),
   hurts({
@@ -48,9 +58,12 @@ export const BILLING = [
     reasons: SUBSCRIPTION,
     decisive: true,
     title: 'Canceled before the renewal',
+    source: 'Visa §11.10.3.6',
+    unless: ['used_after_canceling', 'kept_using'],
     detail:
-      'With no later use, this decides the case against you. If access ran on to an agreed end date, enter that date instead.',
-    holds: (facts) => isBefore(facts.canceled, facts.charged) && !usedAfterCanceling(facts),
+      'With no later use, this decides the case against you, unless the charge was for earlier time. If it took effect later, enter that date.',
+    holds: (facts) =>
+      isBefore(facts.canceled, facts.charged) && !facts.argues('in_arrears', 'instalment', 'not_recurring'),
   }),
   hurts({
     key: 'canceled_on_charge_day',
@@ -73,7 +86,9 @@ export const BILLING = [
     reasons: SUBSCRIPTION,
     tentative: true,
     title: `The reminder gave less than ${REMINDER_DAYS} days`,
-    detail: 'If this charge followed a trial, an offer or changed terms, that breaks Visa’s notice rule.',
+    source: 'Visa §5.8.11.1',
+    detail:
+      'That breaks Visa’s notice rule if the charge followed a trial or an offer, or in Europe a change of terms.',
     holds: (facts) =>
       mayBe('visa', facts) && daysFrom(facts.started('reminded')[0], facts.charged) < REMINDER_DAYS,
   }),
@@ -82,7 +97,8 @@ export const BILLING = [
     reasons: ['duplicate'],
     title: 'The two orders are minutes apart',
     detail: 'With the same basket and one fulfilment, this is almost certainly a real duplicate.',
-    holds: (facts) => minutesBetweenOrders(facts) <= DOUBLE_CLICK_MINUTES,
+    holds: (facts) =>
+      minutesBetweenOrders(facts) <= DOUBLE_CLICK_MINUTES && !facts.argues('hold', 'instalments'),
   }),
   helps({
     key: 'orders_apart',
@@ -110,17 +126,29 @@ export const BILLING = [
     key: 'returned_without_refund',
     reasons: [...CREDIT, 'not_as_described', 'not_received'],
     title: 'It came back and no refund is recorded',
-    detail: 'Holding both the goods and the money weakens a case badly.',
-    holds: ({ returned, refunded }) => Boolean(returned) && !refunded,
+    decisive: true,
+    unless: ['used', 'remedied', 'partly', 'outside_policy'],
+    detail: 'A bank will rarely let you keep both the goods and the money.',
+    holds: (facts) =>
+      Boolean(facts.returned) && !facts.refunded && !claimsRefund(facts) && !wasSentAgain(facts),
   }),
   hurts({
     key: 'late_capture',
     reasons: ['other'],
     tentative: true,
     title: 'The payment may have been captured late',
-    detail: 'Visa allows 10 days online and 5 in person, and Amex 7. Some industries get longer.',
+    source: 'Visa §5.7.3.5',
+    detail: 'Visa allows 10 days for a payment made online, and Amex 7. Some industries get longer.',
+    holds: isCapturedLate,
+  }),
+  hurts({
+    key: 'late_capture_in_person',
+    reasons: ['other'],
+    tentative: true,
+    source: 'Visa §5.7.3.5',
+    title: 'Captured late, if it was in person or a renewal',
+    detail: `On a Visa card those, and any payment that you started, have ${VISA_SHORT_CAPTURE_DAYS} days.`,
     holds: (facts) =>
-      daysFrom(facts.started('authorized')[0], facts.started('captured')[0]) >
-      (CAPTURE_DAYS[facts.network] ?? CAPTURE_DAYS.visa),
+      mayBe('visa', facts) && captureDays(facts) > VISA_SHORT_CAPTURE_DAYS && !isCapturedLate(facts),
   }),
 ];

@@ -4,8 +4,8 @@ import { factsOf } from '../facts';
 import { findingsOf, RULES } from '.';
 
 function findings(details) {
-  const { dispute, events } = dossierWith(details);
-  return findingsOf(dispute, events, TODAY);
+  const { dispute, events, items } = dossierWith(details);
+  return findingsOf(dispute, events, TODAY, items);
 }
 
 // The dispute is opened on 2027-03-06. Each row is a finding, its reason, the dates that stay fixed,
@@ -23,7 +23,7 @@ const BOUNDARIES = [
   ['delivered_before_dispute', 'not_received', {}, 'delivered', '2027-03-05', '2027-03-06'],
   ['delivered_after_dispute', 'not_received', {}, 'delivered', '2027-03-06', '2027-03-05'],
   ['no_delivery_scan', 'not_received', { shipped: '2027-03-01' }, 'delivered', '2027-03-09', '2027-03-08'],
-  ['delivered_late', 'not_received', { promised: '2027-02-15' }, 'delivered', '2027-02-16', '2027-02-15'],
+  ['late_but_kept', 'not_received', { promised: '2027-02-15' }, 'delivered', '2027-02-16', '2027-02-15'],
   ['disputed_before_due', 'not_received', {}, 'promised', '2027-03-07', '2027-03-06'],
   ['shipped_after_dispute', 'fraud', {}, 'shipped', '2027-03-07', '2027-03-06'],
   ['used_after_payment', 'fraud', { ordered: '2027-02-10' }, 'used', '2027-02-10', '2027-02-09'],
@@ -45,6 +45,9 @@ const BOUNDARIES = [
   ['policy_after_order', 'credit_not_processed', { ordered: '2027-02-10' }, 'policy_published', '2027-02-11', '2027-02-10'],
   ['returned_without_refund', 'credit_not_processed', { returned: '2027-02-10' }, 'refunded', '2027-03-09', '2027-03-08'],
   ['late_capture', 'other', { authorized: '2027-02-01' }, 'captured', '2027-02-12', '2027-02-11'],
+  ['late_capture_in_person', 'other', { authorized: '2027-02-01' }, 'captured', '2027-02-07', '2027-02-06'],
+  ['visa_out_of_time', 'duplicate', {}, 'ordered', '2026-11-05', '2026-11-06'],
+  ['visa_out_of_time', 'credit_not_processed', { ordered: '2026-10-01' }, 'canceled', '2026-11-05', '2026-11-06'],
   ['visa_out_of_time', 'fraud', {}, 'ordered', '2026-11-05', '2026-11-06'],
   ['visa_out_of_time', 'not_as_described', { ordered: '2026-10-01' }, 'delivered', '2026-11-05', '2026-11-06'],
   ['mastercard_out_of_time', 'duplicate', {}, 'ordered', '2026-12-05', '2026-12-06'],
@@ -59,7 +62,28 @@ const payments = (changes) => ({
 
 // Findings that turn on something other than one event's date: the case inside, and the case outside.
 const OTHER_BOUNDARIES = [
-  ['cannot_be_contested', { reasonCode: '10.5' }, { reasonCode: '10.4' }],
+  ...[
+    [
+      'delivered_late',
+      { dates: { promised: '2027-02-15', delivered: '2027-02-16' } },
+      { productType: 'service' },
+      {},
+    ],
+    ['no_delivery_scan', { dates: { shipped: '2027-03-01' } }, {}, { defences: ['customs'] }],
+    ['no_delivery_scan', { dates: { shipped: '2027-03-01' } }, {}, { done: ['proof_of_delivery'] }],
+    [
+      'early_after_return',
+      { dates: { canceled: '2027-03-01' } },
+      { reasonCategory: 'credit_not_processed' },
+      {},
+    ],
+    [
+      'early_after_return',
+      { reasonCategory: 'not_as_described', dates: { returned: '2027-03-01' } },
+      {},
+      { acceptSituations: ['refused_return'] },
+    ],
+  ].map(([key, both, ...sides]) => [key, ...sides.map((side) => ({ ...both, ...side }))]),
   ['earlier_payments_qualify', payments(), payments({ first: '2026-03-05' })],
   ['earlier_payments_qualify', payments(), payments({ second: '2026-11-06' })],
   ['earlier_payments_qualify', payments(), payments({ matches: ['ip'] })],
@@ -67,6 +91,9 @@ const OTHER_BOUNDARIES = [
   ['earlier_payments_qualify', { ...payments(), reasonCode: '10.4' }, { ...payments(), reasonCode: '4837' }],
   ...[
     ['visa_out_of_time', 'fraud', { ordered: '2026-10-01' }, '10.4', '4837'],
+    ['visa_out_of_time', 'fraud', { ordered: '2026-10-01' }, '10.4', '10.5'],
+    ['visa_out_of_time', 'not_as_described', { ordered: '2026-10-01' }, '13.3', '13.4'],
+    ['visa_out_of_time', 'other', { ordered: '2026-12-20' }, '11.2', '12.5'],
     ['late_capture', 'other', { authorized: '2027-02-01', captured: '2027-02-09' }, 'P07', '11.3'],
   ].map(([key, reasonCategory, dates, ...codes]) => [
     key,
@@ -102,7 +129,10 @@ test('a delivery with impossible dates is not also called strong', () => {
   expect(keys).toEqual(['delivery_before_shipment']);
 });
 
-test('earlier payments that fit only one way of counting are borderline', () => {
+test('earlier payments inside Visa’s count may qualify, with a note where Stripe counts otherwise', () => {
   const { dispute, events } = dossierWith({ ...payments(), paymentDate: '2027-02-10' });
-  expect(checkEarlierPayments(factsOf(dispute, events, TODAY)).result).toBe('borderline');
+  expect(checkEarlierPayments(factsOf(dispute, events, TODAY))).toMatchObject({
+    result: 'may_qualify',
+    text: expect.stringContaining('Stripe counts from the payment'),
+  });
 });

@@ -4,11 +4,18 @@ import { helps, hurts } from './rule';
 
 const NOT_RECEIVED = ['not_received'];
 
-const awaitsScan = ({ dispute, shipped, delivered }) =>
-  dispute.productType === 'physical' && Boolean(shipped) && !delivered;
+/** Only while nothing else says where the parcel is. */
+const awaitsScan = ({ dispute, shipped, delivered, returned, argues, concedes, has }) =>
+  dispute.productType === 'physical' &&
+  Boolean(shipped) &&
+  !(delivered || returned || has('proof_of_delivery')) &&
+  !argues('delivered', 'picked_up', 'partly', 'customs', 'late_kept', 'refunded', 'withdrawn') &&
+  !concedes('never_sent', 'lost', 'untracked', 'came_back');
+const cameBack = ({ returned, concedes }) => Boolean(returned) || concedes('came_back');
+const cameLate = ({ promised, delivered }) => isBefore(promised, delivered);
 const daysLeft = ({ today, dispute }) => daysBetween(today, dispute.dueDate);
-const isSound = ({ delivered, shipped, ordered }) =>
-  !isBefore(delivered, shipped) && !isBefore(delivered, ordered);
+const isSound = (facts) =>
+  !isBefore(facts.delivered, facts.shipped) && !isBefore(facts.delivered, facts.ordered) && !cameBack(facts);
 const complaintOf = (facts) => facts.started('complained')[0];
 
 export const FULFILMENT = [
@@ -30,6 +37,7 @@ export const FULFILMENT = [
   hurts({
     key: 'no_delivery_scan',
     reasons: NOT_RECEIVED,
+    tentative: true,
     title: 'No delivery scan yet',
     detail: (facts) =>
       daysLeft(facts) > 1
@@ -37,19 +45,30 @@ export const FULFILMENT = [
         : 'There is no time left to wait for it, and tracking that is still in transit rarely wins.',
     holds: awaitsScan,
   }),
+  helps({
+    key: 'late_but_kept',
+    reasons: NOT_RECEIVED,
+    source: 'Visa §11.10.2.2',
+    tentative: true,
+    title: 'Late, but not sent back',
+    detail: (facts) =>
+      `On a Visa card the customer must return late goods, or try to.${facts.argues('late_kept') ? '' : ' If they did not, choose “It came late, and they kept it”.'}`,
+    holds: (facts) => facts.dispute.productType === 'physical' && cameLate(facts) && !cameBack(facts),
+  }),
   hurts({
     key: 'delivered_late',
     reasons: NOT_RECEIVED,
+    tentative: true,
     title: 'It came later than you promised',
-    detail: 'Lateness is a ground for the dispute by itself. If the customer sent it back, accept.',
-    holds: ({ promised, delivered }) => isBefore(promised, delivered),
+    detail: 'Show that they agreed to the new date, or used it anyway.',
+    holds: (facts) => facts.dispute.productType !== 'physical' && cameLate(facts),
   }),
   helps({
     key: 'disputed_before_due',
     reasons: NOT_RECEIVED,
     title: 'Disputed before the promised date',
     detail: 'The order was not late when the customer disputed. Show the date that they saw at checkout.',
-    holds: ({ opened, promised }) => isBefore(opened, promised),
+    holds: (facts) => isBefore(facts.opened, facts.promised) && !cameBack(facts),
   }),
   hurts({
     key: 'shipped_after_dispute',
@@ -84,8 +103,10 @@ export const FULFILMENT = [
     reasons: ['not_as_described'],
     title: 'No reply to the complaint',
     detail: 'An unanswered complaint weakens a case badly. If you did reply, add it.',
+    tentative: true,
     holds: (facts) =>
       Boolean(complaintOf(facts)) &&
+      !facts.argues('offer_refused', 'remedied') &&
       facts.all('contact').filter((moment) => !isBefore(moment, complaintOf(facts))).length ===
         facts.started('complained').length,
   }),

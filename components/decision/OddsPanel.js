@@ -1,21 +1,30 @@
 import { View } from 'react-native';
 
+import { awaitsResponse } from '../../services/cases/status';
 import { breakEvenOf, mostHoursFor } from '../../services/decision/figures';
+import { hasOwnOdds } from '../../services/decision/odds';
 import { formatDecimal, readHours, readPercent } from '../../utils/numbers';
-import { Cells, Copy, LiveField, LiveMoney, Panel, Slider, Spread } from '../ui';
+import HoursField from '../cases/HoursField';
+import { Cells, Copy, LiveField, Panel, Slider, Spread } from '../ui';
 
-export default function OddsPanel({ dispute, signs, onChange }) {
+function originOf(dispute) {
+  if (hasOwnOdds(dispute)) return 'Your own figure';
+  return awaitsResponse(dispute) ? 'Follows the case until you set it' : 'As it stood at the time';
+}
+
+export default function OddsPanel({ dispute, signs, onChange, rateField, children }) {
   const breakEven = breakEvenOf(dispute);
   const mostHours = mostHoursFor(dispute);
   const input = (field) => ({ value: dispute[field], onCommit: (value) => onChange(field, value) });
   return (
     <Panel>
+      {children}
       <View>
         <Spread>
           <View style={{ maxWidth: '100%' }}>
             <Copy variant="item">Win probability</Copy>
             <Copy variant="caption" color="inkSoft">
-              {dispute.setByMerchant.includes('winProbability') ? 'Your estimate' : 'A starting guess'}
+              {originOf(dispute)}
             </Copy>
           </View>
           <View style={{ width: 104 }}>
@@ -43,22 +52,16 @@ export default function OddsPanel({ dispute, signs, onChange }) {
       </View>
       <Cells basis={150}>
         <LiveField
+          as={HoursField}
+          signs={signs}
           label="Estimated hours"
-          suffix="hours"
-          inputMode="decimal"
           selectTextOnFocus
           hint={mostHours !== null && `Worth at most ${formatDecimal(mostHours, signs)} h`}
           format={(hours) => formatDecimal(hours, signs)}
           read={(text) => readHours(text, signs)}
           {...input('estHours')}
         />
-        <LiveMoney
-          label="Labor rate"
-          suffix="/h"
-          currency={dispute.currency}
-          signs={signs}
-          {...input('laborRateMinor')}
-        />
+        {rateField}
       </Cells>
     </Panel>
   );
