@@ -4,6 +4,7 @@ import { hasPro, NO_ENTITLEMENT } from '../services/billing/limits';
 import { INBOX } from '../services/evidence/paths';
 import { isCurrency } from '../utils/currencies';
 import { Problem } from '../utils/problem';
+import { keptInStep } from './keepInStep';
 import { timeAt } from './ticking';
 
 const NONE = Object.freeze([]);
@@ -85,7 +86,14 @@ export function createCore({ records, device, clock }) {
     },
     /** Saves new values for some of a case's parts, and any other changes, as one. */
     save: (caseId, parts, others = []) =>
-      records.put([...Object.entries(parts).map(([type, value]) => [type, caseId, value]), ...others]),
+      records.put([
+        ...Object.entries(keptInStep({ records, device, read }, caseId, parts)).map(([type, value]) => [
+          type,
+          caseId,
+          value,
+        ]),
+        ...others,
+      ]),
     settingsChange: (settings) => ['settings', null, settings],
   };
 }

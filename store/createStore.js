@@ -9,6 +9,7 @@ import { createFileJobs } from '../pipeline/fileJobs';
 import { createInboxActions } from './inboxActions';
 import { createIntake } from '../pipeline/evidence/intake';
 import { createReader } from '../pipeline/reading/reader';
+import { createDecisionActions } from './decisionActions';
 import { createErrorLogActions } from './errorLogActions';
 import { createMarkActions } from './markActions';
 import { createNotAddedActions } from './notAddedActions';
@@ -81,6 +82,7 @@ export function createStore({ records, device, clock, createBilling }) {
     ...createTextActions(core, jobs, intake),
     ...marks,
     ...createReadingActions(core, reader),
+    ...createDecisionActions(core),
     ...createExportActions(core, jobs),
     ...createRestoreActions(core, jobs),
     ...plan,

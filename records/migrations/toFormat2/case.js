@@ -1,5 +1,7 @@
+import { upgradeDecision } from './decision';
+
 export const upgradeCase = (dispute, { packets = [] }) => ({
-  ...dispute,
+  ...upgradeDecision(dispute),
   // In format 1 this stayed true after a rate was given, and was false for a default of 0.
   asksForRate: dispute.laborRateMinor === 0 && !dispute.setByMerchant?.includes('laborRateMinor'),
   lastPacketVersion: Math.max(0, ...packets.map(({ version }) => version)),
