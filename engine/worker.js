@@ -1,9 +1,9 @@
 // A worker does one job at a time, and keeps its last file open for the next.
 import { Problem } from '../utils/problem';
+import { receiveAnswer } from './askPage';
 import { draw } from './draw';
 import { openImage } from './originals/image';
 import { openPdf } from './originals/pdf';
-import { receivePayload } from './payloads';
 import { prepare } from './prepare';
 import { read } from './read';
 
@@ -53,6 +53,6 @@ async function answer(job) {
 let turn = Promise.resolve();
 
 self.onmessage = ({ data }) => {
-  if (data.payload) receivePayload(data.payload, data.blob);
+  if (data.answer) receiveAnswer(data.answer);
   else turn = turn.then(() => (data.job ? answer(data.job) : open?.key === data.forget && close()));
 };

@@ -1,3 +1,5 @@
+import { joinBytes } from './bytes';
+
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const COMMENT = 0xfe;
@@ -42,16 +44,8 @@ function segmentsOf(bytes) {
 export const isWholeJpeg = (bytes) => segmentsOf(bytes).at(-1)[1] === END_OF_IMAGE;
 
 /** The same pixels without EXIF, XMP, comments or anything appended after the image. */
-export function withoutMetadata(bytes) {
-  const kept = segmentsOf(bytes).filter((segment) => !isMetadata(segment));
-  const result = new Uint8Array(kept.reduce((length, segment) => length + segment.length, 0));
-  let at = 0;
-  for (const segment of kept) {
-    result.set(segment, at);
-    at += segment.length;
-  }
-  return result;
-}
+export const withoutMetadata = (bytes) =>
+  joinBytes(segmentsOf(bytes).filter((segment) => !isMetadata(segment)));
 
 /** The TIFF structure inside the EXIF header, if there is one. */
 export const exifOf = (bytes) =>

@@ -1,7 +1,9 @@
 import { intersection, within } from '../../utils/boxes';
 import { PICTURE_AREA } from '../../utils/printing';
 import { bandsOf, busynessOf } from '../measure/cuts';
+import { valueAt } from '../measure/grey';
 import { contentOf } from '../measure/margins';
+import { BODY_TEXT } from '../measure/writing';
 import { tooTall } from '../problems';
 import { frameOf, grown } from './pixelBoxes';
 import { hasWriting, lookOf, maySlice, sizeOnPaper } from './sizing';
@@ -10,13 +12,19 @@ const MAX_PARTS = 40;
 const MARGIN_EMS = 0.7;
 const MARGIN_WITHOUT_TEXT = 0.02;
 
+/** A PDF states its type sizes exactly, and in any script. They count unless most of its writing is in pictures. */
+function typeSizeOf(writing, isWritten, statedSizes) {
+  if (statedSizes.length > writing.letters / 2) return valueAt(statedSizes, BODY_TEXT);
+  return isWritten ? writing.size : null;
+}
+
 /** How a surveyed picture prints. Its boxes are fractions of the picture. */
-export function planFor({ grey, isFlat, writing }, { isPdf, look: chosenLook }) {
+export function planFor({ grey, isFlat, writing }, { isPdf, look: chosenLook, statedSizes = [] }) {
   const whole = frameOf(grey);
   const pageAspect = grey.height / grey.width;
   const isWritten = hasWriting(writing, isFlat);
   const look = chosenLook ?? lookOf({ isPdf, isFlat, isWritten, aspect: pageAspect });
-  const typeSize = look !== 'object' && isWritten ? writing.size : null;
+  const typeSize = look === 'object' ? null : typeSizeOf(writing, isWritten, statedSizes);
 
   const content = contentOf(grey);
   const margin = Math.ceil(typeSize ? typeSize * MARGIN_EMS : grey.width * MARGIN_WITHOUT_TEXT);

@@ -1,9 +1,11 @@
 // A grey picture is { width, height, data }, with one byte for each pixel.
 
+export const greyOfColour = (red, green, blue) => (red * 77 + green * 150 + blue * 29) >> 8;
+
 export function greyOf({ width, height, data: rgba }) {
   const data = new Uint8Array(width * height);
   for (let at = 0, from = 0; at < data.length; at += 1, from += 4)
-    data[at] = (rgba[from] * 77 + rgba[from + 1] * 150 + rgba[from + 2] * 29) >> 8;
+    data[at] = greyOfColour(rgba[from], rgba[from + 1], rgba[from + 2]);
   return { width, height, data };
 }
 

@@ -10,6 +10,9 @@ const SHORTEST_RUN = 4;
 const TALL_LETTER_EMS = 0.73;
 const BAND = 16;
 
+/** The body text is the size that this share of the letters are no larger than. */
+export const BODY_TEXT = 0.4;
+
 const heightOf = ({ top, bottom }) => bottom - top;
 const widthOf = ({ left, right }) => right - left;
 const transposed = ({ left, top, right, bottom, area }) => ({
@@ -109,7 +112,7 @@ export function writingIn(ink) {
     share,
     isSideways,
     longestRun: Math.max(0, ...runs.map(({ length }) => length)),
-    size: count ? valueAt(sizes, 0.4) : null,
+    size: count ? valueAt(sizes, BODY_TEXT) : null,
     slope: count ? valueAt(perLetter(slopeOf), 0.5) : 0,
     boxes: runs.map((run) => boxOf(run, isSideways)),
   };

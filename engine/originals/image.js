@@ -1,4 +1,5 @@
 import { within } from '../../utils/boxes';
+import { decodeImage } from '../askPage';
 import { frameOf, pixelsInside } from '../layout/pixelBoxes';
 import { blankCanvas, contextOf, release, resized, scaled, shrinkToFitCanvas } from '../pixels/canvas';
 import { paintCovers } from '../pixels/marks';
@@ -12,7 +13,7 @@ function decode(blob, size) {
   const shrink = shrinkToFitCanvas(size);
   const { width, height } = scaled(size, shrink);
   const smaller = shrink < 1 ? { resizeWidth: width, resizeHeight: height, resizeQuality: 'high' } : {};
-  return createImageBitmap(blob, smaller).catch(() => Promise.reject(damaged()));
+  return decodeImage(blob, smaller).catch(() => Promise.reject(damaged()));
 }
 
 function pageOf(bitmap, isShrunk) {

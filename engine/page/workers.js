@@ -1,20 +1,9 @@
-import { fromBase64 } from '../../utils/base64';
+import { doFavour } from './favours';
 
 // A job that is nearly done is cheaper to finish than its worker is to replace.
 const CANCEL_GRACE_MS = 300;
 // A worker never gives its WebAssembly memory back, except by ending.
 const IDLE_MS = 20_000;
-
-const payloads = new Map();
-
-/** The page carries its libraries as inert text, and unpacks each when a worker first asks for it. */
-function payload(name) {
-  if (!payloads.has(name)) {
-    const packed = new Blob([fromBase64(document.getElementById(name).textContent)]);
-    payloads.set(name, new Response(packed.stream().pipeThrough(new DecompressionStream('gzip'))).blob());
-  }
-  return payloads.get(name);
-}
 
 /** One worker for each named slot, started on demand. Every job gets exactly one reply. */
 export function createWorkers(tellApp) {
@@ -47,12 +36,8 @@ export function createWorkers(tellApp) {
       new Blob([document.getElementById('worker').textContent], { type: 'text/javascript' }),
     );
     const worker = new Worker(scriptUrl);
-    const fail = ({ message }) => finish(name, { error: { code: 'engine', message } });
-    worker.onerror = fail;
-    worker.onmessage = ({ data }) =>
-      data.needs
-        ? payload(data.needs).then((blob) => worker.postMessage({ payload: data.needs, blob }), fail)
-        : finish(name, data);
+    worker.onerror = ({ message }) => finish(name, { error: { code: 'engine', message } });
+    worker.onmessage = ({ data }) => (data.favour ? doFavour(worker, data) : finish(name, data));
     slots.set(name, { worker });
   }
 

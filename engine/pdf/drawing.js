@@ -5,7 +5,9 @@ const WITH_ANNOTATIONS = 0x01;
 const RED_FIRST = 0x10;
 const HARD_EDGED_TEXT = 0x1000;
 const FOUR_CHANNELS = 4;
+// PDFium places points only on whole pixels, so it is asked about a huge drawing and points far apart.
 const FINE_GRID = 1_000_000;
+const FAR = 2000;
 
 /** Draws a region of a loaded page, with its annotations and form fields, on white. */
 export function drawPage({ handle, form }, region, { width, height }, { hasHardEdges } = {}) {
@@ -30,9 +32,9 @@ export function placerFor(handle) {
     numbersFrom(Int32Array, 2, (...answer) =>
       pdfium.FPDF_PageToDevice(handle, 0, 0, FINE_GRID, FINE_GRID, 0, x, y, ...answer),
     ).map((value) => value / FINE_GRID);
-  const [origin, right, up] = [toPage(0, 0), toPage(100, 0), toPage(0, 100)];
+  const [origin, right, up] = [toPage(0, 0), toPage(FAR, 0), toPage(0, FAR)];
   const along = (axis, x, y) =>
-    origin[axis] + ((right[axis] - origin[axis]) * x + (up[axis] - origin[axis]) * y) / 100;
+    origin[axis] + ((right[axis] - origin[axis]) * x + (up[axis] - origin[axis]) * y) / FAR;
   return (x1, y1, x2, y2) => {
     const [xs, ys] = [0, 1].map((axis) => [along(axis, x1, y1), along(axis, x2, y2)]);
     return boxBetween(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys));

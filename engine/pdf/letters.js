@@ -1,5 +1,12 @@
+import { intersection } from '../../utils/boxes';
 import { range } from '../../utils/lists';
 import { numbersFrom, pdfium } from './pdfium';
+
+const SPACE = 32;
+const INVISIBLE = 3;
+
+/** A scanner lays its own reading over a scan, as text that is never drawn. */
+export const isDrawn = (object) => pdfium.FPDFTextObj_GetTextRenderMode(object) !== INVISIBLE;
 
 export function withTextOf(handle, work) {
   const text = pdfium.FPDFText_LoadPage(handle);
@@ -28,6 +35,27 @@ export function inkBoxOf(text, { index }, place) {
   );
   return place(left, top, right, bottom);
 }
+
+/** As red, green and blue. */
+export const colourOf = (text, { index }) =>
+  numbersFrom(Uint32Array, 4, (...channels) => pdfium.FPDFText_GetFillColor(text, index, ...channels)).slice(
+    0,
+    3,
+  );
+
+/** The type size of each letter that is drawn inside a region, in points. */
+export const typeSizesIn = (handle, region, place) =>
+  withTextOf(handle, (text) =>
+    lettersIn(text)
+      .filter(({ code, object }) => object && code > SPACE && isDrawn(object))
+      .filter((letter) => intersection(cellOf(text, letter, place), region))
+      .map(({ index }) => {
+        const [, , c, d] = numbersFrom(Float32Array, 6, (matrix) =>
+          pdfium.FPDFText_GetMatrix(text, index, matrix),
+        );
+        return pdfium.FPDFText_GetFontSize(text, index) * Math.hypot(c, d);
+      }),
+  );
 
 /** Fills and strokes an object in a colour given as red + 256 × green + 65536 × blue, as a pixel is read. */
 export function recolour(object, colour) {

@@ -2,13 +2,13 @@
 import { WHOLE, within } from '../../utils/boxes';
 import { contextOf, scaled, shrinkToFitCanvas } from '../pixels/canvas';
 import { drawPage } from './drawing';
-import { cellOf, lettersIn, recolour, withTextOf } from './letters';
+import { cellOf, colourOf, isDrawn, lettersIn, recolour, withTextOf } from './letters';
 import { numbersFrom, pdfium, withText } from './pdfium';
 
 const LAST_LATIN_1 = 0xff;
 const OTHER_BUILT_IN = /[\sŒœŠšŸŽžŁłıƒˆ-˝–—‘’‚“”„†‡•…‰‹›⁄€™−ﬁﬂ]/;
 const SYMBOLIC_FONTS = /Symbol|Dingbats/i;
-const RENDER_MODE = { fillAndStroke: 2, invisible: 3 };
+const FILL_AND_STROKE = 2;
 const PROBE_COLOUR = 0xfd01fb;
 
 function lacksGlyph({ code, object }) {
@@ -16,10 +16,7 @@ function lacksGlyph({ code, object }) {
   const font = pdfium.FPDFTextObj_GetFont(object);
   if (pdfium.FPDFFont_GetIsEmbedded(font)) return false;
   const name = numbersFrom(Uint8Array, 64, (at) => pdfium.FPDFFont_GetBaseFontName(font, at, 64));
-  return (
-    !SYMBOLIC_FONTS.test(String.fromCharCode(...name)) &&
-    pdfium.FPDFTextObj_GetTextRenderMode(object) !== RENDER_MODE.invisible
-  );
+  return !SYMBOLIC_FONTS.test(String.fromCharCode(...name)) && isDrawn(object);
 }
 
 function lengthOf(object) {
@@ -36,15 +33,13 @@ function turnIntoBar(object) {
   setLetters(10);
   const advance = lengthOf(object) / 10;
   setLetters(Math.max(1, Math.min(1000, Math.ceil(length / advance) || 1)));
-  pdfium.FPDFTextObj_SetTextRenderMode(object, RENDER_MODE.fillAndStroke);
+  pdfium.FPDFTextObj_SetTextRenderMode(object, FILL_AND_STROKE);
   pdfium.FPDFPageObj_SetStrokeWidth(object, advance * 2);
   recolour(object, PROBE_COLOUR);
 }
 
 function describe(text, letter, place, pageTurn) {
-  const [red, green, blue] = numbersFrom(Uint32Array, 4, (...channels) =>
-    pdfium.FPDFText_GetFillColor(text, letter.index, ...channels),
-  );
+  const [red, green, blue] = colourOf(text, letter);
   return {
     ...letter,
     box: cellOf(text, letter, place),

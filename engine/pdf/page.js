@@ -3,6 +3,7 @@ import { coversIn, paintCovers } from '../pixels/marks';
 import { damaged } from '../problems';
 import { settleAnnotations } from './annotations';
 import { drawPage, placerFor } from './drawing';
+import { typeSizesIn } from './letters';
 import { findMissingGlyphs, paintGlyphs } from './missingGlyphs';
 import { pdfium } from './pdfium';
 import { visibleLines } from './visibleText';
@@ -38,6 +39,7 @@ async function pageOf(loaded, isOnHiddenLayer) {
       paintCovers(canvas, region, [...coversIn(region, { blackOuts: redactions }), ...covers], DRAWING_SMEAR);
       return canvas;
     },
+    typeSizesIn: (region) => typeSizesIn(loaded.handle, region, loaded.place),
     visibleLines: (grey) => visibleLines({ ...loaded, glyphs, redactions }, grey),
   };
 }

@@ -1,6 +1,6 @@
 import { init } from '@embedpdf/pdfium';
 
-import { loadPayload } from '../payloads';
+import { loadPayload } from '../askPage';
 
 const SCRATCH_BYTES = 4096;
 

@@ -2,9 +2,10 @@
 // can be seen, each text object is drawn in a colour of its own, and each letter is looked for in the result.
 import { bottomOf, intersection, rightOf, union, WHOLE } from '../../utils/boxes';
 import { frameOf, grown, pixelsTouching } from '../layout/pixelBoxes';
+import { greyOfColour } from '../measure/grey';
 import { withoutHighlights } from './annotations';
 import { drawPage } from './drawing';
-import { cellOf, inkBoxOf, lettersIn, recolour, withTextOf } from './letters';
+import { cellOf, colourOf, inkBoxOf, lettersIn, recolour, withTextOf } from './letters';
 
 const LEAST_CONTRAST = 16;
 const LEAST_INK = 0.08;
@@ -13,21 +14,25 @@ const LINE_END_HYPHEN = 2;
 // Scattered, so that a picture on the page is unlikely to hold the same colour in the same place.
 const colourNumber = (count) => (Math.imul(count + 1, 0x9e3779b1) >>> 8) | 0x010000;
 
-function isSeen({ inkBox, colour }, coded, grey) {
+/** Seen means that nothing is drawn over it, and that it stands out from what is behind it. */
+function isSeen({ inkBox, ownGrey, colour }, coded, grey) {
   const inkArea = pixelsTouching(inkBox, grey);
   const area = intersection(grown(inkArea, 1), frameOf(grey));
   if (!area) return false;
-  const [ink, ground] = [0, 0].map(() => ({ count: 0, sum: 0 }));
+  const ground = [];
+  let [ink, darkest, lightest] = [0, 255, 0];
   for (let y = area.y; y < bottomOf(area); y += 1) {
     for (let at = y * grey.width + area.x; at < y * grey.width + rightOf(area); at += 1) {
-      const side = (coded[at] & 0xffffff) === colour ? ink : ground;
-      side.count += 1;
-      side.sum += grey.data[at];
+      if ((coded[at] & 0xffffff) === colour) ink += 1;
+      else ground.push(grey.data[at]);
+      darkest = Math.min(darkest, grey.data[at]);
+      lightest = Math.max(lightest, grey.data[at]);
     }
   }
   return (
-    ink.count >= LEAST_INK * inkArea.width * inkArea.height &&
-    Math.abs(ink.sum / ink.count - ground.sum / ground.count) >= LEAST_CONTRAST
+    ink >= LEAST_INK * inkArea.width * inkArea.height &&
+    lightest - darkest >= LEAST_CONTRAST &&
+    Math.abs(ownGrey - Uint8Array.from(ground).sort()[ground.length >> 1]) >= LEAST_CONTRAST
   );
 }
 
@@ -58,6 +63,7 @@ export async function visibleLines(page, grey) {
         ...letter,
         character: letter.code === LINE_END_HYPHEN ? '-' : String.fromCodePoint(letter.code),
         box: cellOf(text, letter, page.place),
+        ownGrey: greyOfColour(...colourOf(text, letter)),
         inkBox: inkBoxOf(text, letter, page.place),
       })),
     );

@@ -1,18 +1,14 @@
 import { buf as crcOf } from 'crc-32';
 
+import { joinBytes } from '../../utils/bytes';
+
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 
 const bigEndian = (number) => [24, 16, 8, 0].map((shift) => (number >>> shift) & 255);
-const bytesOf = async (parts) => new Uint8Array(await new Response(parts).arrayBuffer());
 
 function chunk(name, data) {
   const type = new TextEncoder().encode(name);
-  return [
-    Uint8Array.from(bigEndian(data.length)),
-    type,
-    data,
-    Uint8Array.from(bigEndian(crcOf(data, crcOf(type)))),
-  ];
+  return [bigEndian(data.length), type, data, bigEndian(crcOf(data, crcOf(type)))];
 }
 
 /** Each row starts with a zero, PNG's mark for "not filtered". */
@@ -28,9 +24,9 @@ function packedRows({ width, height, data }, { bits, table }) {
 
 /** A canvas writes only full-colour PNGs, which are several times larger. */
 export async function greyPng(grey, palette) {
-  const rows = new Blob([packedRows(grey, palette)]);
+  const rows = new Response(packedRows(grey, palette)).body.pipeThrough(new CompressionStream('deflate'));
   const header = Uint8Array.of(...bigEndian(grey.width), ...bigEndian(grey.height), palette.bits, 0, 0, 0, 0);
-  const data = await bytesOf(rows.stream().pipeThrough(new CompressionStream('deflate')));
+  const data = new Uint8Array(await new Response(rows).arrayBuffer());
   const chunks = [chunk('IHDR', header), chunk('IDAT', data), chunk('IEND', new Uint8Array())];
-  return bytesOf(new Blob([SIGNATURE, ...chunks.flat()]));
+  return joinBytes([SIGNATURE, ...chunks.flat()]);
 }

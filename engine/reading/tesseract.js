@@ -1,7 +1,7 @@
 import { createOCREngine, layoutFlags } from 'tesseract-wasm';
 
 import { boxBetween } from '../../utils/boxes';
-import { loadPayload } from '../payloads';
+import { loadPayload } from '../askPage';
 
 // Rows are kept whole across columns, so that a number is not parted from its other groups.
 const ONE_BLOCK = '6';

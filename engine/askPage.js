@@ -1,0 +1,28 @@
+// What a worker cannot do for itself, it asks the page to do.
+const waiting = new Map();
+let lastId = 0;
+
+function askPage(favour, ...values) {
+  const id = (lastId += 1);
+  self.postMessage({ favour, id, values });
+  return new Promise((resolve, reject) => waiting.set(id, { resolve, reject }));
+}
+
+export function receiveAnswer({ id, value, failure }) {
+  const { resolve, reject } = waiting.get(id);
+  waiting.delete(id);
+  if (failure) reject(new Error(failure));
+  else resolve(value);
+}
+
+/** One of the libraries that the page carries. */
+export const loadPayload = (name) => askPage('payload', name);
+
+// WebKit lets no worker of a file:// page read a blob, even one that it made. Libraries read blobs too.
+const { arrayBuffer } = Blob.prototype;
+Blob.prototype.arrayBuffer = function () {
+  return arrayBuffer.call(this).catch(() => askPage('bytes', this));
+};
+
+export const decodeImage = (blob, options) =>
+  createImageBitmap(blob, options).catch(() => askPage('decode', blob, options));

@@ -1,0 +1,27 @@
+import { fromBase64 } from '../../utils/base64';
+
+const payloads = new Map();
+
+function unpack(name) {
+  const packed = new Response(fromBase64(document.getElementById(name).textContent));
+  return new Response(packed.body.pipeThrough(new DecompressionStream('gzip'))).arrayBuffer();
+}
+
+const FAVOURS = {
+  /** The page carries its libraries as inert text, and unpacks each when it is first asked for. */
+  async payload(name) {
+    if (!payloads.has(name)) payloads.set(name, unpack(name));
+    return (await payloads.get(name)).slice(0);
+  },
+  bytes: (blob) => blob.arrayBuffer(),
+  decode: (blob, options) => createImageBitmap(blob, options),
+};
+
+export async function doFavour(worker, { favour, id, values }) {
+  try {
+    const value = await FAVOURS[favour](...values);
+    worker.postMessage({ answer: { id, value } }, [value]);
+  } catch (error) {
+    worker.postMessage({ answer: { id, failure: String(error) } });
+  }
+}
