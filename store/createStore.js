@@ -9,6 +9,7 @@ import { createFileJobs } from '../pipeline/fileJobs';
 import { createInboxActions } from './inboxActions';
 import { createIntake } from '../pipeline/evidence/intake';
 import { createReader } from '../pipeline/reading/reader';
+import { createCopyActions } from './copyActions';
 import { createDecisionActions } from './decisionActions';
 import { createErrorLogActions } from './errorLogActions';
 import { createMarkActions } from './markActions';
@@ -83,6 +84,7 @@ export function createStore({ records, device, clock, createBilling }) {
     ...marks,
     ...createReadingActions(core, reader),
     ...createDecisionActions(core),
+    ...createCopyActions(core, jobs, cases),
     ...createExportActions(core, jobs),
     ...createRestoreActions(core, jobs),
     ...plan,
