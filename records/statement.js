@@ -1,4 +1,20 @@
-import { list, id, NOTE_LIMIT, orNull, requiredText, shape } from './fields';
+import { id, list, oneOf, orNull, shape, text } from './fields';
 
-/** The merchant's own wording of a case's statement, or null while the app drafts it. */
-export const statement = orNull(shape({ text: requiredText(NOTE_LIMIT), exhibitIds: list(id()) }));
+export const PARAGRAPH_ROLES = ['opening', 'point', 'further', 'request', 'sender'];
+
+const paragraph = shape({
+  /** The drafted paragraph that this stands for. Empty for one that the merchant added. */
+  key: text(),
+  /** One that `follows` the case is drafted afresh, and its `text` is what the merchant added at its end. */
+  mode: oneOf(['follows', 'edited', 'removed']),
+  role: oneOf(PARAGRAPH_ROLES),
+  text: text(),
+  /** The exhibits when `text` was typed, which say what file each of its letters means. */
+  exhibitIds: list(id()),
+  /** The point that the drafted paragraph rested on, and what it said, when it was edited. */
+  rests: text(),
+  basis: text(),
+});
+
+/** How the merchant has changed a case's statement, or null while it is all as drafted. */
+export const statement = orNull(shape({ paragraphs: list(paragraph) }));

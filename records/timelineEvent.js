@@ -25,8 +25,10 @@ export const timelineEvent = declareRecord('timeline event', {
     kind: oneOf(EVENT_KIND_KEYS),
     occurredAt: moment(),
     description: requiredText(300),
+    /** The exhibits when the description was typed, which say what file each of its letters means. */
+    exhibitIds: list(id()),
     starter: orNull(text()),
-    /** Null until the merchant picks the files that show it. */
+    /** Null until the merchant picks the files that show it; until then it cites those in which its date was read. */
     evidenceIds: orNull(list(id())),
   },
 });

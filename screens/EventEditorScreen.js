@@ -16,11 +16,8 @@ import {
 import { toggled } from '../utils/lists';
 import withDossier from './common/withDossier';
 
-function EventEditorScreen({
-  navigation,
-  params: { caseId, eventId, starter },
-  dossier: { events, items, evidence },
-}) {
+function EventEditorScreen({ navigation, params: { caseId, eventId, starter }, dossier }) {
+  const { dispute, events, evidence } = dossier;
   const { newId, saveEvent, deleteEvent } = useActions();
   const [id] = useState(() => eventId ?? newId());
   const { form, field, update, errors, failedSaves, submit, release } = useForm(
@@ -28,12 +25,13 @@ function EventEditorScreen({
       eventFormOf(
         events.find((event) => event.id === id),
         starter,
+        evidence,
       ),
     readEventForm,
   );
   const [attempt] = useAttempt();
   const dialog = useDialog();
-  const cited = citedEvidence(form, items);
+  const cited = citedEvidence({ ...form, occurredAt: form.day }, dossier);
 
   const save = () => submit((values) => saveEvent(caseId, id, values)) && navigation.goBack();
 
@@ -61,7 +59,7 @@ function EventEditorScreen({
               label="What happened?"
               options={EVENT_KINDS}
               {...field('kind')}
-              onChange={(kind) => update(withKind(form, kind))}
+              onChange={(kind) => update(withKind(form, kind, dispute.productType))}
             />
           </Fold>
         </Panel>
@@ -82,7 +80,7 @@ function EventEditorScreen({
             {...field('description')}
           />
           <FileChecks
-            title="Evidence that shows it"
+            title="Evidence that shows this date"
             evidence={evidence}
             checkedIds={cited}
             onChange={(evidenceId) => update({ evidenceIds: toggled([...new Set(cited)], evidenceId) })}

@@ -1,21 +1,32 @@
+import { timelineEvent } from '../records/timelineEvent';
 import { sampleCase } from '../services/cases/sample';
 import { paperFor } from '../services/packet/paper';
+import { linesOf, pageTextOf } from '../services/reading/pageText';
+import { readingPath } from '../services/reading/paths';
 import { joining } from './joining';
 
 export function createSampleActions(
   { device, read, dossierOf, save },
   jobs,
-  { createCase, moveCase, deleteCase, addFile, generatePacket },
+  { createCase, moveCase, deleteCase, addFile, generatePacket, readPage, addMarks },
 ) {
+  /** Each printer sets a line in its own place, so the line is found by reading, as a merchant's would be. */
+  async function outline(job, file, quote) {
+    await job.unlessCancelled(readPage(file, 1));
+    const reading = read.session().readings[readingPath(file, 1)];
+    const line = reading && linesOf(pageTextOf(reading)).find(({ text }) => text === quote);
+    if (line) addMarks(file.caseId, file.id, [{ page: 1, kind: 'outline', box: line.boxes[0], quote }]);
+  }
+
   async function addPapers(job, caseId, papers) {
-    for (const [index, { name, proves, html }] of papers.entries()) {
+    for (const [index, { name, proves, html, caption, outlined }] of papers.entries()) {
       job.report('Making the sample', index / papers.length);
       const itemIds = proves.map(
         (key) => dossierOf(caseId).items.find(({ templateKey }) => templateKey === key).id,
       );
-      await addFile(job, { caseId, itemIds }, name, () =>
-        job.unlessCancelled(device.print(html, paperFor(read.locale.region))),
-      );
+      const print = () => job.unlessCancelled(device.print(html, paperFor(read.locale.region)));
+      const file = await addFile(job, { caseId, itemIds }, name, print, { fields: { caption } });
+      if (outlined) await outline(job, file, outlined);
     }
   }
 
@@ -26,7 +37,9 @@ export function createSampleActions(
       const caseId = device.newId();
       createCase(caseId, details);
       moveCase(caseId, 'fighting');
-      save(caseId, { events: events.map((event) => ({ ...event, id: device.newId(), caseId })) });
+      save(caseId, {
+        events: events.map((event) => timelineEvent.create({ ...event, id: device.newId(), caseId })),
+      });
       try {
         await jobs.run([caseId], (job) => addPapers(job, caseId, papers));
         await generatePacket(caseId);

@@ -1,4 +1,5 @@
 import { timelineEvent } from '../records/timelineEvent';
+import { exhibitIdsOf } from '../services/letter/citations';
 import { MAX_EVENTS } from '../services/timeline/events';
 import { Problem } from '../utils/problem';
 
@@ -9,7 +10,8 @@ export function createTimelineActions({ dossierOf, save }) {
     saveEvent(caseId, id, values) {
       const others = othersThan(caseId, id);
       if (others.length >= MAX_EVENTS) throw new Problem(`A case holds at most ${MAX_EVENTS} events.`);
-      save(caseId, { events: [...others, timelineEvent.create({ ...values, id, caseId })] });
+      const exhibitIds = exhibitIdsOf(dossierOf(caseId).evidence);
+      save(caseId, { events: [...others, timelineEvent.create({ ...values, exhibitIds, id, caseId })] });
     },
     deleteEvent: (caseId, id) => save(caseId, { events: othersThan(caseId, id) }),
   };

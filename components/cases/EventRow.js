@@ -5,8 +5,8 @@ import { corners, space } from '../../theme/spacing';
 import { fullDay, withTime } from '../../utils/dates';
 import { Copy, Grow, Icon, Line, Panel, Touch } from '../ui';
 
-export default function EventRow({ event, exhibits, onPress }) {
-  const when = [withTime(fullDay, event.occurredAt), exhibits].filter(Boolean).join(' · ');
+export default function EventRow({ event, onPress }) {
+  const when = [withTime(fullDay, event.occurredAt), event.exhibits].filter(Boolean).join(' · ');
   const card = (
     <Panel lead={event.isDispute} style={styles.card}>
       <Grow>

@@ -6,37 +6,33 @@ import Findings from '../../components/cases/Findings';
 import { Button, Copy, PageBody, SectionTitle, Stack } from '../../components/ui';
 import { useActions, useToday } from '../../context/WorkbenchContext';
 import { ROUTES } from '../../constants/routes';
-import { citationsOf } from '../../services/packet/citations';
+import { citedEvents } from '../../services/letter/timeline';
 import { checkEarlierPayments } from '../../services/timeline/earlierPayments';
-import { startersFor, withDisputeInPlace } from '../../services/timeline/events';
+import { startersFor } from '../../services/timeline/events';
 import { factsOf } from '../../services/timeline/facts';
 import { findingsOf } from '../../services/timeline/findings';
 import { space } from '../../theme/spacing';
+import Conflicts from '../common/Conflicts';
 
 export default function TimelinePane({ dossier, navigation }) {
   const { dispute, events } = dossier;
   const { editCase } = useActions();
   const today = useToday();
-  const cite = citationsOf(dossier);
   const starters = startersFor(dispute, events);
   const edit = (params) => navigation.navigate(ROUTES.event, { caseId: dispute.id, ...params });
 
   return (
     <PageBody footer={<Button look="main" icon="add" label="Add event" onPress={() => edit()} />}>
-      <Findings findings={findingsOf(dispute, events, today)} />
+      <Conflicts dossier={dossier} />
+      <Findings findings={findingsOf(dispute, events, today, dossier.items)} />
       {events.length === 0 && (
         <Copy color="inkSoft">
           Dates win and sink disputes. Add the ones you know, and the app will tell you what they mean.
         </Copy>
       )}
       <Stack gap="sm">
-        {withDisputeInPlace(events, dispute.disputeDate).map((event) => (
-          <EventRow
-            key={event.id}
-            event={event}
-            exhibits={cite.ofEvent(event)}
-            onPress={() => edit({ eventId: event.id })}
-          />
+        {citedEvents(dossier).map((event) => (
+          <EventRow key={event.id} event={event} onPress={() => edit({ eventId: event.id })} />
         ))}
       </Stack>
       {starters.length > 0 && <SectionTitle title="Dates that matter for this reason" />}

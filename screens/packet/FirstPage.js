@@ -1,36 +1,48 @@
-import { useState } from 'react';
-
 import DetailFields from '../../components/cases/DetailFields';
-import { Button, Copy, Fold, Panel, Spread, Stack, useAnnouncement } from '../../components/ui';
+import { Button, Copy, Fold, Panel, Spread, Stack } from '../../components/ui';
 import { useActions } from '../../context/WorkbenchContext';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useLetter } from '../../hooks/useLetter';
+import { textOf } from '../../services/letter/letter';
+import { argumentOrder } from '../../services/letter/order';
 import { space } from '../../theme/spacing';
 import BusinessName from '../common/BusinessName';
 
-/** What page 1 says, with its text ready to paste into the processor's form. */
-export default function FirstPage({ dispute, contents: { statement, businessName }, onEditStatement }) {
-  const { editCase, copyText } = useActions();
-  const [attempt] = useAttempt();
-  const [copied, setCopied] = useState(null);
-  useAnnouncement(copied && 'Copied');
+const SHOWN_LINES = 5;
+
+/** How the letter opens, and the ways to change page 1. */
+export default function FirstPage({ dossier, contents: { letter: printed, businessName }, onEditStatement }) {
+  const { dispute, evidence } = dossier;
+  const { editCase, orderEvidence } = useActions();
+  const letter = useLetter(dossier);
+  const order = argumentOrder(letter, evidence);
   const lacking = [
     !businessName && 'business name',
     !dispute.disputeId && 'dispute ID',
     !dispute.orderRef && 'order',
+    !dispute.itemDescription && 'what was sold',
   ].filter(Boolean);
-
-  const copyButton = (label, text) =>
-    Boolean(text) && (
-      <Button
-        look="link"
-        icon={copied === text ? 'check' : 'content-copy'}
-        label={label}
-        onPress={() => attempt(() => copyText(text).then(() => setCopied(text)))}
-      />
-    );
 
   return (
     <Panel rows>
+      {printed.length > 0 && (
+        <Stack gap="xs" style={{ padding: space.lg, paddingBottom: space.xs }}>
+          <Copy variant="item">{dispute.statement ? 'Statement, with your edits' : 'Statement'}</Copy>
+          <Copy variant="detail" testID="statement" numberOfLines={SHOWN_LINES}>
+            {textOf(letter.paragraphs).replace(/\n\n/g, '\n')}
+          </Copy>
+          <Spread style={{ rowGap: 0 }}>
+            <Button look="link" icon="edit" label="Edit statement" onPress={onEditStatement} />
+            {order && (
+              <Button
+                look="link"
+                icon="sort"
+                label="Order exhibits to match"
+                onPress={() => orderEvidence(dispute.id, order)}
+              />
+            )}
+          </Spread>
+        </Stack>
+      )}
       <Fold
         title="Names and references"
         summary={
@@ -39,28 +51,11 @@ export default function FirstPage({ dispute, contents: { statement, businessName
       >
         {dispute.isRealCase && <BusinessName />}
         <DetailFields
-          names={['disputeId', 'orderRef', 'customerName']}
+          names={['disputeId', 'orderRef', 'itemDescription', 'customerName']}
           dispute={dispute}
           onEdit={(changes) => editCase(dispute.id, changes)}
         />
       </Fold>
-      {Boolean(statement) && (
-        <Stack gap="xs" style={{ padding: space.lg, paddingBottom: space.xs }}>
-          <Copy variant="caption" color="inkSoft">
-            {dispute.statement
-              ? 'You edited this statement, so it no longer updates.'
-              : 'Statement, drafted from the facts you entered'}
-          </Copy>
-          <Copy variant="detail" testID="statement">
-            {statement}
-          </Copy>
-          <Spread>
-            <Button look="link" icon="edit" label="Edit statement" onPress={onEditStatement} />
-            {copyButton('Copy statement', statement)}
-            {copyButton('Copy tracking number', dispute.trackingNumber)}
-          </Spread>
-        </Stack>
-      )}
     </Panel>
   );
 }

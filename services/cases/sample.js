@@ -4,27 +4,77 @@ import { starterOf } from '../timeline/events';
 
 export const SAMPLE_SHOP = 'Sample Shop';
 
+const CUSTOMER = 'Sample Customer';
+const ADDRESS = '1 Example Street, Sampleton 00000';
+const TRACKING = 'SAMPLE00001042';
+const ADMISSION = 'The organizer arrived and looks great on my desk.';
+
+/** `outlined` is a line of the paper that is outlined and quoted. */
+const paper = ({ title, rows, lines = [], ...rest }) => ({
+  ...rest,
+  name: `${title}.pdf`,
+  html: htmlDocument([
+    markup`<header><h1>${title}</h1></header>`,
+    rows.map(([label, value]) => row(label, value)),
+    lines.map((line) => markup`<p>${line}</p>`),
+  ]),
+});
+
+const papersOf = ({ ordered, shipped, delivered, acknowledged }) => [
+  paper({
+    title: 'Customer email',
+    proves: ['possession'],
+    caption: 'The customer’s email to us, asking about a second color',
+    outlined: ADMISSION,
+    rows: [
+      ['From', CUSTOMER],
+      ['To', SAMPLE_SHOP],
+      ['Date', spelledDay(acknowledged)],
+      ['Subject', 'Re: Order 1042'],
+    ],
+    lines: ['Hello,', ADMISSION, 'Do you make it in oak as well?', CUSTOMER],
+  }),
+  paper({
+    title: 'Tracking history',
+    proves: ['proof_of_delivery'],
+    caption: 'The carrier’s final scan, with the parcel left at the front door',
+    rows: [
+      ['Tracking number', TRACKING],
+      ['Address', ADDRESS],
+      [spelledDay(delivered), 'Delivered, left at the front door'],
+      [spelledDay(shipped), 'Accepted by Sample Post'],
+    ],
+  }),
+  paper({
+    title: 'Receipt',
+    proves: ['receipt', 'order_address'],
+    caption: 'The order as the customer entered it at checkout',
+    rows: [
+      ['Seller', SAMPLE_SHOP],
+      ['Order', '1042'],
+      ['Date', spelledDay(ordered)],
+      ['Item', 'Walnut desk organizer'],
+      ['Paid', 'USD 200.00, card ending 0000'],
+      ['Ship to', `${CUSTOMER}, ${ADDRESS}`],
+    ],
+  }),
+  paper({
+    title: 'Shipping label',
+    proves: ['proof_of_shipment'],
+    caption: 'The label, made out to the same name and address',
+    rows: [
+      ['Carrier', 'Sample Post'],
+      ['Tracking number', TRACKING],
+      ['Shipped', spelledDay(shipped)],
+      ['Ship to', `${CUSTOMER}, ${ADDRESS}`],
+    ],
+  }),
+];
+
 /** A not-received dispute with its evidence, dated around today. Every name in it is a placeholder. */
 export function sampleCase(today) {
   const day = (offset) => dayAfter(today, offset);
-  const [ordered, shipped, delivered] = [day(-24), day(-23), day(-19)];
-  const address = ['Ship to', 'Sample Customer, 1 Example Street, Sampleton 00000'];
-  const tracking = ['Tracking number', 'SAMPLE00001042'];
-  const paper = (title, proves, rows) => ({
-    name: `${title}.pdf`,
-    proves,
-    html: htmlDocument([
-      markup`<header><h1>${title}</h1></header>`,
-      rows.map(([label, value]) => row(label, value)),
-    ]),
-  });
-  const event = (starter, occurredAt) => ({
-    starter,
-    occurredAt,
-    kind: starterOf(starter).kind,
-    description: starterOf(starter).label,
-    evidenceIds: null,
-  });
+  const days = { ordered: day(-24), shipped: day(-23), delivered: day(-19), acknowledged: day(-17) };
   return {
     details: {
       title: 'Sample: walnut desk organizer',
@@ -36,40 +86,23 @@ export function sampleCase(today) {
       reasonCategory: 'not_received',
       reasonCode: '13.1',
       disputeId: 'SAMPLE-0001',
-      customerName: 'Sample Customer',
+      itemDescription: 'A walnut desk organizer',
+      customerName: CUSTOMER,
+      cardLastFour: '0000',
+      shippingAddress: ADDRESS,
       carrier: 'Sample Post',
-      trackingNumber: tracking[1],
+      trackingNumber: TRACKING,
       disputeDate: day(-2),
       dueDate: day(9),
-      defences: ['delivered'],
+      defences: ['delivered', 'acknowledged'],
       laborRateMinor: 3000,
       asksForRate: false,
       isRealCase: false,
     },
-    events: [event('ordered', ordered), event('shipped', shipped), event('delivered', delivered)],
-    papers: [
-      paper(
-        'Receipt',
-        ['receipt', 'order_address'],
-        [
-          ['Seller', SAMPLE_SHOP],
-          ['Order', '1042'],
-          ['Date', spelledDay(ordered)],
-          ['Item', 'Walnut desk organizer'],
-          ['Paid', 'USD 200.00, card ending 0000'],
-          address,
-        ],
-      ),
-      paper(
-        'Shipping label',
-        ['proof_of_shipment'],
-        [['Carrier', 'Sample Post'], tracking, ['Shipped', spelledDay(shipped)], address],
-      ),
-      paper(
-        'Delivery record',
-        ['proof_of_delivery'],
-        [tracking, ['Status', 'Delivered, left at the front door'], ['Date', spelledDay(delivered)], address],
-      ),
-    ],
+    events: Object.entries(days).map(([starter, occurredAt]) => {
+      const { kind, label } = starterOf(starter);
+      return { starter, occurredAt, kind, description: label };
+    }),
+    papers: papersOf(days),
   };
 }

@@ -1,33 +1,52 @@
+import { isWide } from './frontLength';
 import { htmlDocument, markup, row } from './markup';
-import { containedIn } from './sheets';
 
-const section = (title, rows) => rows.length > 0 && markup`<h2>${title}</h2>${rows}`;
+// Up to this many rows, the timeline and the index move to a new page together. Past it, their last few do.
+const MOST_ROWS_TOGETHER = 24;
+const FEWEST_ROWS_ALONE = 7;
+const CLOSING_PARAGRAPHS = 3;
 
-function indexRow({ id, letter, caption }, spans) {
-  const { first, last } = spans.get(id);
-  return row(`Exhibit ${letter}`, caption, first === last ? `Page ${first}` : `Pages ${first}–${last}`);
+const section = (title, rows) => (rows.length > 0 ? [markup`<h2>${title}</h2>`, ...rows] : []);
+
+const summaryCell = (cell) =>
+  markup`<div class="cell${isWide(cell) && ' wide'}">${cell.label}: <b><bdi>${cell.value}</bdi></b>${cell.exhibits && ` (${cell.exhibits})`}</div>`;
+
+function paragraphHtml({ role, number, lead, text }) {
+  const words = text.startsWith(lead) ? markup`<b>${lead}</b>${text.slice(lead.length)}` : text;
+  // Only the merchant's own paragraphs may run right to left; a drafted one may begin with such a name.
+  const direction = role === 'further' && !lead ? 'auto' : 'ltr';
+  return number
+    ? markup`<div class="point"><b class="number">${number}.</b><p>${words}</p></div>`
+    : markup`<p dir="${direction}">${words}</p>`;
 }
 
-/** The pages before the exhibits. Only the review draft is given a checklist. */
+/** The blocks with their end held together, so that no page is left with only a few rows. */
+function withEndHeld(paragraphs, rows) {
+  const blocks = [...paragraphs, ...rows];
+  const held =
+    rows.length > MOST_ROWS_TOGETHER
+      ? FEWEST_ROWS_ALONE
+      : rows.length + (rows.length < FEWEST_ROWS_ALONE ? CLOSING_PARAGRAPHS : 0);
+  return [blocks.slice(0, -held), markup`<div class="together">${blocks.slice(-held)}</div>`];
+}
+
+/** The pages before the exhibits. `places` says where each exhibit is. Only the review draft is given a checklist. */
 export function frontHtml(
-  { businessName, summary, statement, timeline, checklist, hasIndex, exhibits },
-  spans,
+  { title, businessName, summary, letter, timeline, checklist, hasIndex, exhibits },
+  places,
 ) {
-  const paragraphs = statement.split(/\n\s*\n/).filter(Boolean);
+  const events = timeline.map(({ when, description, exhibits, isDispute }) =>
+    row(when, description, exhibits, isDispute),
+  );
+  const index = exhibits.map(({ id, letter, caption }) => row(`Exhibit ${letter}`, caption, places.get(id)));
+  const cells = [...summary.filter((cell) => !isWide(cell)), ...summary.filter(isWide)];
   return htmlDocument([
-    markup`<header><h1>Response to chargeback</h1><div class="strong"><bdi>${businessName}</bdi></div></header>`,
-    summary.map(({ label, value, exhibits }) => row(label, markup`<b>${value}</b>`, exhibits)),
-    section(
-      'Statement',
-      paragraphs.map((text) => markup`<p dir="auto">${text}</p>`),
-    ),
-    section(
-      'Timeline',
-      timeline.map(({ when, description, exhibits, isDispute }) =>
-        row(when, description, exhibits, isDispute),
-      ),
-    ),
-    section('Exhibits', hasIndex ? exhibits.map((exhibit) => indexRow(exhibit, spans)) : []),
+    markup`<header><h1>${title}</h1><div class="strong"><bdi>${businessName}</bdi></div></header>`,
+    markup`<div class="summary">${cells.map(summaryCell)}</div>`,
+    withEndHeld(letter.map(paragraphHtml), [
+      ...section('Timeline', events),
+      ...section('Exhibits', hasIndex ? index : []),
+    ]),
     section(
       'Checklist (for your review; not in the upload copy)',
       checklist.map(({ state, label, reason, exhibits }) =>
@@ -36,27 +55,3 @@ export function frontHtml(
     ),
   ]);
 }
-
-// A small picture blown up to fill a sheet only looks blurred.
-const MOST_POINTS_A_PIXEL = 2;
-
-const percent = (part, whole) => `${((100 * part) / whole).toFixed(2)}%`;
-
-// Widths are shares of the page, because iOS and Android disagree on the size of a CSS point.
-function tileMarkup(tile, source, inner) {
-  const { exhibit, label, room, width, height } = tile;
-  const printedWidth = Math.min(containedIn(tile, room).width, width * MOST_POINTS_A_PIXEL);
-  const image =
-    !exhibit.isPdf &&
-    markup`<img alt="" src="${source}" style="width:${percent(printedWidth, room.width)};aspect-ratio:${width}/${height}">`;
-  return markup`<div class="tile" style="width:${percent(room.width, inner.width)}"><div class="heading"><b>Exhibit ${exhibit.letter}</b>${label && `, ${label}`}<div><bdi>${exhibit.caption}</bdi></div></div>${image}</div>`;
-}
-
-/** `sources` maps each image tile to its data URI. A PDF's sheet holds only its heading until assembly. */
-export const sheetsHtml = (sheets, sources, { inner }) =>
-  htmlDocument(
-    sheets.map(
-      ({ pairing, tiles }) =>
-        markup`<div class="sheet ${pairing}">${tiles.map((tile) => tileMarkup(tile, sources.get(tile), inner))}</div>`,
-    ),
-  );

@@ -1,8 +1,8 @@
 import { dossierWith, TODAY } from '../../tests/support/cases';
+import { fileWith } from '../../tests/support/evidence';
 import { answered, markedUnavailable } from '../checklist/checklist';
-import { frontHtml, sheetsHtml } from './html';
-import { planPacket } from './plan';
-import { pageSpans } from './sheets';
+import { contentsOf } from './contents';
+import { frontHtml } from './html';
 
 const DETAILS = [
   'orderRef',
@@ -10,6 +10,9 @@ const DETAILS = [
   'disputeId',
   'reasonCode',
   'customerName',
+  'customerEmail',
+  'itemDescription',
+  'transactionId',
   'carrier',
   'trackingNumber',
 ];
@@ -26,20 +29,9 @@ test('whatever is typed into a field that prints stays text', () => {
     answered(dossier.items[0], typed('answer')),
     markedUnavailable({ ...dossier.items[1], label: typed('label') }, typed('why')),
   ];
-  const prepared = { pairings: [], parts: [{}], pages: [1], bytes: [[1]] };
-  dossier.evidence = [
-    {
-      id: 'a',
-      mimeType: 'application/pdf',
-      caption: typed('caption'),
-      included: true,
-      omittedParts: [],
-      prepared,
-    },
-  ];
+  dossier.evidence = [fileWith({ caption: typed('caption') })];
 
-  const { contents, sheets, paper } = planPacket(dossier, { businessName: typed('business'), today: TODAY });
-  const html = frontHtml(contents, pageSpans(sheets, 1)) + sheetsHtml(sheets, new Map(), paper);
+  const html = frontHtml(contentsOf(dossier, typed('business'), TODAY), new Map());
   expect(html).not.toContain('<u');
   for (const field of [...DETAILS, 'event', 'answer', 'label', 'why', 'caption', 'business'])
     expect(html).toContain(`&lt;/head&gt;&lt;u id=&quot;${field}&quot;&gt;$&amp;山田📦متجر`);

@@ -5,6 +5,8 @@ import { ascending } from '../../utils/lists';
 import { readChoice, readForm, readText } from '../../utils/forms';
 import { evidenceOfKeys } from '../checklist/checklist';
 import { fitsProduct } from '../checklist/guidance';
+import { relettered } from '../letter/citations';
+import { showsDay } from '../reading/shown';
 import data from './starters.json';
 
 export const MAX_EVENTS = 200;
@@ -17,6 +19,8 @@ const PLAIN_STARTERS = [
   'promised',
   'shipped',
   'delivered',
+  'access_sent',
+  'performed',
   'used',
   'renewed',
   'canceled',
@@ -43,34 +47,55 @@ export const inOrder = (events) =>
   );
 
 /** The events in order, with the opening of the dispute after those of its day. */
-export function withDisputeInPlace(events, disputeDate) {
+export function withDisputeInPlace(events, { disputeDate, stage }) {
   const sorted = inOrder(events);
   const isEarlier = ({ occurredAt }) => dayOf(occurredAt) <= disputeDate;
   const opened = {
     id: 'dispute',
     isDispute: true,
     occurredAt: disputeDate,
-    description: 'Dispute opened',
+    description: stage === 'inquiry' ? 'Inquiry opened' : 'Dispute opened',
     evidenceIds: [],
   };
   return [...sorted.filter(isEarlier), opened, ...sorted.filter((event) => !isEarlier(event))];
 }
 
-/** Until the merchant picks files for an event, it cites those of the checklist items that prove it. */
-export const citedEvidence = (event, items) =>
-  event.evidenceIds ?? evidenceOfKeys(items, starterOf(event.starter)?.cites ?? []);
+/** The files of the checklist items that such an event bears on, or every file where none is known. */
+function likelyEvidence({ starter }, { items, evidence }) {
+  const keys = starterOf(starter)?.cites;
+  const ids = keys && evidenceOfKeys(items, keys);
+  return ids ? evidence.filter(({ id }) => ids.includes(id)) : evidence;
+}
 
-export function eventFormOf(event, starter = null) {
-  if (event) return { ...event, day: dayOf(event.occurredAt), time: timeOf(event.occurredAt) };
+/** The files that the merchant linked to an event or, until they do, those in which its date was read. */
+export const citedEvidence = (event, dossier) =>
+  event.evidenceIds ??
+  likelyEvidence(event, dossier)
+    .filter((file) => event.occurredAt && showsDay(file, dayOf(event.occurredAt)))
+    .map(({ id }) => id);
+
+const KIND_TYPES = { shipment: ['physical'], return: ['physical'] };
+
+/** False for an event that was entered for another type of product, such as a shipment of software. */
+export const fitsCase = (dispute) => (event) =>
+  fitsProduct(dispute.productType)({ types: KIND_TYPES[event.kind] ?? starterOf(event.starter)?.types });
+
+export function eventFormOf(event, starter = null, evidence = []) {
+  if (event) {
+    const description = relettered(event.description, event.exhibitIds, evidence);
+    return { ...event, description, day: dayOf(event.occurredAt), time: timeOf(event.occurredAt) };
+  }
   const { kind = null, label = '' } = starterOf(starter) ?? {};
   return { starter, kind, description: label, day: '', time: '', evidenceIds: null };
 }
 
 /** The description follows the kind until the merchant has written their own. */
-export function withKind(form, kind) {
+export function withKind(form, kind, productType) {
   if (kind === form.kind) return form;
   const isStock = ['', EVENT_KINDS[form.kind], starterOf(form.starter)?.label].includes(form.description);
-  const starter = PLAIN_STARTERS.find((key) => starterOf(key).kind === kind) ?? null;
+  const starter =
+    PLAIN_STARTERS.find((key) => starterOf(key).kind === kind && fitsProduct(productType)(starterOf(key))) ??
+    null;
   const stock = kind === 'other' ? '' : EVENT_KINDS[kind];
   return { ...form, kind, starter, description: isStock ? stock : form.description };
 }
