@@ -1,14 +1,11 @@
 import { File, FileMode } from 'expo-file-system';
-import { startActivityAsync } from 'expo-intent-launcher';
-import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
-import { Problem } from '../utils/problem';
+import { writeWhole } from './fileEntries';
 import { files, outgoingFile } from './files';
 
-const GRANT_READ_URI_PERMISSION = 1;
 const PDF = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
+const JPEG = { mimeType: 'image/jpeg', UTI: 'public.jpeg' };
 const ZIP = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
 
 // Another app may read the copy after the sheet has closed, so it stays until the next start.
@@ -21,21 +18,10 @@ async function namedCopy(path, name) {
 export const sharing = {
   sharePdf: async (path, name) => shareAsync((await namedCopy(path, name)).uri, PDF),
 
-  async openPdf(path, name) {
-    const copy = await namedCopy(path, name);
-    if (Platform.OS === 'ios') {
-      // The print sheet is the system's page viewer, and it rejects when closed without printing.
-      await printAsync({ uri: copy.uri }).catch((error) => {
-        if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
-      });
-      return;
-    }
-    const intent = { data: copy.contentUri, type: PDF.mimeType, flags: GRANT_READ_URI_PERMISSION };
-    await startActivityAsync('android.intent.action.VIEW', intent).catch(() => {
-      throw new Problem(
-        'No app on this phone could open the PDF. Install a PDF viewer, or share the file instead.',
-      );
-    });
+  async shareBytes({ name, bytes, mimeType }) {
+    const file = outgoingFile(name);
+    writeWhole(file, bytes);
+    return shareAsync(file.uri, mimeType === PDF.mimeType ? PDF : JPEG);
   },
 
   /** `fill` is given a function that appends bytes. Resolves to a function that shares the finished archive. */

@@ -4,20 +4,20 @@ const DOWNLOAD_GRACE_MS = 60_000;
 
 const download = (href, name) => Object.assign(document.createElement('a'), { href, download: name }).click();
 
+async function downloadParts(parts, type, name) {
+  const url = URL.createObjectURL(new Blob(parts, { type }));
+  download(url, name);
+  setTimeout(() => URL.revokeObjectURL(url), DOWNLOAD_GRACE_MS);
+}
+
 export const sharing = {
   sharePdf: async (path, name) => download(await files.uriOf(path), name),
 
-  async openPdf(path) {
-    window.open(await files.uriOf(path));
-  },
+  shareBytes: ({ name, bytes, mimeType }) => downloadParts([bytes], mimeType, name),
 
   async createArchive(name, fill) {
     const parts = [];
     await fill((bytes) => parts.push(bytes));
-    return async () => {
-      const url = URL.createObjectURL(new Blob(parts, { type: 'application/zip' }));
-      download(url, name);
-      setTimeout(() => URL.revokeObjectURL(url), DOWNLOAD_GRACE_MS);
-    };
+    return () => downloadParts(parts, 'application/zip', name);
   },
 };

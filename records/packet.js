@@ -12,6 +12,9 @@ export const packetRecord = declareRecord('packet', {
     uploadPath: path(),
     uploadPageCount: whole(),
     uploadByteSize: whole(),
+    /** With the bytes of its pictures, tells what a packet that is over its limit must lose. */
+    uploadFrontPages: whole(0),
+    uploadPictureBytes: whole(0),
     names: shape({ upload: text(), review: text() }),
     fingerprint: whole(0),
     missingRequired: whole(0),

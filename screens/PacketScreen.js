@@ -1,107 +1,129 @@
 import { useMemo } from 'react';
 
-import ContentsPanel from '../components/packet/ContentsPanel';
 import FreePacketNote from '../components/packet/FreePacketNote';
-import SizeLine from '../components/packet/SizeLine';
-import SizePanel from '../components/packet/SizePanel';
+import LimitFold from '../components/packet/LimitFold';
 import Warnings from '../components/packet/Warnings';
 import {
   Banner,
   Button,
+  Fold,
   Page,
   PageBody,
-  SectionTitle,
+  Panel,
   useAnnouncement,
   useDialog,
   useLeaveGuard,
 } from '../components/ui';
-import { useActions, useIsPro, useSettings, useStore, useToday } from '../context/WorkbenchContext';
+import { useActions, useIsPro, useSettings } from '../context/WorkbenchContext';
 import { useAttempt } from '../hooks/useAttempt';
-import { ROUTES } from '../constants/routes';
+import { useNow } from '../hooks/useNow';
+import { usePacketPlan } from '../hooks/usePacketPlan';
 import { packetAccess } from '../services/billing/limits';
-import { planPacket } from '../services/packet/plan';
+import { canMove } from '../services/cases/status';
+import { adviceForStatus } from '../services/decision/advice';
+import { excessTitle } from '../services/packet/remedies';
 import { warningsOf } from '../services/packet/warnings';
-import FirstPage from './packet/FirstPage';
-import PacketVersions from './packet/PacketVersions';
-import WhileIdle from './common/WhileIdle';
+import { plural } from '../utils/words';
 import withDossier from './common/withDossier';
+import ContentsFold from './packet/ContentsFold';
+import { goToFix } from './packet/destinations';
+import FirstPage from './packet/FirstPage';
+import NextStep from './packet/NextStep';
+import NextVersion from './packet/NextVersion';
+import OverLimit from './packet/OverLimit';
+import { useForecast } from './packet/useForecast';
+import Version from './packet/Version';
+
+const REMINDER =
+  'Review the draft, then upload it yourself on your processor’s site. There is usually only one submission.';
 
 function PacketScreen({ navigation, params: { caseId }, dossier }) {
   const { dispute, packets } = dossier;
-  const { editCase, updateEvidence, checkPacketAllowed, generatePacket } = useActions();
-  const settings = useSettings();
-  const isPro = useIsPro();
-  const today = useToday();
-  const { region } = useStore().read.locale;
+  const { editCase, moveCase, checkPacketAllowed, generatePacket } = useActions();
+  const access = packetAccess(dispute, useSettings(), useIsPro());
+  const now = useNow();
   const { hasUnsaved } = useLeaveGuard();
   const [attempt, isBusy] = useAttempt();
   const dialog = useDialog();
-  const plan = useMemo(
-    () => planPacket(dossier, { businessName: settings.businessName, region, today }),
-    [dossier, settings.businessName, region, today],
-  );
-  const warnings = useMemo(() => warningsOf(dossier, plan, today), [dossier, plan, today]);
-  const latest = packets.at(-1);
-  const isCurrent = latest?.fingerprint === plan.fingerprint;
-  const onEdit = (changes) => editCase(caseId, changes);
-  useAnnouncement(latest && `Version ${latest.version} is ready`, { atFirst: false });
-
-  function goFix({ to, ...target }) {
-    if (to === 'settings') navigation.popTo(ROUTES.home, { screen: ROUTES.settings });
-    else if (ROUTES[to]) navigation.navigate(ROUTES[to], { caseId, showsDetails: true, ...target });
-    else navigation.popTo(ROUTES.case, { caseId, pane: to, ...target });
-  }
+  const plan = usePacketPlan(dossier);
+  const { forecast, error } = useForecast(plan);
+  const warnings = useMemo(() => warningsOf(dossier, plan, forecast, now), [dossier, plan, forecast, now]);
+  const [latest, ...earlier] = [...packets].reverse();
+  const onFix = (fix) => goToFix(navigation, caseId, fix);
+  useAnnouncement(latest && `Version ${latest.version} is made`, { atFirst: false });
 
   async function generate() {
     checkPacketAllowed(caseId);
-    const question = {
-      title: 'Generate with these warnings?',
-      message: warnings.map(({ title }) => `• ${title}`),
-    };
-    if (!warnings.length || (await dialog.confirm('Generate anyway', question))) await generatePacket(caseId);
+    const titles = [
+      forecast?.isOver ? excessTitle(forecast, plan.limit) : [],
+      warnings.map(({ title }) => title),
+    ].flat();
+    const question = { title: 'Generate with these warnings?', message: titles.map((title) => `• ${title}`) };
+    if (!titles.length || (await dialog.confirm('Generate anyway', question))) await generatePacket(caseId);
   }
 
-  const footer = (
-    <WhileIdle>
-      {!plan.isMeasured && <SizeLine plan={plan} />}
-      <Button
-        look={isCurrent ? 'outline' : 'main'}
-        icon="picture-as-pdf"
-        label={latest ? 'Regenerate PDF' : 'Generate PDF'}
-        disabled={isBusy || hasUnsaved}
-        onPress={() => attempt(generate)}
-      />
-    </WhileIdle>
+  const generateButton = (
+    <Button
+      look={plan.made ? 'link' : 'main'}
+      icon={plan.made ? 'refresh' : 'picture-as-pdf'}
+      label={latest ? 'Regenerate PDF' : 'Generate PDF'}
+      disabled={isBusy || hasUnsaved}
+      onPress={() => attempt(generate)}
+    />
   );
 
   return (
     <Page title="Packet preview" subtitle={dispute.title} onBack={navigation.goBack}>
       {/* A new version returns the page to its top, where that version appears. */}
-      <PageBody key={latest?.id} footer={footer}>
-        <PacketVersions dossier={dossier} fingerprint={plan.fingerprint} />
-        <Banner
-          icon="cloud-upload"
-          text="Review the draft, then upload it yourself on your processor’s site. There is usually only one submission."
-        />
-        <FreePacketNote access={packetAccess(dispute, settings, isPro)} />
-        <Warnings warnings={warnings} onFix={goFix} />
-        <SizePanel
-          plan={plan}
-          uploadLimit={dispute.uploadLimit}
-          onChange={(uploadLimit) => onEdit({ uploadLimit })}
-        />
-        <SectionTitle title="Page 1" />
+      <PageBody
+        key={latest?.id}
+        footer={<NextStep plan={plan} forecast={forecast} generateButton={generateButton} />}
+      >
+        {plan.made ? (
+          <Version packet={latest} plan={plan} />
+        ) : (
+          <NextVersion
+            title={latest ? 'With your changes' : 'Your packet'}
+            paper={plan.paper}
+            forecast={forecast}
+            error={error}
+          />
+        )}
+        {forecast?.isOver && <OverLimit dossier={dossier} plan={plan} forecast={forecast} onFix={onFix} />}
+        {latest && !plan.made && <Version packet={latest} plan={plan} />}
+        {dispute.status === 'submitted' ? (
+          <Banner tone="good" title="Marked as submitted" text={adviceForStatus(dispute)} />
+        ) : (
+          <Banner icon="cloud-upload" text={REMINDER}>
+            {latest && canMove(dispute, 'submitted') && (
+              <Button
+                look="link"
+                icon="task-alt"
+                label="I uploaded it myself"
+                onPress={() => moveCase(caseId, 'submitted')}
+              />
+            )}
+          </Banner>
+        )}
+        <FreePacketNote access={access} />
+        <Warnings warnings={warnings} onFix={onFix} />
         <FirstPage
-          dispute={dispute}
-          contents={plan.contents}
-          onEditStatement={() => goFix({ to: 'statement' })}
-        />
-        <SectionTitle title="What to include" aside="The cover always prints" />
-        <ContentsPanel
           dossier={dossier}
-          onEdit={onEdit}
-          onUpdateFile={(id, changes) => updateEvidence(caseId, id, changes)}
+          contents={plan.contents}
+          onEditStatement={() => onFix({ to: 'statement' })}
         />
+        <Panel rows>
+          <ContentsFold dossier={dossier} plan={plan} onFix={onFix} />
+          <LimitFold limit={plan.limit} onChange={(uploadLimit) => editCase(caseId, { uploadLimit })} />
+          {earlier.length > 0 && (
+            <Fold title="Earlier versions" summary={plural(earlier.length, 'version')}>
+              {earlier.map((packet) => (
+                <Version key={packet.id} packet={packet} plan={plan} />
+              ))}
+            </Fold>
+          )}
+        </Panel>
+        {plan.made && generateButton}
       </PageBody>
     </Page>
   );

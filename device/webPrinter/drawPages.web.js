@@ -20,19 +20,13 @@ import {
   TextRenderingMode,
 } from '@cantoo/pdf-lib';
 
+import { fromBase64 } from '../../utils/base64';
 import { embedFace } from '../../utils/pdfFace';
 import { pdfImageOf } from '../../utils/pdfImage';
 import FACES from './faces.json';
 
 const BASELINE_OF_BOX = 0.81;
 const PIXELS_A_POINT = 4;
-
-const bytesOfDataUri = (uri) => {
-  const text = atob(uri.slice(uri.indexOf(',') + 1));
-  const bytes = new Uint8Array(text.length);
-  for (let index = 0; index < text.length; index += 1) bytes[index] = text.charCodeAt(index);
-  return bytes;
-};
 
 /** Stretched to its box, so the layout holds even where the browser had no font with Helvetica's widths. */
 function textOperators(text, { size, width, color }, face, { x, y }, mode) {
@@ -86,7 +80,7 @@ async function drawWord(page, word, box, face) {
 /** A PNG is always one of the page engine's, whose data a PDF takes as it is. */
 async function drawImage(page, source, { x, y, width, height }) {
   const { context } = page.doc;
-  const bytes = bytesOfDataUri(source);
+  const bytes = fromBase64(source.slice(source.indexOf(',') + 1));
   if (source.startsWith('data:image/jpeg')) {
     page.drawImage(await page.doc.embedJpg(bytes), { x, y, width, height });
     return;

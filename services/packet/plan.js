@@ -1,35 +1,38 @@
-import { contentsOf, fingerprintOf } from './contents';
-import { fitLevels, guessFrontPages, guessOverhead } from './fit';
+import MurmurHash3 from 'imurmurhash';
+
+import { printKeyOf } from '../evidence/copyKeys';
+import { contentsOf } from './contents';
+import { noteOf } from './exhibits';
 import { paperFor } from './paper';
-import { sheetsOf } from './sheets';
 import { uploadLimitOf } from './uploadLimits';
 
 export const withoutChecklist = (contents) => ({ ...contents, checklist: [] });
 
-/** A packet before printing. Its size is the upload copy's: a guess until this very packet has been made. */
+/** What a packet would hold, from the records alone. `made` is the latest packet if it holds just that. */
 export function planPacket(dossier, { businessName, region, today }) {
   const contents = contentsOf(dossier, businessName, today);
-  const paper = paperFor(region);
   const limit = uploadLimitOf(dossier.dispute);
-  const sheets = sheetsOf(contents.exhibits, paper);
-  const guessedPages = guessFrontPages(withoutChecklist(contents), paper) + sheets.length;
-  const overhead = guessOverhead(guessedPages);
-  const { levels, bytes } = fitLevels(contents.exhibits, limit.bytes - overhead);
-  const fingerprint = fingerprintOf(contents, limit);
-  const made = dossier.packets.findLast((packet) => packet.fingerprint === fingerprint);
-  const pageCount = made?.uploadPageCount ?? guessedPages;
-  const byteSize = made?.uploadByteSize ?? bytes + overhead;
-  return {
-    contents,
-    paper,
-    limit,
-    sheets,
-    levels,
-    fingerprint,
-    isMeasured: Boolean(made),
-    pageCount,
-    byteSize,
-    isOverPages: limit.pages !== null && pageCount > limit.pages,
-    isOverBytes: byteSize > limit.bytes,
-  };
+  const exhibits = contents.exhibits.map(({ id, letter, caption }) => {
+    const file = dossier.evidence.find((other) => other.id === id);
+    return { id, letter, caption, file, note: noteOf(file), key: `${id} ${printKeyOf(file)}` };
+  });
+  const printed = [contents, exhibits.map(({ key }) => key), limit.bytes, limit.pages];
+  const fingerprint = new MurmurHash3(JSON.stringify(printed)).result();
+  const latest = dossier.packets.at(-1);
+  const made = latest?.fingerprint === fingerprint ? latest : null;
+  return { contents, exhibits, paper: paperFor(region), limit, fingerprint, made };
+}
+
+export function excessOf({ pageCount, byteSize }, limit) {
+  const isOverPages = pageCount > (limit.pages ?? Infinity);
+  const isOverBytes = byteSize > limit.bytes;
+  return { isOverPages, isOverBytes, isOver: isOverPages || isOverBytes };
+}
+
+export const sizeOf = (packet) => ({ pageCount: packet.uploadPageCount, byteSize: packet.uploadByteSize });
+
+/** 'ready', 'over' its upload limit, or 'outOfDate'. */
+export function standingOf(packet, { fingerprint, limit }) {
+  if (packet.fingerprint !== fingerprint) return 'outOfDate';
+  return excessOf(sizeOf(packet), limit).isOver ? 'over' : 'ready';
 }

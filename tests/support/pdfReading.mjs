@@ -42,10 +42,10 @@ export function everythingIn(pdf) {
 export const renderPage = (pdf, page, dpi = 60) =>
   tool('pdftoppm', ['-png', '-cropbox', '-r', dpi, '-f', page, '-l', page, '-'].map(String), pdf);
 
-export const readByOcr = (pdf, page) =>
-  tool('tesseract', ['-', '-', '--psm', '11'], renderPage(pdf, page, 220))
-    .toString()
-    .replace(/\s+/g, ' ');
+export const readPicture = (image) =>
+  tool('tesseract', ['-', '-', '--psm', '11'], image).toString().replace(/\s+/g, ' ');
+
+export const readByOcr = (pdf, page, dpi = 220) => readPicture(renderPage(pdf, page, dpi));
 
 /** The images inside, as they are stored, in page order. */
 export function imagesIn(pdf) {
@@ -54,6 +54,15 @@ export function imagesIn(pdf) {
   const images = readdirSync(folder).map((name) => readFileSync(path.join(folder, name)));
   rmSync(folder, { recursive: true });
   return images;
+}
+
+/** All the text in the file, shown or not, and what OCR reads in each of its images. */
+export function allThatCanBeRead(pdf) {
+  const images = imagesIn(pdf);
+  // Poppler lists the images that pages draw. One that is merely stored would escape it.
+  const stored = pdf.toString('latin1').match(/\/Subtype\s*\/Image/g)?.length ?? 0;
+  if (stored > images.length) throw new Error(`${stored} images are stored, and ${images.length} are drawn`);
+  return [everythingIn(pdf), ...pagesOf(pdf), ...images.map(readPicture)].join('\n');
 }
 
 /** The index's rows as { A: [first, last] }, and the pages on which each exhibit's heading really stands. */

@@ -2,19 +2,21 @@ import { execFileSync } from 'node:child_process';
 import { imageDimensionsFromData } from 'image-dimensions';
 import { Platform } from 'react-native';
 import { cachedByHost, phone } from '../phone';
-import { handOut } from './sharing';
 
 const IMAGE = /src="data:image\/\w+;base64,([^"]+)"/g;
 const SWELLING = 3;
 
+const keep = ({ node }, text) => node.newXObject('Unseen', node.context.register(node.context.stream(text)));
+
 const PRINTERS = {
-  /** Pages without text. Each image is stored again at several times its size, as WebKit stores it. */
+  /** Pages that hold their HTML unseen. Each image is stored again at several times its size, as WebKit stores it. */
   async outline({ html, width, height }, fault) {
     const { drawObject, PDFDocument } = require('@cantoo/pdf-lib');
     const pdf = await PDFDocument.create({ updateMetadata: false });
     const sheets = html.split('class="sheet').slice(1);
     for (const sheet of sheets.length ? sheets : ['']) {
       const page = pdf.addPage([width, height]);
+      keep(page, sheet.replace(IMAGE, ''));
       for (const [, base64] of fault === 'dropsImages' ? [] : sheet.matchAll(IMAGE)) {
         const bytes = new Uint8Array(Buffer.from(base64, 'base64'));
         const size = imageDimensionsFromData(bytes);
@@ -27,12 +29,11 @@ const PRINTERS = {
       }
     }
     if (fault === 'addsBlankPage') pdf.addPage([width, height]);
-    if (!sheets.length && phone.frontBytes)
-      pdf
-        .getPage(0)
-        .node.newXObject('Font', pdf.context.register(pdf.context.stream(' '.repeat(phone.frontBytes))));
+    if (!sheets.length) keep(pdf.getPage(0), html + ' '.repeat(phone.frontBytes ?? 0));
     return pdf.save({ useObjectStreams: false });
   },
+
+  webkit: ({ html, ...paper }) => require('../../support/webKit.mjs').printWithWebKit(html, paper),
 
   /** The nearest thing to a WebView. iOS takes margins only from the option, and Android only from CSS. */
   chromium({ html, width, height, margins: { top = 0, right = 0, bottom = 0, left = 0 } = {} }) {
@@ -58,10 +59,4 @@ export async function printToFileAsync(options) {
     uri: cachedByHost('Print', bytes),
     base64: options.base64 ? Buffer.from(bytes).toString('base64') : null,
   };
-}
-
-/** The sheet is closed without printing, which iOS reports as an error. */
-export async function printAsync({ uri }) {
-  handOut('viewer', uri);
-  throw Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' });
 }

@@ -2,16 +2,30 @@ export const packetSteps = {
   async preview() {
     await this.tab('Evidence');
     await this.tap('Preview packet');
-    await this.value('planned-pages');
+    await this.pagesAreShown();
+  },
+
+  pagesAreShown() {
+    const has = async (testId) => (await this.values(testId)).length > 0;
+    return this.until(
+      async () => (await has('planned-pages')) || (await has('packet-size')),
+      'the packet’s pages',
+    );
   },
 
   /** From Packet preview to a version, through the warnings if there are any. */
   async generate(version = 1) {
     const isDone = () => this.shows(`Version ${version}`);
+    await this.pagesAreShown();
     await this.tap(/enerate PDF$/);
     await this.until(async () => (await this.offers('Generate anyway')) || isDone());
     if (!(await isDone())) await this.tap('Generate anyway');
     await this.sees(`Version ${version}`);
+  },
+
+  async leaveOut(fileName) {
+    if (!(await this.offers(`Include ${fileName}`, 'checkbox'))) await this.tap('What to include');
+    await this.tick(`Include ${fileName}`);
   },
 
   async uploadCopy() {

@@ -1,0 +1,91 @@
+import { frontHtml } from '../../services/packet/html';
+import { cellsOf, lettersOn } from '../../services/packet/sheets';
+import { sheetsHtml } from '../../services/packet/sheetsHtml';
+import { pdfTools } from '../../services/pdf';
+import { batchesWithin, sum } from '../../utils/lists';
+import { plural } from '../../utils/words';
+
+// Keeps each HTML string, its WebView and its printout small, however many files there are.
+const PIXELS_A_PRINT = 16_000_000;
+const MOST_REPRINTS = 4;
+const LONGEST_TURN_MS = 20;
+
+/** The steps from HTML to a finished PDF, for one job. A printed page is `{ page, letters }`. */
+export function createPress({ contents: { isSample }, paper }, device, job) {
+  const { openPrintout, pagesOf, holdersOf, putPicture, assemble } = pdfTools();
+  let turnStarted = 0;
+
+  /** Lets the screens have a turn if they have waited. */
+  async function pause() {
+    job.check();
+    if (performance.now() - turnStarted < LONGEST_TURN_MS) return;
+    await new Promise((resolve) => setTimeout(resolve));
+    turnStarted = performance.now();
+  }
+
+  async function print(html, leastPages) {
+    await pause();
+    return pagesOf(await openPrintout(await job.unlessCancelled(device.print(html, paper))), leastPages);
+  }
+
+  async function putPictures(printed, pictureOf) {
+    for (const { page, holders } of printed) {
+      for (const [cell, holder] of holders)
+        putPicture(page.doc, holder, await device.files.read(pictureOf(cell).path));
+      await pause();
+    }
+  }
+
+  async function printBatch(sheets, pictureOf) {
+    const sources = new Map();
+    for (const cell of sheets.flatMap(cellsOf)) {
+      const { type, path } = pictureOf(cell);
+      sources.set(cell, `data:image/${type};base64,${await device.files.readBase64(path)}`);
+    }
+    const pages = await print(sheetsHtml(sheets, sources, paper), sheets.length);
+    // Any surprise here would make the index wrong, or lose a picture.
+    if (pages.length !== sheets.length)
+      throw new Error(`the printer made ${plural(pages.length, 'page')} instead of ${sheets.length}`);
+    const printed = [];
+    for (const [index, page] of pages.entries()) {
+      const cells = cellsOf(sheets[index]);
+      const holders = holdersOf(page, cells.map(pictureOf)).map((holder, at) => [cells[at], holder]);
+      printed.push({
+        page,
+        letters: lettersOn(sheets[index]),
+        holders: holders.filter(([, holder]) => holder),
+      });
+      await putPictures(printed.slice(-1), pictureOf);
+    }
+    return printed;
+  }
+
+  return {
+    /** The index's page numbers depend on how many pages the front takes, so print until the two agree. */
+    async printFront(contents, guess, placesAt) {
+      let pageCount = guess;
+      for (let attempt = 0; attempt < MOST_REPRINTS; attempt += 1) {
+        const html = frontHtml(contents, placesAt(pageCount));
+        const pages = await print(html, 1);
+        if (pages.length === pageCount || frontHtml(contents, placesAt(pages.length)) === html)
+          return pages.map((page) => ({ page, letters: [] }));
+        pageCount = pages.length;
+      }
+      throw new Error('the page numbers did not settle');
+    },
+
+    async printSheets(sheets, pictureOf) {
+      const pixelsOn = (sheet) => sum(cellsOf(sheet).map(pictureOf), ({ width, height }) => width * height);
+      const printed = [];
+      for (const batch of batchesWithin(sheets, PIXELS_A_PRINT, pixelsOn)) {
+        job.report('Printing the exhibits', 0.4 + (0.4 * printed.length) / sheets.length);
+        printed.push(...(await printBatch(batch, pictureOf)));
+      }
+      return printed;
+    },
+
+    /** Changes the pictures of printed sheets, which needs no second print. */
+    putPictures,
+    bind: (printed) => assemble(printed, { paper, isSample, pause, uuid: device.newId() }),
+  };
+}

@@ -1,0 +1,33 @@
+export const HEADING = { size: 11, lineHeight: 14, gap: 4 };
+
+// iOS prints CSS points about 7% large.
+const ALLOWANCE = 1.08;
+// A line also loses the end that its next word does not fit in.
+const RAGGED_EMS = 3;
+const NARROW = /[ !',.:;\/fijlrtI-]/g;
+const USUAL = /[a-ln-vx-z0-9()?]/g;
+
+/** What follows the bold "Exhibit A" on a heading's first line. */
+export const detailOf = ({ exhibit: { note }, tile: { label } }) =>
+  (label && `, ${label}`) + (note && ` (${note})`);
+
+/** A generous guess, made without a WebView to measure it. Capitals and other scripts count as a whole em. */
+function emsOf(text) {
+  const withoutNarrow = text.replace(NARROW, '');
+  const wide = withoutNarrow.replace(USUAL, '').length;
+  return (text.length - withoutNarrow.length) * 0.34 + (withoutNarrow.length - wide) * 0.56 + wide;
+}
+
+function linesOf(text, width) {
+  const [ems, room] = [emsOf(text), width / (HEADING.size * ALLOWANCE)];
+  return ems <= room ? 1 : Math.ceil(ems / (room - RAGGED_EMS));
+}
+
+/** The room that a cell's heading needs, in a column of this width. */
+export function headingHeight(cell, width) {
+  const { exhibit, hasCaption } = cell;
+  const lines =
+    linesOf(`Exhibit ${exhibit.letter}${detailOf(cell)}`, width) +
+    (hasCaption ? linesOf(exhibit.caption, width) : 0);
+  return (lines * HEADING.lineHeight + HEADING.gap) * ALLOWANCE;
+}

@@ -1,0 +1,36 @@
+import { detailOf, HEADING } from './heading';
+import { markup } from './markup';
+import { GAP } from './sheets';
+
+// Widths are shares of the page, because iOS and Android disagree on the size of a CSS point.
+const percent = (part, whole) => `${((100 * part) / whole).toFixed(2)}%`;
+
+const STYLE = markup`
+* { box-sizing: border-box; margin: 0; }
+body { font: ${HEADING.size}pt/${HEADING.lineHeight}pt Helvetica, Arial, "Liberation Sans", sans-serif; color: black;
+  overflow-wrap: anywhere; font-kerning: none; font-variant-ligatures: none; -webkit-text-size-adjust: 100%; }
+.sheet + .sheet { break-before: page; }
+.headings, .pictures { display: flex; justify-content: space-between; }
+.headings { padding-bottom: ${HEADING.gap}pt; }
+.pictures + .headings { padding-top: ${GAP - 1}pt; }
+img { display: block; border: 1px solid gray; }
+`;
+
+const headingOf = (cell) =>
+  markup`<b>Exhibit ${cell.exhibit.letter}</b>${detailOf(cell)}${cell.hasCaption && markup`<div><bdi>${cell.exhibit.caption}</bdi></div>`}`;
+
+const imageOf = ({ width, column, tile }, source) =>
+  markup`<img alt="" src="${source}" style="width:${percent(width, column)};aspect-ratio:${(1 / tile.aspect).toFixed(4)}">`;
+
+/** `sources` maps each cell to its picture's data address. A row's headings share a line, so its pictures align. */
+export function sheetsHtml(sheets, sources, { inner }) {
+  const across = (kind, cells, contentOf) =>
+    markup`<div class="${kind}">${cells.map((cell) => markup`<div style="width:${percent(cell.column, inner.width)}">${contentOf(cell)}</div>`)}</div>`;
+  const rowOf = ({ cells }) => [
+    across('headings', cells, headingOf),
+    across('pictures', cells, (cell) => imageOf(cell, sources.get(cell))),
+  ];
+  const body = sheets.map((rows) => markup`<div class="sheet">${rows.map(rowOf)}</div>`);
+  return markup`<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><style>${STYLE}</style></head><body>${body}</body></html>`
+    .source;
+}

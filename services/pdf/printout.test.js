@@ -1,0 +1,68 @@
+import { drawObject, PDFDocument } from '@cantoo/pdf-lib';
+import { assemble } from './assemble';
+import { openPrintout } from './documents';
+import { holdersOf, pagesOf } from './printout';
+
+const PHOTO = { width: 800, height: 600 };
+const SCREEN = { width: 390, height: 844 };
+const EMOJI = { width: 64, height: 64 };
+
+/** A printer's PDF with a page for each list of images. Each image's data is its place in the list. */
+async function printoutOf(...pages) {
+  const pdf = await PDFDocument.create();
+  for (const images of pages) {
+    const page = pdf.addPage();
+    const keys = [...images.entries()].reverse().map(([index, { width, height }]) => {
+      const image = pdf.context.stream(`end${index}`, { Subtype: 'Image', Width: width, Height: height });
+      return page.node.newXObject('Image', pdf.context.register(image));
+    });
+    page.pushOperators(...keys.reverse().map(drawObject));
+  }
+  return pdf.save({ useObjectStreams: false });
+}
+
+async function placesIn(bytes, pictures) {
+  const [page] = (await openPrintout(bytes)).getPages();
+  return holdersOf(page, pictures).map((ref) => ref && page.doc.context.lookup(ref).getContentsString());
+}
+
+test.each([
+  ['as they were given', [PHOTO, SCREEN, PHOTO], ['end0', 'end1', 'end2']],
+  ['among emoji', [EMOJI, PHOTO, SCREEN, EMOJI, PHOTO], ['end1', 'end2', 'end4']],
+  ['resampled', [{ width: 401, height: 300 }, { width: 195, height: 422 }, PHOTO], ['end0', 'end1', 'end2']],
+  [
+    'with one in strips',
+    [PHOTO, { width: 390, height: 422 }, { width: 390, height: 422 }, PHOTO],
+    ['end0', undefined, 'end3'],
+  ],
+])('pictures are found %s', async (_, images, places) =>
+  expect(await placesIn(await printoutOf(images), [PHOTO, SCREEN, PHOTO])).toEqual(places),
+);
+
+test.each([[[PHOTO]], [[PHOTO, EMOJI]]])('a page that lacks a picture stops the packet: %j', async (images) =>
+  expect(placesIn(await printoutOf(images), [PHOTO, SCREEN])).rejects.toThrow('the printer'),
+);
+
+test('streams whose length follows them, as Apple writes them, are read exactly', async () => {
+  const text = Buffer.from(await printoutOf([PHOTO, SCREEN])).toString('latin1');
+  const rewritten = Buffer.from(text.replace(/Length \d+/g, 'Length 99 0 R'), 'latin1');
+  expect(await placesIn(new Uint8Array(rewritten), [PHOTO, SCREEN])).toEqual(['end0', 'end1']);
+});
+
+test('a blank last page is dropped, and one with anything on it is kept', async () => {
+  const countOf = async (...pages) => pagesOf(await openPrintout(await printoutOf(...pages)), 1).length;
+  expect([await countOf([PHOTO], []), await countOf([PHOTO], [SCREEN]), await countOf([])]).toEqual([
+    1, 2, 1,
+  ]);
+});
+
+test('a file is PDF/A with its font embedded, on an engine without crypto', async () => {
+  const random = jest.spyOn(globalThis.crypto, 'getRandomValues');
+  const printed = (await openPrintout(await printoutOf([])))
+    .getPages()
+    .map((page) => ({ page, letters: ['A'] }));
+  const style = { paper: { margins: { left: 48, right: 48 } }, uuid: '0'.repeat(32), pause() {} };
+  const { bytes } = await assemble(printed, style);
+  expect(Buffer.from(bytes).toString('latin1')).toMatch(/FontFile2.*pdfaid:part>2<.*conformance>B</s);
+  expect(random).not.toHaveBeenCalled();
+});
