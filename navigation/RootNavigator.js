@@ -21,6 +21,7 @@ import { colors } from '../theme/colors';
 import HomeTabs from './HomeTabs';
 import { ROUTES } from '../constants/routes';
 import MarkUpScreen from '../screens/MarkUpScreen';
+import PacketPagesScreen from '../screens/PacketPagesScreen';
 import PasteTextScreen from '../screens/PasteTextScreen';
 import ScreenGuard from './ScreenGuard';
 
@@ -42,6 +43,7 @@ const APP_SCREENS = {
   [ROUTES.statement]: StatementScreen,
   [ROUTES.pasteText]: PasteTextScreen,
   [ROUTES.markUp]: MarkUpScreen,
+  [ROUTES.pages]: PacketPagesScreen,
   [ROUTES.inbox]: InboxScreen,
   [ROUTES.deleteAll]: DeleteAllScreen,
   [ROUTES.paywall]: PaywallScreen,
