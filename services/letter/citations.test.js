@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { upgradeStatement } from '../../records/migrations/toFormat2/statement';
 import { fileWith } from '../../tests/support/evidence';

@@ -159,7 +159,7 @@ export function draftOf(dossier, { businessName, today }) {
       role: 'opening',
       text: [...saleSentences, claim, answer].filter(Boolean).join(' '),
       brief: `${claim} ${answer}`,
-      rests: thesis?.key,
+      rests: thesis?.key ?? '',
       fileIds: [],
     },
     ...body.map((paragraph, index) => ({ ...paragraph, role: index < MOST_POINTS ? 'point' : 'further' })),
@@ -172,6 +172,5 @@ export function draftOf(dossier, { businessName, today }) {
     itemKeys: [],
     fileIds: [],
     ...paragraph,
-    rests: paragraph.rests ?? '',
   }));
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { caseWith, CONTEXT, DINNER_SET, edited, printedText } from '../../tests/support/letters';
 import { sentencesOf } from './prose';
