@@ -8,6 +8,10 @@ const FRESH = () => ({
   allowsCamera: true,
   /** 'outline' makes blank pages at once; 'chromium' really prints. */
   printer: 'outline',
+  /** How the next prints go wrong, one entry a print. */
+  printFaults: [],
+  /** Makes the printed front pages this much heavier. */
+  frontBytes: 0,
   /** 'text' takes only a PDF's own text, at once; 'ocr' really reads pictures. */
   reader: 'text',
   /** The next picker's files, as { name, buffer }; null backs out. */
@@ -26,7 +30,6 @@ const FRESH = () => ({
   hasShareExpired: false,
   /** Handed to another app, as { how, name, bytes }. */
   handedOut: [],
-  hasPdfViewer: true,
   settingsOpened: 0,
   fetchedLinks: [],
   liveImages: 0,
