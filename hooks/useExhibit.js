@@ -4,6 +4,8 @@ import { useActions } from '../context/WorkbenchContext';
 import { printedPagesOf } from '../services/evidence/choices';
 import { copyStem, factsPath } from '../services/evidence/paths';
 
+const LEFT_OUT_PIXELS = 1200;
+
 /**
  * Loads a working copy whenever `key` changes, and stops when the screen lets go of it.
  * While the next one is being made, `previous` holds the last.
@@ -47,5 +49,18 @@ export function useExhibitThumbnail(file) {
   return useCopy(copyStem(file, page, 'printed'), async (signal) => {
     const { parts } = await exhibitPage(file, page, { signal });
     return uriOf((parts.find(({ isLeftOut }) => !isLeftOut) ?? parts[0]).thumbnail);
+  });
+}
+
+/** One part of a page as `{ uri, aspect }`: the very picture that prints or, if it is left out, what it would show. */
+export function useExhibitPicture(file, page, index) {
+  const { exhibitPage, exhibitView, uriOf } = useActions();
+  return useCopy(`${copyStem(file, page, 'printed')} ${index}`, async (signal) => {
+    const { parts } = await exhibitPage(file, page, { signal });
+    const { isLeftOut, box, aspect, pictures } = parts[index] ?? parts[0];
+    const path = isLeftOut
+      ? await exhibitView(file, page, { region: box, width: LEFT_OUT_PIXELS, signal })
+      : pictures[0].path;
+    return { uri: await uriOf(path), aspect };
   });
 }

@@ -9,7 +9,7 @@ const cancelled = () => new Problem('Cancelled.', 'cancelled');
  * whatever no saved record names is removed. So a failed, cancelled or interrupted job needs no clean-up
  * of its own, and a file is deleted only after the record that named it is gone.
  */
-export function createFileJobs({ records, device: { files }, read, setSession }) {
+export function createFileJobs({ records, device: { files, engine }, read, setSession }) {
   let queue = Promise.resolve();
   const waiting = new Set();
 
@@ -26,8 +26,12 @@ export function createFileJobs({ records, device: { files }, read, setSession })
         ? read.inbox().some((held) => held.path === path)
         : isInUse(path, listOf('evidence'), listOf('packets'));
     const paths = await files.list(folder);
-    if (!paths.some(isKept)) return files.removeFolder(folder);
-    for (const path of paths) if (!isKept(path)) await files.remove(path);
+    for (const path of paths) {
+      if (isKept(path)) continue;
+      engine.close({ path });
+      await files.remove(path);
+    }
+    if (!(await files.list(folder)).length) await files.removeFolder(folder);
   }
 
   async function sweep() {

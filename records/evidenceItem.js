@@ -36,7 +36,6 @@ export const evidenceItem = declareRecord('file', {
     /** Regions that never print, in fractions of the upright page before any rotation. */
     leftOut: list(shape({ page: whole(), box })),
     ...markFields,
-    prepared: orNull(shape({ stem: path() })),
   },
   editable: {
     fileName: requiredText(120),
@@ -48,6 +47,5 @@ export const evidenceItem = declareRecord('file', {
     look: orNull(oneOf(LOOK_KEYS)),
     /** Null is every page. */
     chosenPages: orNull(list(whole())),
-    omittedParts: list(whole()),
   },
 });

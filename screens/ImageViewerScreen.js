@@ -1,43 +1,90 @@
-import { FlatList, View } from 'react-native';
+import { ActivityIndicator, Image } from 'react-native';
 
-import PartChecks from '../components/evidence/PartChecks';
-import { Page } from '../components/ui';
+import PrintCheck from '../components/evidence/PrintCheck';
+import { Banner, Grow, IconButton, Page, PageFooter, Spread, Zoomable } from '../components/ui';
 import { useActions } from '../context/WorkbenchContext';
-import { space } from '../theme/spacing';
-import Rendition from './evidenceFile/Rendition';
-import withDossier from './common/withDossier';
+import { isChosen } from '../services/evidence/choices';
+import { colors } from '../theme/colors';
+import { explain } from '../utils/problem';
+import withFile from './common/withFile';
+import { placeName } from './evidenceFile/LeadPicture';
+import { usePlace } from './evidenceFile/usePlace';
 
-function ImageViewerScreen({ navigation, params: { caseId, evidenceId }, dossier: { evidence } }) {
-  const { updateEvidence } = useActions();
-  const file = evidence.find(({ id }) => id === evidenceId);
-  const isSliced = file.prepared.parts.length > 1;
+function Stepper({ noun, number, count, onStep, ...check }) {
+  const step = (word, icon, to) => (
+    <IconButton
+      icon={icon}
+      label={`${word} ${noun.toLowerCase()}`}
+      disabled={to < 1 || to > count}
+      onPress={() => onStep(to)}
+    />
+  );
   return (
-    <Page title={file.fileName} onBack={navigation.goBack}>
-      <FlatList
-        tabIndex={0}
-        data={file.prepared.parts}
-        extraData={file}
-        initialNumToRender={2}
-        windowSize={3}
-        maximumZoomScale={4}
-        contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', paddingBottom: space.xxl }}
-        renderItem={({ index }) => (
-          <View>
-            {isSliced && (
-              <View style={{ paddingHorizontal: space.lg }}>
-                <PartChecks
-                  only={index}
-                  file={file}
-                  onChange={(omittedParts) => updateEvidence(caseId, evidenceId, { omittedParts })}
-                />
-              </View>
-            )}
-            <Rendition file={file} part={index} />
-          </View>
-        )}
-      />
+    <Spread>
+      {step('Previous', 'chevron-left', number - 1)}
+      <PrintCheck name={`${noun} ${number}`} {...check} />
+      {step('Next', 'chevron-right', number + 1)}
+    </Spread>
+  );
+}
+
+/** One page or part, large enough to read, with its tick. */
+function ImageViewerScreen({ navigation, params, file }) {
+  const { choosePage, choosePart } = useActions();
+  const place = usePlace(file, params);
+  const { page, part, parts } = place;
+  const { value, previous, error } = place.picture;
+  const picture = value ?? previous;
+
+  return (
+    <Page title={file.fileName} subtitle={placeName(file, place)} onBack={navigation.goBack}>
+      {picture ? (
+        <Zoomable key={`${page} ${part}`} label={file.fileName} aspect={picture.aspect} fit="whole">
+          <Image
+            aria-hidden
+            source={{ uri: picture.uri }}
+            resizeMode="contain"
+            style={{ flex: 1, opacity: value ? 1 : 0.4 }}
+          />
+        </Zoomable>
+      ) : (
+        <Grow style={{ justifyContent: 'center' }}>
+          {error ? (
+            <Banner tone="bad" text={explain(error)} />
+          ) : (
+            <ActivityIndicator aria-label="Drawing" size="large" color={colors.ink} />
+          )}
+        </Grow>
+      )}
+      {(file.pageCount > 1 || parts.length > 1) && (
+        <PageFooter>
+          {parts.length > 1 && (
+            <Stepper
+              noun="Part"
+              number={part + 1}
+              count={parts.length}
+              prints={parts[part].prints}
+              onStep={(number) => place.showPart(number - 1)}
+              onChoose={(isKept) => {
+                place.showPart(part);
+                choosePart(file.caseId, file.id, parts[part], isKept);
+              }}
+            />
+          )}
+          {file.pageCount > 1 && (
+            <Stepper
+              noun="Page"
+              number={page}
+              count={file.pageCount}
+              prints={isChosen(file, page) ? 'all' : 'none'}
+              onStep={place.showPage}
+              onChoose={(isWanted) => choosePage(file.caseId, file.id, page, isWanted)}
+            />
+          )}
+        </PageFooter>
+      )}
     </Page>
   );
 }
 
-export default withDossier(ImageViewerScreen);
+export default withFile(ImageViewerScreen);

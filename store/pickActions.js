@@ -19,7 +19,7 @@ export function createPickActions(core, jobs, { stageFile, commitFile }) {
       caseId,
       itemId: itemIds[0],
       name: source.name,
-      text: await readTextFile(device, source, caseId),
+      text: await readTextFile(device, source),
     };
     return Object.assign(new Problem('It is text, so it goes in through Paste text.'), { offer });
   }

@@ -4,25 +4,22 @@ import { colors } from '../../theme/colors';
 import { corners, space } from '../../theme/spacing';
 import { Copy, Icon, Touch } from '../ui';
 
-const PICKERS = [
-  { picker: 'camera', label: 'Scan', icon: 'document-scanner' },
-  { picker: 'library', label: 'Choose image', icon: 'photo-library' },
-  { picker: 'document', label: 'Open file', icon: 'folder-open' },
+const WAYS = [
+  { way: 'camera', label: 'Scan', icon: 'document-scanner' },
+  { way: 'library', label: 'Choose image', icon: 'photo-library' },
+  { way: 'document', label: 'Open file', icon: 'folder-open' },
+  { way: 'text', label: 'Paste text', icon: 'content-paste' },
 ];
 
 export default function AttachButtons({ onPick, disabled }) {
   return (
     <View style={styles.tiles}>
-      {PICKERS.map(({ picker, label, icon }) => (
-        <Touch
-          key={picker}
-          label={label}
-          disabled={disabled}
-          onPress={() => onPick(picker)}
-          style={styles.tile}
-        >
+      {WAYS.map(({ way, label, icon }) => (
+        <Touch key={way} label={label} disabled={disabled} onPress={() => onPick(way)} style={styles.tile}>
           <Icon name={icon} size={24} color="inkLink" />
-          <Copy variant="label">{label}</Copy>
+          <Copy variant="badge" style={styles.label}>
+            {label}
+          </Copy>
         </Touch>
       ))}
     </View>
@@ -30,16 +27,18 @@ export default function AttachButtons({ onPick, disabled }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    padding: space.sm + 2,
-    minWidth: 80,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs + 2,
+    minWidth: 56,
     borderWidth: 1.5,
     borderRadius: corners.control,
     borderColor: colors.outline,
     backgroundColor: colors.paper,
   },
+  label: { textAlign: 'center' },
 });

@@ -1,34 +1,42 @@
 import { StyleSheet } from 'react-native';
 
-import { extentOf } from '../../services/evidence/extent';
-import { isPdf } from '../../services/evidence/fileTypes';
 import { space } from '../../theme/spacing';
-import { Copy, Grow, Icon, Line, Touch } from '../ui';
-import Thumbnail from './Thumbnail';
+import { Badge, Copy, Grow, Icon, Line, Touch } from '../ui';
 
-export default function EvidenceRow({ file, letter, thumbnailUri, linkedLabels, onPress }) {
-  const place = [letter ? `Exhibit ${letter}` : 'Left out of the packet', extentOf(file)]
-    .filter(Boolean)
-    .join(' · ');
-  const caption = file.caption || 'No caption yet';
+/** A file in a list. `isUnwritten` greys a caption that the merchant did not write. */
+export default function EvidenceRow({
+  thumbnail,
+  place,
+  isPrinted = true,
+  caption,
+  isUnwritten = false,
+  fileName,
+  linkedLabels = [],
+  flags = [],
+  icon = 'chevron-right',
+  ...touch
+}) {
   return (
     <Touch
-      testID="evidence-item"
-      label={[place, caption, file.fileName, ...linkedLabels]}
-      onPress={onPress}
+      label={[place, caption, fileName, ...linkedLabels, ...flags.map(({ label }) => label)]}
       style={styles.row}
+      {...touch}
     >
-      <Thumbnail uri={thumbnailUri} isPdf={isPdf(file)} />
+      {thumbnail}
       <Grow>
-        <Copy variant="badge" color={letter ? 'inkLink' : 'noteInk'}>
-          {place}
-        </Copy>
-        <Copy variant="item" color={file.caption ? 'ink' : 'inkSoft'} numberOfLines={2}>
+        {Boolean(place) && (
+          <Copy variant="badge" color={isPrinted ? 'inkLink' : 'noteInk'} numberOfLines={1}>
+            {place}
+          </Copy>
+        )}
+        <Copy variant="item" color={isUnwritten ? 'inkSoft' : 'ink'} numberOfLines={2}>
           {caption}
         </Copy>
-        <Copy variant="caption" color="inkSoft" numberOfLines={1}>
-          {file.fileName}
-        </Copy>
+        {Boolean(fileName) && (
+          <Copy variant="caption" color="inkSoft" numberOfLines={1}>
+            {fileName}
+          </Copy>
+        )}
         {linkedLabels.length > 0 && (
           <Line gap="xs">
             <Icon name="link" size={15} color="goodInk" />
@@ -37,12 +45,20 @@ export default function EvidenceRow({ file, letter, thumbnailUri, linkedLabels, 
             </Copy>
           </Line>
         )}
+        {flags.length > 0 && (
+          <Line gap="xs" style={styles.flags}>
+            {flags.map((flag) => (
+              <Badge key={flag.label} {...flag} />
+            ))}
+          </Line>
+        )}
       </Grow>
-      <Icon name="chevron-right" color="inkSoft" />
+      <Icon name={icon} color="inkSoft" />
     </Touch>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  flags: { flexWrap: 'wrap', paddingTop: space.xs },
 });

@@ -1,17 +1,18 @@
 import { evidenceItem } from '../../records/evidenceItem';
 import { linked } from '../../services/checklist/checklist';
-import { checkRoom, EVIDENCE_LIMITS } from '../../services/evidence/fileTypes';
+import { checkExtent, checkRoom, EVIDENCE_LIMITS } from '../../services/evidence/fileTypes';
 import { withPrivateFilesOut } from '../../services/evidence/links';
 import { pathIn } from '../../services/evidence/paths';
 import { replaceById } from '../../utils/lists';
 import { clip } from '../../utils/text';
 import { made, takeIn } from './arrivals';
-import { prepareFile } from './prepareFile';
+import { workingCopiesOf } from './workingCopies';
 
 /** The steps by which a picked, shared, pasted or sample file becomes evidence. Each runs within a job. */
 export function createIntake(core) {
   const { device, now, dossierOf, save } = core;
   const { files } = device;
+  const copies = workingCopiesOf(core);
 
   /** Copies a file in and draws its first page, which shows that it can be drawn. Resolves to its unsaved record. */
   async function stageFile(job, caseId, arrival, { text, fields } = {}) {
@@ -27,10 +28,12 @@ export function createIntake(core) {
       ...fields,
     });
     if (file.textPath) await files.write(file.textPath, new TextEncoder().encode(text));
-    const preparation = await prepareFile(file, device, job);
-    const pageCount = preparation.prepared.pageCount ?? 1;
+    const options = { signal: job.signal, isNew: true };
+    const facts = await copies.factsOf(file, options);
+    checkExtent(file, facts);
+    await copies.pageOf(file, 1, options);
     job.check();
-    return { ...file, ...preparation, pageCount };
+    return { ...file, pageCount: facts.pageCount };
   }
 
   /** Saves a file's record as the case's last, linked to these checklist items. */

@@ -1,41 +1,16 @@
-import { memo } from 'react';
-import AttachButtons from '../../components/evidence/AttachButtons';
-import EvidenceRow from '../../components/evidence/EvidenceRow';
 import { EmptyState, PageBody, Panel, SectionTitle } from '../../components/ui';
-import { useActions } from '../../context/WorkbenchContext';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useFileUri } from '../../hooks/useFileUri';
-import { ROUTES } from '../../constants/routes';
-import { itemsLinkedTo } from '../../services/checklist/checklist';
 import { MAX_FILE_MEGABYTES, MAX_FILES } from '../../services/evidence/fileTypes';
 import { lettersOf } from '../../services/evidence/ordering';
-import { thumbnailPath } from '../../services/evidence/paths';
-import FilesNotAdded from '../common/FilesNotAdded';
+import AddFiles from '../common/AddFiles';
+import FileRow from './FileRow';
 import PreviewButton from './PreviewButton';
 
-// Kept from drawing again, so that adding the sixtieth file costs what the first did.
-const Row = memo(function Row({ file, letter, items, navigation }) {
-  return (
-    <EvidenceRow
-      file={file}
-      letter={letter}
-      thumbnailUri={useFileUri(thumbnailPath(file.prepared))}
-      linkedLabels={itemsLinkedTo(items, file.id).map(({ label }) => label)}
-      onPress={() => navigation.navigate(ROUTES.evidenceFile, { caseId: file.caseId, evidenceId: file.id })}
-    />
-  );
-});
-
-export default function EvidencePane({ dossier: { dispute, items, evidence }, navigation }) {
-  const { pickEvidence } = useActions();
-  const [attempt, isBusy] = useAttempt();
+export default function EvidencePane({ dossier, navigation }) {
+  const { dispute, evidence } = dossier;
   const letters = lettersOf(evidence);
-  const caseId = dispute.id;
-
   return (
-    <PageBody footer={<PreviewButton caseId={caseId} navigation={navigation} />}>
-      <AttachButtons disabled={isBusy} onPick={(picker) => attempt(() => pickEvidence(caseId, picker))} />
-      <FilesNotAdded folder={caseId} />
+    <PageBody footer={<PreviewButton caseId={dispute.id} navigation={navigation} />}>
+      <AddFiles caseId={dispute.id} />
       {evidence.length === 0 ? (
         <EmptyState
           icon="attach-file"
@@ -47,11 +22,11 @@ export default function EvidencePane({ dossier: { dispute, items, evidence }, na
           <SectionTitle title="In packet order" aside={`${evidence.length} of ${MAX_FILES} files`} />
           <Panel rows>
             {evidence.map((file) => (
-              <Row
+              <FileRow
                 key={file.id}
+                dossier={dossier}
                 file={file}
                 letter={letters.get(file.id)}
-                items={items}
                 navigation={navigation}
               />
             ))}

@@ -1,26 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import DetailFields from '../../components/cases/DetailFields';
 import ItemGuidance from '../../components/checklist/ItemGuidance';
-import AttachButtons from '../../components/evidence/AttachButtons';
-import FileChecks from '../../components/evidence/FileChecks';
 import { Button, LiveText, Spread, useDialog } from '../../components/ui';
-import { useActions } from '../../context/WorkbenchContext';
-import { useAttempt } from '../../hooks/useAttempt';
+import { ROUTES } from '../../constants/routes';
+import { useActions, useRead, useSigns } from '../../context/WorkbenchContext';
 import { isOwnItem, ITEM_LIMITS } from '../../services/checklist/checklist';
 import { guidanceFor } from '../../services/checklist/guidance';
-import FilesNotAdded from '../common/FilesNotAdded';
+import AddFiles from '../common/AddFiles';
+import LinkedFiles from './LinkedFiles';
 
 /** Everything that can be done for one checklist item, shown under its row. */
-export default function ItemWork({ dossier: { dispute, evidence }, item }) {
-  const { pickEvidence, linkEvidence, answerItem, markItemUnavailable, removeItem, editCase } = useActions();
-  const [attempt, isBusy] = useAttempt();
+export default function ItemWork({ dossier, item }) {
+  const { dispute, evidence } = dossier;
+  const navigation = useNavigation();
+  const { answerItem, markItemUnavailable, removeItem, editCase } = useActions();
+  const signs = useSigns();
   const dialog = useDialog();
-  const [isLinking, setLinking] = useState(false);
   const [asksWhy, setAsksWhy] = useState(item.state === 'unavailable');
   const guidance = guidanceFor(item);
   const { caseId, id } = item;
-  const linkedFiles = evidence.filter((file) => item.evidenceIds.includes(file.id));
+  const hasOtherCases = useRead((read) =>
+    read.cases().some((other) => other.isRealCase && other.id !== caseId),
+  );
+  const hasOtherFiles = hasOtherCases || evidence.length > item.evidenceIds.length;
 
   async function remove() {
     if (await dialog.confirmLoss('Remove', 'Remove this item?', 'Its files stay under Evidence.'))
@@ -30,28 +34,28 @@ export default function ItemWork({ dossier: { dispute, evidence }, item }) {
   return (
     <>
       {Boolean(guidance.why) && <ItemGuidance guidance={guidance} />}
-      <AttachButtons disabled={isBusy} onPick={(picker) => attempt(() => pickEvidence(caseId, picker, id))} />
-      <FilesNotAdded folder={caseId} />
-      <FileChecks
-        title={isLinking ? 'Files in this case' : 'Linked files'}
-        evidence={isLinking ? evidence : linkedFiles}
-        checkedIds={item.evidenceIds}
-        onChange={(evidenceId, isLinked) => {
-          setLinking(true);
-          linkEvidence(caseId, id, evidenceId, isLinked);
-        }}
-      />
+      <LinkedFiles dossier={dossier} item={item} />
+      <AddFiles caseId={caseId} itemId={id} />
       {Boolean(guidance.write || item.answer) && (
         <LiveText
           multiline
           label={guidance.write ?? 'Your answer'}
-          hint="Printed in your statement to the bank."
+          hint={
+            item.isAside
+              ? 'Not printed: it answered another question.'
+              : 'Printed in your statement to the bank.'
+          }
           limit={ITEM_LIMITS.answer}
           value={item.answer}
           onCommit={(answer) => answerItem(caseId, id, answer)}
         />
       )}
-      <DetailFields names={guidance.asks} dispute={dispute} onEdit={(changes) => editCase(caseId, changes)} />
+      <DetailFields
+        signs={signs}
+        names={guidance.asks}
+        dispute={dispute}
+        onEdit={(changes) => editCase(caseId, changes)}
+      />
       {asksWhy && (
         <LiveText
           label="Why is it not available?"
@@ -63,12 +67,12 @@ export default function ItemWork({ dossier: { dispute, evidence }, item }) {
         />
       )}
       <Spread>
-        {!isLinking && evidence.length > linkedFiles.length && (
+        {hasOtherFiles && (
           <Button
             look="link"
             icon="link"
             label="Link a file already added"
-            onPress={() => setLinking(true)}
+            onPress={() => navigation.navigate(ROUTES.reuseFile, { caseId, itemId: id })}
           />
         )}
         {!asksWhy && (

@@ -1,10 +1,9 @@
-import { Button, Field } from '../../components/ui';
+import { Button, Cells, Field } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { formatPageRange, readPageRange } from '../../services/evidence/pageRange';
-import { plural } from '../../utils/words';
 import { readForm } from '../../utils/forms';
 
-export default function PageRangeForm({ prepared: { pages, pageCount }, disabled, onChoose }) {
+export default function PageRangeForm({ pages, pageCount, onChoose }) {
   const { field, submit } = useForm(
     () => ({ pages: formatPageRange(pages) }),
     (typed) => readForm({ pages: readPageRange(typed.pages, pageCount) }),
@@ -14,12 +13,19 @@ export default function PageRangeForm({ prepared: { pages, pageCount }, disabled
     <>
       <Field
         label="Pages to include"
-        hint={`It has ${plural(pageCount, 'page')}. Type a range such as 1-3, 7.`}
+        hint="Such as 1-3, 7."
         autoCorrect={false}
         onSubmitEditing={apply}
         {...field('pages')}
       />
-      <Button look="small" label="Use these pages" disabled={disabled} onPress={apply} />
+      <Cells>
+        <Button look="small" label="Use these pages" onPress={apply} />
+        <Button
+          look="small"
+          label={pages.length ? 'Untick all' : 'Tick all'}
+          onPress={() => onChoose(pages.length ? [] : null)}
+        />
+      </Cells>
     </>
   );
 }

@@ -1,12 +1,10 @@
 import { plural } from '../../utils/words';
-import { isPdf } from './fileTypes';
+import { isExcerpt, printedPagesOf } from './choices';
 
-/** How much of a file prints, as "3 of 62 pages" or "4 parts". Empty for a whole picture. */
+/** How much of a file prints, as "3 of 62 pages" or "Excerpt". Empty for the whole of a single page. */
 export function extentOf(file) {
-  const { pages, pageCount, parts } = file.prepared;
-  const [kept, all, noun] = isPdf(file)
-    ? [pages.length, pageCount, 'page']
-    : [parts.length - file.omittedParts.length, parts.length, 'part'];
-  if (kept < all) return `${kept} of ${plural(all, noun)}`;
-  return isPdf(file) || all > 1 ? plural(all, noun) : '';
+  const { pageCount } = file;
+  if (pageCount === 1) return isExcerpt(file) ? 'Excerpt' : '';
+  const kept = printedPagesOf(file).length;
+  return `${kept < pageCount ? `${kept} of ` : ''}${plural(pageCount, 'page')}`;
 }

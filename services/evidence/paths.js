@@ -6,22 +6,6 @@ export const INBOX = 'inbox';
 
 export const pathIn = (folder, name) => `${folder}/${name}`;
 
-export const renditionPath = ({ stem, extension }, level, part) => `${stem}-${level}-${part}.${extension}`;
-
-export const thumbnailPath = ({ stem, extension }) =>
-  extension === 'pdf' ? null : `${stem}-thumbnail.${extension}`;
-
-export const preparedPaths = (prepared) =>
-  [
-    thumbnailPath(prepared),
-    ...prepared.bytes.flatMap((parts, level) => parts.map((_, part) => renditionPath(prepared, level, part))),
-  ].filter(Boolean);
-
-export const pathsInUse = (evidence, packets) => [
-  ...evidence.flatMap((file) => [file.relativePath, ...preparedPaths(file.prepared)]),
-  ...packets.flatMap((packet) => [packet.filePath, packet.uploadPath]),
-];
-
 /** How the name of everything that belongs to a file begins. */
 export const stemOf = ({ relativePath }) => relativePath.replace(/\.\w+$/, '');
 
@@ -41,7 +25,6 @@ function isCurrentCopy(file, path) {
 
 const belongsTo = (file, path) =>
   ownPathsOf(file).includes(path) ||
-  (file.prepared && preparedPaths(file.prepared).includes(path)) ||
   (path.startsWith(`${stemOf(file)}-`) &&
     (path === factsPath(file) || isReadingOf(file, path) || isCurrentCopy(file, path)));
 

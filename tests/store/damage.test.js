@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { device } from '../../device';
-import { renditionPath } from '../../services/evidence/paths';
 import { phone } from '../phone/phone';
 import { eventOf } from '../support/cases';
 import { named, paper, photo } from '../support/makeFiles.mjs';
@@ -83,10 +82,10 @@ test('data from a newer format is left untouched', async () => {
 
 test('a lost working copy is made again, and a lost original is named', async () => {
   const { actions, read, file } = await storeWithPhoto();
-  privateFile(renditionPath(file.prepared, 0, 0)).delete();
+  const { path: picture } = (await actions.exhibitPage(file, 1)).parts[0].pictures[0];
+  privateFile(picture).delete();
   await actions.generatePacket('a');
-  const [remade] = read.dossier('a').evidence;
-  [file.relativePath, renditionPath(remade.prepared, 0, 0)].forEach((path) => privateFile(path).delete());
+  [file.relativePath, picture].forEach((path) => privateFile(path).delete());
   await expect(actions.generatePacket('a')).rejects.toThrow('parcel.jpg is missing from this device');
   expect(read.dossier('a').packets).toHaveLength(1);
   expect((await exported({ actions })).records.missingFiles).toEqual([file.relativePath]);

@@ -26,9 +26,10 @@ function upgradeFile(file, checklist) {
   const isForMerchant = checklist.some(
     ({ templateKey, evidenceIds }) => templateKey === 'claim_details' && evidenceIds?.includes(file.id),
   );
+  const { prepared, omittedParts, ...kept } = file;
   return {
-    ...file,
-    pageCount: file.prepared.pageCount ?? 1,
+    ...kept,
+    pageCount: prepared.pageCount ?? 1,
     leftOut: leftOutOf(file),
     look: lookOf(file),
     // Linking a file gave it the item's label, which may be private.

@@ -1,0 +1,35 @@
+import { useEffect, useRef } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { space } from '../../theme/spacing';
+import { range } from '../../utils/lists';
+import { TILE_WIDTH } from './PickTile';
+
+const STEP = TILE_WIDTH + space.sm;
+const MOST_AT_ONCE = 20;
+const IN_SIGHT = 4;
+
+const layoutOf = (_, index) => ({ index, length: STEP, offset: space.lg + STEP * index });
+
+/** A row of tiles that runs to its panel's edges. Of a long one, only those near sight exist, or are drawn. */
+export default function Filmstrip({ count, shownIndex, renderTile }) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: Math.max(0, (shownIndex - 1) * STEP) });
+  }, [shownIndex]);
+  return (
+    <FlatList
+      ref={list}
+      horizontal
+      data={range(count)}
+      keyExtractor={String}
+      getItemLayout={layoutOf}
+      initialNumToRender={count > MOST_AT_ONCE ? IN_SIGHT : count}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -space.lg }}
+      contentContainerStyle={{ paddingHorizontal: space.lg }}
+      renderItem={({ index }) => <View style={{ width: STEP }}>{renderTile(index)}</View>}
+    />
+  );
+}

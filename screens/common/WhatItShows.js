@@ -1,0 +1,25 @@
+import { LiveText } from '../../components/ui';
+import { useActions } from '../../context/WorkbenchContext';
+import { EVIDENCE_LIMITS } from '../../services/evidence/fileTypes';
+import { exampleFor } from '../../services/letter/captions';
+
+const LABEL = 'What it shows';
+
+/** A file's one line for the bank, with an example that fits its item. `isNamed` tells several fields apart. */
+export default function WhatItShows({ dispute, file, item, isNamed = false }) {
+  const { updateEvidence } = useActions();
+  return (
+    <LiveText
+      label={LABEL}
+      name={isNamed ? `${LABEL}, ${file.fileName}` : LABEL}
+      hint={
+        file.caption
+          ? 'Printed above the exhibit, and in your letter.'
+          : `For example: ${exampleFor(item, dispute)}`
+      }
+      limit={EVIDENCE_LIMITS.caption}
+      value={file.caption}
+      onCommit={(caption) => updateEvidence(file.caseId, file.id, { caption })}
+    />
+  );
+}
