@@ -23,6 +23,7 @@ import { ROUTES } from '../constants/routes';
 import MarkUpScreen from '../screens/MarkUpScreen';
 import PacketPagesScreen from '../screens/PacketPagesScreen';
 import PasteTextScreen from '../screens/PasteTextScreen';
+import UploadStepsScreen from '../screens/UploadStepsScreen';
 import ScreenGuard from './ScreenGuard';
 
 const Stack = createNativeStackNavigator();
@@ -44,6 +45,7 @@ const APP_SCREENS = {
   [ROUTES.pasteText]: PasteTextScreen,
   [ROUTES.markUp]: MarkUpScreen,
   [ROUTES.pages]: PacketPagesScreen,
+  [ROUTES.uploadSteps]: UploadStepsScreen,
   [ROUTES.inbox]: InboxScreen,
   [ROUTES.deleteAll]: DeleteAllScreen,
   [ROUTES.paywall]: PaywallScreen,
