@@ -23,6 +23,7 @@ import { ROUTES } from '../constants/routes';
 import MarkUpScreen from '../screens/MarkUpScreen';
 import PacketPagesScreen from '../screens/PacketPagesScreen';
 import PasteTextScreen from '../screens/PasteTextScreen';
+import ReuseFileScreen from '../screens/ReuseFileScreen';
 import UploadStepsScreen from '../screens/UploadStepsScreen';
 import ScreenGuard from './ScreenGuard';
 
@@ -46,6 +47,7 @@ const APP_SCREENS = {
   [ROUTES.markUp]: MarkUpScreen,
   [ROUTES.pages]: PacketPagesScreen,
   [ROUTES.uploadSteps]: UploadStepsScreen,
+  [ROUTES.reuseFile]: ReuseFileScreen,
   [ROUTES.inbox]: InboxScreen,
   [ROUTES.deleteAll]: DeleteAllScreen,
   [ROUTES.paywall]: PaywallScreen,

@@ -19,6 +19,7 @@ import { createPickActions } from './pickActions';
 import { createPlanActions } from './planActions';
 import { createReadingActions } from './readingActions';
 import { createRestoreActions } from './restoreActions';
+import { createReuseActions } from './reuseActions';
 import { createSampleActions } from './sampleActions';
 import { createTextActions } from './textActions';
 import { keepTime, timeAt } from './ticking';
@@ -85,6 +86,7 @@ export function createStore({ records, device, clock, createBilling }) {
     ...createReadingActions(core, reader),
     ...createDecisionActions(core),
     ...createCopyActions(core, jobs, cases),
+    ...createReuseActions(core, jobs, intake),
     ...createExportActions(core, jobs),
     ...createRestoreActions(core, jobs),
     ...plan,
