@@ -18,7 +18,6 @@ export default function OddsPanel({ dispute, signs, onChange, rateField, childre
   const input = (field) => ({ value: dispute[field], onCommit: (value) => onChange(field, value) });
   return (
     <Panel>
-      {children}
       <View>
         <Spread>
           <View style={{ maxWidth: '100%' }}>
@@ -50,6 +49,7 @@ export default function OddsPanel({ dispute, signs, onChange, rateField, childre
             : `Break-even ${formatDecimal(breakEven, signs)}%`}
         </Copy>
       </View>
+      {children}
       <Cells basis={150}>
         <LiveField
           as={HoursField}

@@ -42,7 +42,7 @@ export default function Questions({ dossier, answers }) {
           />
           {followUps.length > 0 && !followUps[0].isChosen && (
             <Copy variant="caption" color="inkSoft">
-              Tick one if it applies:
+              {entry.question.no.advice ?? 'Tick one if it applies:'}
             </Copy>
           )}
           {followUps.map(row)}

@@ -27,11 +27,13 @@ const BY_STATUS = {
   bank_debit: { accepted: NEW_PAYMENT, fighting: NEW_PAYMENT, submitted: NEW_PAYMENT },
 };
 
+const ANY_REFUND = [...REFUND_DEFENCES, 'other_refunded'];
+
 const argues = (dispute, keys) => chosenDefences(dispute).some(({ key }) => keys.includes(key));
 
 export function adviceForStatus(dispute) {
   const kind = routeOf(dispute) === 'bank_debit' ? 'bank_debit' : dispute.stage;
-  if (dispute.status === 'accepted' && kind === 'chargeback' && argues(dispute, REFUND_DEFENCES))
+  if (dispute.status === 'accepted' && kind === 'chargeback' && argues(dispute, ANY_REFUND))
     return 'You have refunded already, so accepting pays the customer twice. To get that back, reopen the case and send proof of the refund.';
   if (dispute.status === 'accepted' && kind === 'inquiry' && argues(dispute, ['refunded']))
     return 'Send your processor proof of the refund, so that the inquiry closes.';
@@ -43,7 +45,7 @@ function reasonToRespond(dispute, findings, signs) {
   const { refunded } = sharesOf(dispute);
   const isRefundDated = findings.some(({ key }) => key.startsWith('refunded_'));
   if (routeOf(dispute) === 'bank_debit') return null;
-  if (argues(dispute, REFUND_DEFENCES) || isRefundDated) {
+  if (argues(dispute, ANY_REFUND) || isRefundDated) {
     const sum = refunded
       ? `the ${formatMoney(refunded, dispute.currency, signs)} that you refunded`
       : 'your refund';
@@ -77,6 +79,8 @@ function whatWouldTip(dispute, signs) {
     : 'Neither better odds nor fewer hours alone would make it a Fight.';
 }
 
+const NO_RESPONSE_FEE =
+  'Your processor’s fee for contesting is not counted yet. Enter it under Response fee.';
 const COMPLIANCE =
   'A compliance case turns on one network rule, and a loss forfeits a large extra fee. It seldom pays for a modest sum.';
 
@@ -87,12 +91,16 @@ const COMPLIANCE =
 export function notesOn(dispute, { findings, isFight, isClose, isOverdue }, signs) {
   if (!awaitsResponse(dispute)) return [];
   const respond = !isFight && !isOverdue && reasonToRespond(dispute, findings, signs);
+  const isCompliance = routeOf(dispute) === 'compliance';
   const isSettled = argues(dispute, ['refunded']);
+  // Klarna's and Etsy's own routes replace the usual one for an inquiry.
+  const route = processorOf(dispute.processorLabel)?.advice;
   return [
     { text: respond, urgesResponse: true },
-    { text: dispute.stage === 'inquiry' && !isSettled && inquiryNote(dispute, isFight) },
-    { text: routeOf(dispute) === 'compliance' && COMPLIANCE },
+    { text: dispute.stage === 'inquiry' && !isSettled && !route && inquiryNote(dispute, isFight) },
+    { text: isCompliance && COMPLIANCE },
+    { text: route },
+    { text: isFight && !isCompliance && dispute.asksForResponseFee && NO_RESPONSE_FEE },
     { text: isClose && whatWouldTip(dispute, signs) },
-    { text: processorOf(dispute.processorLabel)?.advice },
   ].filter(({ text }) => text);
 }

@@ -9,6 +9,11 @@ import { reasonsFor } from './reasons';
 
 const TONES = { fight: 'good', marginal: 'caution', accept: 'note' };
 
+function toneOf(verdict, obstacle) {
+  if (!obstacle || verdict === 'accept') return TONES[verdict];
+  return obstacle.blocks ? 'plain' : 'caution';
+}
+
 /** All that Decision says about a case. The verdict is always the formula's; an obstacle only takes its green. */
 export function assess(dossier, now, signs) {
   const { dispute } = dossier;
@@ -21,7 +26,6 @@ export function assess(dossier, now, signs) {
   const isClose = figures.verdict === 'marginal' && !obstacle;
   const notes = notesOn(dispute, { findings: odds.findings, isFight, isClose, isOverdue }, signs);
   const isLost = obstacle?.blocks || figures.verdict === 'accept';
-  const tone = obstacle && figures.verdict === 'fight' ? 'caution' : TONES[figures.verdict];
   return {
     odds,
     figures,
@@ -29,7 +33,7 @@ export function assess(dossier, now, signs) {
     notes,
     isStale: isOpen && !hasOwnOdds(dispute) && odds.percent !== dispute.winProbability,
     reasons: reasonsFor(dispute, odds, signs),
-    tone: isOpen ? tone : 'plain',
+    tone: isOpen ? toneOf(figures.verdict, obstacle) : 'plain',
     leansToAccept: Boolean(isLost) && !notes.some(({ urgesResponse }) => urgesResponse),
     // A firm finding that helps is among the reasons, and a decisive one is the obstacle or has been answered.
     findings: odds.findings.filter(

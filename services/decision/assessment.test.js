@@ -44,7 +44,7 @@ describe('disputes that are not ordinary', () => {
       ...MONITORED,
       answers: { refund_paid: 'yes' },
     });
-    expect([percent, tone, leansToAccept]).toEqual([65, 'caution', false]);
+    expect([percent, tone, leansToAccept]).toEqual([65, 'plain', false]);
     expect(obstacle.text).toMatch(/may still take no evidence/);
   });
 
@@ -110,7 +110,7 @@ describe('disputes that are not ordinary', () => {
     const due = { amountMinor: 90_000, dueDate: TODAY };
     expect(seen({ ...due, dueTime: '03:00' })).toMatchObject({
       verdict: 'fight',
-      tone: 'caution',
+      tone: 'plain',
       obstacle: { title: 'The deadline has passed' },
     });
     expect(seen({ ...due, dueTime: '18:30' })).toMatchObject({ tone: 'good', obstacle: null });

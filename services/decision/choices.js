@@ -39,12 +39,13 @@ export function withAnswer(dispute, key, answer) {
   const instead = defencesFor(dispute)
     .filter(({ replaces }) => replaces?.includes(key))
     .map((defence) => defence.key);
+  const takesBackNo = answer === 'yes' && dispute.answers[key] === 'no';
   const lesser = yes.defence === 'refunded' ? ['part_refunded'] : [];
   const next = withoutDefences(dispute, answer === 'yes' ? [...instead, ...lesser] : [yes.defence]);
   return {
     ...next,
     answers: { ...next.answers, [key]: answer },
-    acceptSituations: withoutAll(next.acceptSituations, (answer === 'yes' && no.next) || []),
+    acceptSituations: withoutAll(next.acceptSituations, (takesBackNo && no.next) || []),
   };
 }
 
@@ -89,7 +90,7 @@ function choicesOf(dispute) {
 
 /**
  * Where each choice is offered, once. A No is followed by what may explain it, until one is chosen; the rest
- * are `chosen` or among the `others`. A No that its records gave asks nothing more.
+ * are `chosen` or among the `others`.
  */
 export function laidOut(dispute, answers) {
   const choices = choicesOf(dispute);

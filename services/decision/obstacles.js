@@ -26,16 +26,18 @@ function deadlinePassed({ stage }) {
   return { title: 'The deadline has passed', text };
 }
 
-const decidedBy = ({ because, detail }) => ({
-  title: capitalized(because),
-  text: detail ?? 'A bank is very unlikely to side with you. Accepting saves your time and admits no fault.',
-});
+function decidedBy({ because, detail, next }) {
+  const outlook = next
+    ? 'Unless something listed under that question applies, a bank is very unlikely to side with you.'
+    : 'A bank is very unlikely to side with you. Accepting saves your time and admits no fault.';
+  return { title: capitalized(because), text: detail ?? outlook };
+}
 
 function noRate(dispute, signs) {
   const rate = breakEvenRateOf(dispute);
   const pays = rate
     ? `Fighting pays if your time is worth less than ${formatMoney(rate, dispute.currency, signs)} an hour.`
-    : 'At these odds fighting does not pay, whatever your time is worth.';
+    : 'At these odds fighting does not pay even if your time is free.';
   return {
     title: `What is an hour worth in ${dispute.currency}?`,
     text: dispute.estHours ? pays : 'No time is counted yet.',
