@@ -1,16 +1,14 @@
 import { listOf } from '../../utils/words';
+import { awaitsResponse } from '../cases/status';
 import { printedPagesOf } from '../evidence/choices';
 import { isInPacket, lettersOf } from '../evidence/ordering';
 
 // More than any packet holds. The rest of a long file waits until it is cut down, or a packet is made of it.
 export const MOST_PAGES_AHEAD = 20;
-const BEFORE_UPLOAD = ['draft', 'evaluating', 'fighting'];
 
 /** The pages that are read without being asked for. A case that was already sent is left as it was. */
 export const pagesToReadAhead = (file, dispute) =>
-  file.included && BEFORE_UPLOAD.includes(dispute.status)
-    ? printedPagesOf(file).slice(0, MOST_PAGES_AHEAD)
-    : [];
+  file.included && awaitsResponse(dispute) ? printedPagesOf(file).slice(0, MOST_PAGES_AHEAD) : [];
 
 export const isChecked = (file, page) =>
   file.readPages[page]?.rotation === file.rotation && file.readPages[page].isRead;

@@ -23,7 +23,11 @@ function slowReader() {
   const asked = [];
   const read = (_, { page }) =>
     new Promise((resolve, reject) =>
-      asked.push({ page, finish: () => resolve(readingOf(CARD)), fail: () => reject(new Problem('Died.', 'engine')) }),
+      asked.push({
+        page,
+        finish: () => resolve(readingOf(CARD)),
+        fail: () => reject(new Problem('Died.', 'engine')),
+      }),
     );
   return { asked, parts: { device: { engine: { ...device.engine, read } } } };
 }
@@ -60,7 +64,9 @@ test('a packet waits for reading, with progress, and can be cancelled while it d
   expect(store.read.dossier('a').packets).toEqual([]);
   asked[0].finish();
   await generating;
-  expect([asked.length, fileOf(store).marks.length, store.read.dossier('a').packets.length]).toEqual([1, 1, 1]);
+  expect([asked.length, fileOf(store).marks.length, store.read.dossier('a').packets.length]).toEqual([
+    1, 1, 1,
+  ]);
 });
 
 test('a page that cannot be read is named, and tried again for the packet', async () => {
@@ -118,11 +124,11 @@ describe.each([
   });
 });
 
-test('a case that was already sent is not read', async () => {
+test('a case that awaits no response is not read', async () => {
   const { asked, parts } = slowReader();
   const store = await storeWithCase({}, parts);
   await addFiles(store, [await paper('Statement')]);
-  store.actions.moveCase('a', 'accept');
+  store.actions.moveCase('a', 'accepted');
   store.actions.readAlong('a');
   await rest();
   expect(asked).toEqual([]);
