@@ -46,7 +46,7 @@ export default function MarkLayer({ size, covers, outlines, veiled, hints, hintS
 
 const around = (gap) => ({ position: 'absolute', left: -gap, top: -gap, right: -gap, bottom: -gap });
 // A pale edge keeps black visible on a dark screenshot.
-const halo = `0 0 0 1px ${colors.paper}`;
+const halo = `0 0 0 1px ${colors.paper}, inset 0 0 0 0.5px ${colors.paper}`;
 
 const styles = StyleSheet.create({
   cover: { backgroundColor: colors.pen, boxShadow: `0 0 0 0.5px ${colors.paper}` },

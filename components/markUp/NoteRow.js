@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/spacing';
 import { Button, Copy, Icon } from '../ui';
 
-/** One thing that was found, and at most one thing to do about it. */
-export default function NoteRow({ icon, color = 'inkSoft', text, detail, action }) {
+/** One thing that was found, with what to do about it, and `otherwise` a way to say that it is fine. */
+export default function NoteRow({ icon, color = 'inkSoft', text, detail, action, otherwise }) {
   return (
     <View style={styles.row}>
       <View style={styles.note}>
@@ -16,6 +16,7 @@ export default function NoteRow({ icon, color = 'inkSoft', text, detail, action 
               {detail}
             </Copy>
           )}
+          {otherwise && <Button look="link" {...otherwise} />}
         </View>
       </View>
       {action && <Button look="small" {...action} />}

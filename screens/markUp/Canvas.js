@@ -44,8 +44,9 @@ export default function Canvas({ stored, page, aspect, marking, finds, bar }) {
     };
   }
 
+  /** A mark of this tool is selected, and a line is marked. Only then is anything merely near taken. */
   function tap(point, size) {
-    if (tool === 'crop') return false;
+    if (tool === 'crop') return undefined;
     const markAt = (some, reach) => nearest(some, ({ box }) => shown(box), point, size, reach);
     const passageAt = (some, reach) => nearest(some, ({ boxes }) => shown(union(boxes)), point, size, reach);
     const placed = marks.filter(({ kind }) => kind !== 'crop');
@@ -53,17 +54,15 @@ export default function Canvas({ stored, page, aspect, marking, finds, bar }) {
       placed.filter(({ kind }) => kind === tool),
       0,
     );
-    const passage =
-      !own &&
-      ((tool === 'cover' && passageAt(finds.details, ON_TARGET)) ||
-        passageAt(
-          finds.lines.filter((line) => !marking.holds(line)),
-          markAt(placed) ? ON_TARGET : undefined,
-        ));
-    const mark = own ?? markAt(placed);
-    if (passage) marking.markPassages([passage]);
-    else marking.select(mark);
-    return Boolean(passage || mark);
+    const near = own ?? markAt(placed);
+    const detail = tool === 'cover' && passageAt(finds.details, ON_TARGET);
+    const line = passageAt(
+      finds.lines.filter((each) => !marking.holds(each)),
+      near ? ON_TARGET : undefined,
+    );
+    if (own || !(detail || line)) return void marking.select(near);
+    marking.markPassages([detail || line]);
+    return marking.undo;
   }
 
   const drawn = marksOn({ ...stored, marks: live ? withMark(marks, live.mark) : marks }, page);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import ToolPicker from '../../components/markUp/ToolPicker';
-import { Banner, Button, IconButton, Page, PageFooter, useUnsaved } from '../../components/ui';
+import { Banner, Button, Copy, IconButton, Page, PageFooter, useUnsaved } from '../../components/ui';
 import { useActions } from '../../context/WorkbenchContext';
 import { useExhibitFacts } from '../../hooks/useExhibit';
 import { chosenPagesOf, printedPagesOf } from '../../services/evidence/choices';
@@ -19,7 +19,11 @@ import { useMarking } from './useMarking';
 import { usePageFinds } from './usePageFinds';
 import { useScreenReader } from './useScreenReader';
 
-const TALL = 3;
+const TWO_FINGERS = (
+  <Copy variant="caption" color="inkSoft" maxFontSizeMultiplier={1} numberOfLines={2}>
+    Two fingers zoom and scroll
+  </Copy>
+);
 
 const aspectOf = ({ width, height }, rotation) => (rotation % 180 ? width / height : height / width);
 
@@ -36,7 +40,10 @@ export default function Editor({ dossier, stored, params, onLeave }) {
   const showsLines = prefersLines ?? hasScreenReader;
   const aspect = facts && aspectOf(facts.pages[page - 1], stored.rotation);
   const subtitle = stored.pageCount > 1 ? `Page ${page} of ${stored.pageCount}` : stored.fileName;
-  const turner = <PageTurner pages={chosenPagesOf(stored)} page={page} onTurn={setPage} />;
+  const pages = chosenPagesOf(stored);
+  const turner = pages.some((other) => other !== page) && (
+    <PageTurner {...{ pages, page }} onTurn={setPage} />
+  );
 
   function save() {
     if (marking.isChanged) saveMarks(stored.caseId, stored.id, marking.file.marks);
@@ -77,7 +84,7 @@ export default function Editor({ dossier, stored, params, onLeave }) {
           {showsLines && turner}
           <View style={showsLines ? styles.hidden : styles.fill}>
             {facts ? (
-              <Canvas key={page} {...{ stored, page, aspect, marking, finds }} bar={turner} />
+              <Canvas key={page} {...{ stored, page, aspect, marking, finds }} bar={turner || TWO_FINGERS} />
             ) : (
               <View style={styles.waiting}>
                 {error ? (
@@ -89,7 +96,7 @@ export default function Editor({ dossier, stored, params, onLeave }) {
             )}
           </View>
           <PageFooter>
-            <NextStep marking={marking} finds={finds} isTall={aspect > TALL} onQuote={setQuoting} />
+            <NextStep marking={marking} finds={finds} onQuote={setQuoting} />
             <View style={styles.tools}>
               <ToolPicker value={marking.tool} onChange={marking.chooseTool} />
               <View style={styles.save}>

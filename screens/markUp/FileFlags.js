@@ -1,4 +1,5 @@
 import { Badge, Line } from '../../components/ui';
+import { countDetails } from '../../services/reading/report';
 import { plural } from '../../utils/words';
 import { useReport } from './useReadings';
 
@@ -8,7 +9,7 @@ export function useFileFlags(file, dossier) {
   if (!file.included) return [];
   return [
     details.length > 0 && {
-      label: plural(details.length, 'private detail'),
+      label: plural(countDetails(details), 'private detail'),
       tone: 'caution',
       icon: 'visibility',
     },

@@ -57,16 +57,19 @@ export default function FileNotes({ dossier, file }) {
           ),
       },
     },
-    ...groupsOfDetails(details).map(({ kind, found, name }) => ({
+    ...groupsOfDetails(details).map(({ kind, found, name, texts }) => ({
       key: kind,
       icon: 'visibility',
       color: 'cautionInk',
       text: name,
-      detail: found
-        .map(({ text }) => text)
-        .filter(Boolean)
-        .join(', '),
+      detail: texts.join(', '),
       action: { label: 'Cover', name: `Cover ${name}`, onPress: () => mark('cover', found) },
+      otherwise: kind === 'email' &&
+        texts.length === 1 &&
+        !dossier.dispute.customerEmail && {
+          label: 'It is the customer’s',
+          onPress: () => editCase(caseId, { customerEmail: texts[0] }),
+        },
     })),
     offeredTracking && {
       key: 'tracking',

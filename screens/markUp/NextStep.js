@@ -33,7 +33,7 @@ function forSelection({ file, selected }, { reading }, onQuote) {
   return { text: `“${offered.quote}”`, action: ['Quote', () => onQuote({ ...selected, ...offered })] };
 }
 
-function forTool({ tool, markPassages }, { reading, lines, details, facts }, isTall) {
+function forTool({ tool, markPassages }, { reading, lines, details, facts }) {
   const toOutline = factsToOutline(facts);
   if (tool === 'cover' && details.length) {
     const text = `In red: ${listOf(groupsOfDetails(details).map(({ name }) => name))}.`;
@@ -45,18 +45,18 @@ function forTool({ tool, markPassages }, { reading, lines, details, facts }, isT
       action: ['Outline', () => markPassages(toOutline), 'Outline what was found'],
     };
   const how = tool === 'cover' ? 'Drag over anything private' : 'Drag around what matters';
-  if (lines.length) return { text: `${how}, or tap a line. Two fingers ${isTall ? 'scroll' : 'zoom'}.` };
+  if (lines.length) return { text: `${how}, or tap a line.` };
   if (reading === undefined) return { text: `${how}. Reading the lines…` };
   return { text: `${how}. ${reading ? 'No writing was found' : 'This page could not be read'}.` };
 }
 
 /** One row that says what can be done next. It keeps its height, so that the picture above never jumps. */
-export default function NextStep({ marking, finds, isTall, onQuote }) {
+export default function NextStep({ marking, finds, onQuote }) {
   const { tool, selected, remove } = marking;
   const hasSelection = Boolean(selected) && tool !== 'crop';
   let step;
   if (tool === 'crop') step = forCrop(marking, finds);
-  else step = hasSelection ? forSelection(marking, finds, onQuote) : forTool(marking, finds, isTall);
+  else step = hasSelection ? forSelection(marking, finds, onQuote) : forTool(marking, finds);
   const [label, onPress, name] = step.action || [];
   return (
     <Line style={styles.row}>

@@ -3,7 +3,7 @@ import { IconButton, Line } from '../../components/ui';
 export default function PageTurner({ pages, page, onTurn }) {
   const before = pages.filter((other) => other < page).at(-1);
   const after = pages.find((other) => other > page);
-  if (!before && !after) return null;
+
   return (
     <Line style={{ gap: 0 }}>
       <IconButton

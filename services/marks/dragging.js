@@ -14,12 +14,10 @@ const placeOf = (box, grip) => ({
   y: box.y + (box.height * (grip.y + 1)) / 2,
 });
 
-/** The handles that a box has room for: a line of text gets one at each end and one on each long side. */
+/** The handles that a box has room for: a line of text gets two corners, as selected text does. */
 export function gripsOf(box, size) {
-  const [isWide, isTall] = [box.width * size.width > 3 * REACH, box.height * size.height > 3 * REACH];
-  if (isWide && isTall) return GRIPS;
-  if (isWide || isTall) return GRIPS.filter(({ x, y }) => !(x && y));
-  return GRIPS.filter(({ x, y }) => x === y);
+  const isRoomy = Math.min(box.width * size.width, box.height * size.height) > 3 * REACH;
+  return isRoomy ? GRIPS : GRIPS.filter(({ x, y }) => x === y);
 }
 
 /** How far a point is outside a box, in dp. */

@@ -139,6 +139,14 @@ describe('a quotation', () => {
     );
   });
 
+  test.each([
+    ['We love them!! & 14:22', 'We love them!!'],
+    ['It came at 2:14 PM', 'It came at 2:14 PM'],
+    ['Delivered 12/07 2:14 PM', 'Delivered 12/07 2:14 PM'],
+  ])('of %j is offered as %j', (text, quote) => {
+    expect(offeredQuotation(fileWith(), outline, readingOf(text)).quote).toBe(quote);
+  });
+
   test('shows a gap for covered words, and outlasts a cover on the next line', () => {
     const reading = readingOf(WORDS.join('\n'));
     const firstLine = mark('outline', linesOf(pageTextOf(reading))[0].boxes[0]);

@@ -14,6 +14,12 @@ export const quotationsOf = (file) =>
     .filter(({ page, box, quoted = [box] }) => quoted.every(sightOf(file, page).isWhole))
     .map(({ id, page, quote }) => ({ id, page, text: quote }));
 
+/** A chat bubble ends in its time, often after an emoji that is read as some sign. Neither was said. */
+function withoutChatTime(text) {
+  const [, said] = /^(.*?[A-Za-z][.!?]*)(?: [^\w\s…]{1,2})? \d\d?:\d\d(?: ?[AP]M)?$/.exec(text) ?? [];
+  return said && !/\b(at|by|until|till|from|to|and|before|after|around|is|was)$/i.test(said) ? said : text;
+}
+
 /** What an outline offers as `{ quote, quoted }`: its words that print, and where they are. Null if none. */
 export function offeredQuotation(file, { page, box }, reading) {
   const pageText = pageTextOf(reading);
@@ -42,5 +48,5 @@ export function offeredQuotation(file, { page, box }, reading) {
     const hearts = run.map(({ heart }) => heart);
     return isWhole(union(hearts)) ? [union(hearts)] : hearts;
   });
-  return { quote: quote.trim(), quoted };
+  return { quote: withoutChatTime(quote.trim()), quoted };
 }

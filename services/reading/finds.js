@@ -13,9 +13,21 @@ const daysOf = ({ dispute, events }) =>
     .sort();
 
 function detailAt(pageText, span) {
-  const passage = passageAt(pageText, span);
   if (span.kind === 'note') return { ...lineHolding(pageText, wordsIn(pageText, span)[0]), kind: span.kind };
-  if (span.kind !== 'card') return { ...passage, kind: span.kind };
+  if (span.kind !== 'card') {
+    const text = pageText.text.slice(span.start, span.end);
+    return {
+      ...passageAt(pageText, span),
+      kind: span.kind,
+      text:
+        span.kind === 'email'
+          ? text
+              .replace(/ (?=com)/, '.')
+              .replace(/ /g, '')
+              .toLowerCase()
+          : text,
+    };
+  }
   // Only a word's start is sure to be under a cover that stops short of the last four digits.
   const hearts = wordsIn(pageText, span).map((word) => {
     const share = word.end > span.end ? (0.8 * (span.end - word.start)) / (word.end - word.start) : 1;

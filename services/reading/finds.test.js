@@ -33,7 +33,7 @@ describe('private details', () => {
       'ana@fernandkiln.com no-reply@example.com',
       '2 mugs @ 12.50',
     ].join('\n');
-    expect(details(text)).toEqual(['email tom.keller@example.com', 'email mei @example.org']);
+    expect(details(text)).toEqual(['email tom.keller@example.com', 'email mei@example.org']);
   });
 
   test('account numbers and staff notes are pointed out', () => {
@@ -71,6 +71,7 @@ describe('the case’s own facts', () => {
   test('are found however they are spaced, and allowing for misreading only in a picture', () => {
     expect(facts('Order#1847\n1Z 84F 7R2 03 9144 7265')).toEqual(['the tracking number', 'the order number']);
     expect(facts('IZ84F7R2O391447266', { confidence: 0.7 })).toEqual(['the tracking number']);
+    expect(facts('UPS 1Z284F7R20391447265,', { confidence: 0.7 })).toEqual(['the tracking number']);
     expect(facts('1Z84F7R20391447266 $18.47 18470')).toEqual([]);
   });
 

@@ -13,6 +13,10 @@ const PLACES_A_DATE = 2;
 const rounded = (box) =>
   Object.fromEntries(Object.entries(box).map(([side, value]) => [side, Math.round(value * 1e6) / 1e6]));
 
+// In most screen fonts a capital I is a plain bar.
+const mended = ({ text, confidence }, next) =>
+  text === '|' && confidence < 1 && /^[a-z]/.test(next?.text ?? '') ? 'I' : text;
+
 /** The engine's answer as it is kept. */
 export const readingFrom = ({ lines }, rotation) => ({
   rotation,
@@ -20,7 +24,11 @@ export const readingFrom = ({ lines }, rotation) => ({
     .map(({ words }) => ({
       words: words
         .filter(({ text, box }) => text.trim() && box.width > 0 && box.height > 0)
-        .map(({ text, box, confidence }) => ({ text, box: rounded(box), confidence })),
+        .map((word, index, line) => ({
+          text: mended(word, line[index + 1]),
+          box: rounded(word.box),
+          confidence: word.confidence,
+        })),
     }))
     .filter(({ words }) => words.length),
 });

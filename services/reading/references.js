@@ -8,12 +8,21 @@ const LONG_CODE = 12;
 const squash = (code) => code.toUpperCase().replace(/[^\p{L}\p{N}]/gu, '');
 const fold = (code) => code.replace(/[OQILZSB]/g, (letter) => LOOKALIKES[letter]);
 
+/** Whether one sign changed, added or lost is all that parts two texts. */
+function isOneSlipApart(a, b) {
+  let same = 0;
+  while (same < a.length && a[same] === b[same]) same += 1;
+  return [
+    [1, 1],
+    [1, 0],
+    [0, 1],
+  ].some(([skipA, skipB]) => a.slice(same + skipA) === b.slice(same + skipB));
+}
+
 export function isSameCode(typed, read, mayBeMisread) {
   const [a, b] = [squash(typed), squash(read)];
-  if (!mayBeMisread || a.length !== b.length) return a === b;
-  const folded = fold(b);
-  const slips = [...fold(a)].filter((sign, index) => sign !== folded[index]).length;
-  return slips <= Number(a.length >= LONG_CODE);
+  if (!mayBeMisread) return a === b;
+  return a.length >= LONG_CODE ? isOneSlipApart(fold(a), fold(b)) : fold(a) === fold(b);
 }
 
 /** Every place where an order or tracking number is written, however it is spaced. */
@@ -32,7 +41,8 @@ export function findCode(pageText, typed) {
     }
     const span = { start, end: tokens[last].end };
     const isFound =
-      taken === length && isSameCode(code, text.slice(start, span.end), isGuessed(pageText, span));
+      Math.abs(taken - length) <= 1 &&
+      isSameCode(code, text.slice(start, span.end), isGuessed(pageText, span));
     return isFound ? [span] : [];
   });
 }

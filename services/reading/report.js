@@ -16,11 +16,17 @@ const DETAIL_NAMES = {
   note: (count) => plural(count, 'staff note'),
 };
 
+const textsOf = (details) => [...new Set(details.map(({ text }) => text).filter(Boolean))];
+
+/** The same address may be written many times, and counts once. */
+export const countDetails = (details) => textsOf(details).length + details.filter(({ text }) => !text).length;
+
 export const groupsOfDetails = (details) =>
   [...groupBy(details, ({ kind }) => kind)].map(([kind, found]) => ({
     kind,
     found,
-    name: DETAIL_NAMES[kind](found.length),
+    name: DETAIL_NAMES[kind](countDetails(found)),
+    texts: textsOf(found),
   }));
 
 /** The first place of each fact that is not outlined anywhere yet. */

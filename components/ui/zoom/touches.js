@@ -1,7 +1,8 @@
 import { panned, pointAt, sizeAt, toggledZoom, zoomed } from '../../../utils/viewport';
+import { acceptsTap } from '../secondTap';
 
 const SLOP = 6;
-const DOUBLE_TAP = { ms: 300, reach: 40 };
+const DOUBLE_TAP = { ms: 300, reach: 40, reachOnTool: 8 };
 const FLING = { ms: 750, leastSpeed: 0.25, staleMs: 80 };
 
 const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
@@ -9,8 +10,8 @@ const midpoint = ([a, b = a]) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
 /**
  * The responder props of a zoomable. Two fingers always move the view. One finger is first offered to
- * the tool, as fractions of the content: its `tap` says whether it took the tap, and its `drag`
- * returns `{ move, end, cancel }` or nothing.
+ * the tool, as fractions of the content: its `tap` may return a way to take the tap back, should it
+ * prove half of a double tap, and its `drag` returns `{ move, end, cancel }` or nothing.
  */
 export function createTouches(camera) {
   let tool;
@@ -46,13 +47,16 @@ export function createTouches(camera) {
     camera.jump(zoomed, factor, midpoint(gesture.fingers), midpoint(fingers));
   }
 
-  function tap(point, time) {
-    const isSecond =
-      lastTap && time - lastTap.time < DOUBLE_TAP.ms && distance(point, lastTap.point) < DOUBLE_TAP.reach;
-    if (isSecond && !lastTap.wasTaken) {
+  function tap(event) {
+    const [point, time] = [gesture.start, event.nativeEvent.timestamp];
+    const reach = lastTap?.takeBack ? DOUBLE_TAP.reachOnTool : DOUBLE_TAP.reach;
+    if (lastTap && time - lastTap.time < DOUBLE_TAP.ms && distance(point, lastTap.point) < reach) {
+      lastTap.takeBack?.();
       lastTap = null;
       camera.glide(toggledZoom, point);
-    } else lastTap = { point, time, wasTaken: tool?.tap(onContent(point), contentSize()) };
+    } else if (acceptsTap(event, camera)) {
+      lastTap = { point, time, takeBack: tool?.tap(onContent(point), contentSize()) };
+    }
   }
 
   function fling({ speed, time }, now) {
@@ -87,10 +91,10 @@ export function createTouches(camera) {
       gesture.fingers = fingers;
       return undefined;
     },
-    onResponderRelease({ nativeEvent: { timestamp } }) {
+    onResponderRelease(event) {
       if (gesture.drag) gesture.drag.end();
-      else if (gesture.hasMoved) fling(gesture, timestamp);
-      else tap(gesture.start, timestamp);
+      else if (gesture.hasMoved) fling(gesture, event.nativeEvent.timestamp);
+      else tap(event);
     },
     onResponderTerminate: dropDrag,
   };
