@@ -1,9 +1,9 @@
-import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '../../theme/colors';
 import { COLUMN_WIDTH, space } from '../../theme/spacing';
-import { showing, sizeAt } from '../../utils/viewport';
+import { sizeAt } from '../../utils/viewport';
 import { createCamera } from './zoom/camera';
 import { listenToDesktop } from './zoom/desktop';
 import { createTouches } from './zoom/touches';
@@ -16,7 +16,6 @@ import ZoomBar from './zoom/ZoomBar';
  * zoom/touches.js. `opensAt` is a box to show first, and `bar` leads the row of zoom buttons.
  */
 export default function Zoomable({
-  ref,
   label,
   aspect,
   fit = 'width',
@@ -24,7 +23,6 @@ export default function Zoomable({
   opensAt,
   tool,
   bar,
-  testID,
   children,
 }) {
   const screen = useWindowDimensions();
@@ -46,7 +44,6 @@ export default function Zoomable({
   useLayoutEffect(() => touches.setTool(tool), [touches, tool]);
   useEffect(() => listenToDesktop(viewport.current, camera), [camera]);
   useEffect(() => camera.close, [camera]);
-  useImperativeHandle(ref, () => ({ show: (box) => camera.glide(showing, box) }), [camera]);
 
   const laidOutAt = rest?.scale ?? 1;
   const transform = useMemo(() => {
@@ -62,7 +59,7 @@ export default function Zoomable({
         role="group"
         aria-label={label}
         tabIndex={0}
-        testID={testID}
+
         // A screen that is hidden behind another measures as nothing in a browser.
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout)}
         style={styles.viewport}

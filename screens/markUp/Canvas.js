@@ -15,7 +15,7 @@ import PlainPicture from './PlainPicture';
 const ON_TARGET = 3;
 
 /** The page with its marks. They are views over an unmarked picture, so a drag draws nothing but them. */
-export default function Canvas({ stored, page, aspect, marking, finds, bar }) {
+export default function Canvas({ stored, page, aspect, marking, finds, bar, focus }) {
   const { marks, tool, selected } = marking;
   const [live, setLive] = useState(null);
   const { rotation } = stored;
@@ -72,7 +72,14 @@ export default function Canvas({ stored, page, aspect, marking, finds, bar }) {
     crop: [],
   };
   return (
-    <Zoomable label="The page" fit="whole" inset={space.xl} {...{ aspect, bar }} tool={{ drag, tap }}>
+    <Zoomable
+      label="The page"
+      fit="whole"
+      inset={space.xl}
+      {...{ aspect, bar }}
+      opensAt={focus && shown(focus)}
+      tool={{ drag, tap }}
+    >
       {({ width, height, top, bottom }) => (
         <View testID="markup-picture" style={{ flex: 1, backgroundColor: colors.paper }}>
           <PlainPicture file={stored} {...{ page, aspect, width, top, bottom }} />

@@ -30,7 +30,7 @@ const aspectOf = ({ width, height }, rotation) => (rotation % 180 ? width / heig
 export default function Editor({ dossier, stored, params, onLeave }) {
   const { saveMarks } = useActions();
   const [page, setPage] = useState(params.page ?? printedPagesOf(stored)[0] ?? 1);
-  const marking = useMarking(stored, page, params.tool ?? 'cover');
+  const marking = useMarking(stored, page);
   const finds = usePageFinds(marking.file, page, dossier);
   const { value: facts, error } = useExhibitFacts(stored);
   const hasScreenReader = useScreenReader();
@@ -84,7 +84,12 @@ export default function Editor({ dossier, stored, params, onLeave }) {
           {showsLines && turner}
           <View style={showsLines ? styles.hidden : styles.fill}>
             {facts ? (
-              <Canvas key={page} {...{ stored, page, aspect, marking, finds }} bar={turner || TWO_FINGERS} />
+              <Canvas
+                key={page}
+                {...{ stored, page, aspect, marking, finds }}
+                bar={turner || TWO_FINGERS}
+                focus={page === params.page && params.box}
+              />
             ) : (
               <View style={styles.waiting}>
                 {error ? (

@@ -5,10 +5,10 @@ import { canUndo, differs, marksOfDraft, newDraft, undone, withStep } from '../.
 import { cropOf, marksHolding, withLine, withMark } from '../../services/marks/editing';
 
 /** The unsaved marks of a file, with the tool and the selection, and the edits to one page of it. */
-export function useMarking(stored, page, firstTool) {
+export function useMarking(stored, page) {
   const { newId } = useActions();
   const [draft, setDraft] = useState(() => newDraft(stored.marks));
-  const [tool, setTool] = useState(firstTool);
+  const [tool, setTool] = useState('cover');
   const [selectedId, select] = useState(null);
   const file = useMemo(() => ({ ...stored, marks: marksOfDraft(draft, stored.marks) }), [stored, draft]);
   const marks = file.marks.filter((mark) => mark.page === page);
