@@ -1,5 +1,8 @@
 // Nothing in these depends on the platform, so one preset is enough.
-const IOS_ONLY = ['<rootDir>/(engine|records|services|utils)/', 'tests/store/(interruptions|sequences|room)'];
+const IOS_ONLY = [
+  '<rootDir>/(device|engine|records|services|utils)/',
+  'tests/store/(interruptions|sequences|room|cardNumbers|reading)',
+];
 
 function projectFor(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
@@ -15,6 +18,7 @@ function projectFor(platform) {
     ),
     moduleNameMapper: {
       '^sharp$': require.resolve('sharp'),
+      '^chrono-node/en$': require.resolve('chrono-node/en'),
       '/engine\\.html$': '<rootDir>/tests/phone/natives/engineAsset.js',
     },
   };

@@ -8,7 +8,6 @@ import { AppState } from 'react-native';
 import { arrivals } from './arrivals';
 import { engine } from './engine';
 import { files } from './files';
-import { openPicture } from './images';
 import { pickers } from './pickers';
 import { print } from './printer';
 import { sharing } from './sharing';
@@ -34,7 +33,6 @@ export const device = {
   arrivals,
   engine,
   files,
-  openPicture,
   pickers,
   print,
   sharing,

@@ -5,6 +5,7 @@ import { PICTURE_AREA, READABLE_POINTS } from '../../utils/printing';
 const COLUMN = 243;
 const COMFORTABLE_POINTS = 11;
 const LARGEST_POINTS = 14;
+const SMALLEST_LONG_EDGE = 200;
 // Text this near the goal is not worth cutting a picture in two for.
 const NEAR_ENOUGH = 0.95;
 // Height over width. No paper is taller than the first, and no phone's screen than the second.
@@ -49,10 +50,9 @@ export function sizeOnPaper({ aspect, em, canSlice }) {
   const inColumn = Math.min(COLUMN, LARGEST_POINTS / em);
   if (canSlice && whole < needed * NEAR_ENOUGH)
     return { printWidth: Math.max(needed, inColumn), isSliced: true };
-  return {
-    printWidth: Math.min(whole, needed <= COLUMN ? inColumn : COMFORTABLE_POINTS / em),
-    isSliced: false,
-  };
+  const enough = needed <= COLUMN ? inColumn : COMFORTABLE_POINTS / em;
+  const smallest = SMALLEST_LONG_EDGE / Math.max(1, aspect);
+  return { printWidth: Math.min(whole, Math.max(enough, smallest)), isSliced: false };
 }
 
 /** The width in pixels and the JPEG quality at one level of the ladder. */

@@ -4,7 +4,7 @@ const EDGE = 14;
 // Parts are planned this much short of the limit, to leave room for finding a gap.
 const PLANNED_FILL = 0.94;
 const SEARCH_SHARE = 0.2;
-const CLEARANCE = 6;
+const CLEARANCE = 20;
 
 /** For each row of an area, how many edges it crosses: many in a line of text, two in a bubble, none in a gap. */
 export function busynessOf({ width, data }, area) {

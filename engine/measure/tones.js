@@ -34,20 +34,19 @@ function hasTints({ width, height, data }, white) {
 }
 
 /**
- * A table from each grey to one of a few, with the bits that they need. Plain ink on paper takes four, in which
- * the palest mark is still darker than the paper. Anything else takes sixteen.
+ * A table from each grey to one of a few, with the bits that they need. Plain ink on paper takes four, or
+ * three if `isLean`, in which the palest mark is still darker than the paper. Anything else takes sixteen.
  */
-export function paletteFor(grey) {
+export function paletteFor(grey, isLean) {
   const counts = histogramOf(grey, 3);
   const paper = greyAt(counts, 0.5);
   const grain = greyAt(counts, 0.85) - paper;
   const white = paper - Math.max(FAINTEST_MARK, grain * 4);
   if (paper < DARKEST_PAPER || hasTints(grey, white))
     return { bits: 4, table: Uint8Array.from(counts, (_, value) => Math.round(value / 17)) };
-  return {
-    bits: 2,
-    table: Uint8Array.from(counts, (_, value) =>
-      value >= white ? 3 : Math.min(2, Math.round((value * 3) / paper)),
-    ),
-  };
+  // Rounded towards black, so that dark grey type comes out solid.
+  const shadeOf = (value) => Math.min(2, Math.floor((value * 3) / paper + 0.2));
+  const leanShadeOf = (value) => (value < paper / 2 ? 0 : 2);
+  const inkShadeOf = isLean ? leanShadeOf : shadeOf;
+  return { bits: 2, table: Uint8Array.from(counts, (_, value) => (value >= white ? 3 : inkShadeOf(value))) };
 }

@@ -57,9 +57,21 @@ export const typeSizesIn = (handle, region, place) =>
       }),
   );
 
-/** Fills and strokes an object in a colour given as red + 256 × green + 65536 × blue, as a pixel is read. */
-export function recolour(object, colour) {
-  const channels = [colour & 255, (colour >> 8) & 255, colour >> 16, 255];
-  pdfium.FPDFPageObj_SetFillColor(object, ...channels);
-  pdfium.FPDFPageObj_SetStrokeColor(object, ...channels);
+/**
+ * Gives the object of each letter a colour of its own. For a letter, the function returned gives a test of
+ * whether a pixel of the drawing, read as one number, was put there by that letter's object.
+ */
+export function colourCode(letters) {
+  const objects = [...new Set(letters.map(({ object }) => object).filter(Boolean))];
+  // Scattered, so that a picture on the page is unlikely to hold the same colour in the same place.
+  const colours = new Map(objects.map((object, count) => [object, Math.imul(count + 1, 0x9e3779b1) >>> 8]));
+  for (const [object, colour] of colours) {
+    const channels = [colour & 255, (colour >> 8) & 255, colour >> 16, 255];
+    pdfium.FPDFPageObj_SetFillColor(object, ...channels);
+    pdfium.FPDFPageObj_SetStrokeColor(object, ...channels);
+  }
+  return ({ object }) => {
+    const colour = colours.get(object);
+    return (pixel) => (pixel & 0xffffff) === colour;
+  };
 }

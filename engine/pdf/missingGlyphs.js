@@ -2,14 +2,14 @@
 import { WHOLE, within } from '../../utils/boxes';
 import { contextOf, scaled, shrinkToFitCanvas } from '../pixels/canvas';
 import { drawPage } from './drawing';
-import { cellOf, colourOf, isDrawn, lettersIn, recolour, withTextOf } from './letters';
+import { cellOf, colourCode, colourOf, isDrawn, lettersIn, withTextOf } from './letters';
 import { numbersFrom, pdfium, withText } from './pdfium';
 
 const LAST_LATIN_1 = 0xff;
 const OTHER_BUILT_IN = /[\sŒœŠšŸŽžŁłıƒˆ-˝–—‘’‚“”„†‡•…‰‹›⁄€™−ﬁﬂ]/;
 const SYMBOLIC_FONTS = /Symbol|Dingbats/i;
 const FILL_AND_STROKE = 2;
-const PROBE_COLOUR = 0xfd01fb;
+const PROBE_SCALE = 2;
 
 function lacksGlyph({ code, object }) {
   if (!object || code <= LAST_LATIN_1 || OTHER_BUILT_IN.test(String.fromCodePoint(code))) return false;
@@ -32,10 +32,10 @@ function turnIntoBar(object) {
   const length = lengthOf(object);
   setLetters(10);
   const advance = lengthOf(object) / 10;
-  setLetters(Math.max(1, Math.min(1000, Math.ceil(length / advance) || 1)));
+  // The length leaves out the last letter, which has no outline.
+  setLetters(Math.min(1000, (Math.ceil(length / advance) || 0) + 2));
   pdfium.FPDFTextObj_SetTextRenderMode(object, FILL_AND_STROKE);
-  pdfium.FPDFPageObj_SetStrokeWidth(object, advance * 2);
-  recolour(object, PROBE_COLOUR);
+  pdfium.FPDFPageObj_SetStrokeWidth(object, advance * 0.8);
 }
 
 function describe(text, letter, place, pageTurn) {
@@ -61,12 +61,13 @@ export function findMissingGlyphs(page) {
       missingIn(text).map((letter) => describe(text, letter, page.place, pageTurn)),
     );
     new Set(missing.map(({ object }) => object)).forEach(turnIntoBar);
-    const size = scaled(page, shrinkToFitCanvas(page));
+    const pixelTestFor = colourCode(missing);
+    const size = scaled(page, PROBE_SCALE * shrinkToFitCanvas(scaled(page, PROBE_SCALE)));
     const probe = new Uint32Array(drawPage({ handle }, WHOLE, size).data.buffer);
-    const glyphs = missing.filter(({ box }) => {
+    const glyphs = missing.filter(({ box, object }) => {
       const x = Math.floor((box.x + box.width / 2) * size.width);
       const y = Math.floor((box.y + box.height / 2) * size.height);
-      return x >= 0 && x < size.width && (probe[y * size.width + x] & 0xffffff) === PROBE_COLOUR;
+      return x >= 0 && x < size.width && pixelTestFor({ object })(probe[y * size.width + x]);
     });
     return { glyphs, hasUndrawnText: glyphs.length < missing.length };
   });

@@ -5,17 +5,14 @@ import { frameOf, grown, pixelsTouching } from '../layout/pixelBoxes';
 import { greyOfColour } from '../measure/grey';
 import { withoutHighlights } from './annotations';
 import { drawPage } from './drawing';
-import { cellOf, colourOf, inkBoxOf, lettersIn, recolour, withTextOf } from './letters';
+import { cellOf, colourCode, colourOf, inkBoxOf, lettersIn, withTextOf } from './letters';
 
 const LEAST_CONTRAST = 16;
 const LEAST_INK = 0.08;
 const LINE_END_HYPHEN = 2;
 
-// Scattered, so that a picture on the page is unlikely to hold the same colour in the same place.
-const colourNumber = (count) => (Math.imul(count + 1, 0x9e3779b1) >>> 8) | 0x010000;
-
 /** Seen means that nothing is drawn over it, and that it stands out from what is behind it. */
-function isSeen({ inkBox, ownGrey, colour }, coded, grey) {
+function isSeen({ inkBox, ownGrey, isSupplied }, isOwn, coded, grey) {
   const inkArea = pixelsTouching(inkBox, grey);
   const area = intersection(grown(inkArea, 1), frameOf(grey));
   if (!area) return false;
@@ -23,14 +20,14 @@ function isSeen({ inkBox, ownGrey, colour }, coded, grey) {
   let [ink, darkest, lightest] = [0, 255, 0];
   for (let y = area.y; y < bottomOf(area); y += 1) {
     for (let at = y * grey.width + area.x; at < y * grey.width + rightOf(area); at += 1) {
-      if ((coded[at] & 0xffffff) === colour) ink += 1;
+      if (isOwn(coded[at])) ink += 1;
       else ground.push(grey.data[at]);
       darkest = Math.min(darkest, grey.data[at]);
       lightest = Math.max(lightest, grey.data[at]);
     }
   }
   return (
-    ink >= LEAST_INK * inkArea.width * inkArea.height &&
+    (isSupplied || ink >= LEAST_INK * inkArea.width * inkArea.height) &&
     lightest - darkest >= LEAST_CONTRAST &&
     Math.abs(ownGrey - Uint8Array.from(ground).sort()[ground.length >> 1]) >= LEAST_CONTRAST
   );
@@ -57,6 +54,7 @@ function linesOf(letters) {
 
 /** Lines, each a list of words. `grey` is the upright page as it prints. */
 export async function visibleLines(page, grey) {
+  const supplied = new Set(page.glyphs.map(({ index }) => index));
   return page.withSpare(async (handle) => {
     const letters = withTextOf(handle, (text) =>
       lettersIn(text).map((letter) => ({
@@ -64,18 +62,16 @@ export async function visibleLines(page, grey) {
         character: letter.code === LINE_END_HYPHEN ? '-' : String.fromCodePoint(letter.code),
         box: cellOf(text, letter, page.place),
         ownGrey: greyOfColour(...colourOf(text, letter)),
-        inkBox: inkBoxOf(text, letter, page.place),
+        inkBox: (supplied.has(letter.index) ? cellOf : inkBoxOf)(text, letter, page.place),
+        isSupplied: supplied.has(letter.index),
       })),
     );
     if (!letters.length) return [];
-    const objects = [...new Set(letters.map(({ object }) => object).filter(Boolean))];
-    const colours = new Map(objects.map((object, count) => [object, colourNumber(count)]));
-    colours.forEach((colour, object) => recolour(object, colour));
+    const pixelTestFor = colourCode(letters);
     const drawing = await withoutHighlights(handle, () =>
       drawPage({ handle }, WHOLE, grey, { hasHardEdges: true }),
     );
     const coded = new Uint32Array(drawing.data.buffer);
-    const supplied = new Set(page.glyphs.map(({ index }) => index));
     const isUncovered = ({ inkBox }) => !page.redactions.some((box) => intersection(box, inkBox));
     return linesOf(
       letters.map((letter) => ({
@@ -84,8 +80,7 @@ export async function visibleLines(page, grey) {
         isSeen:
           /[^\s\p{Cc}]/u.test(letter.character) &&
           isUncovered(letter) &&
-          (supplied.has(letter.index) ||
-            isSeen({ ...letter, colour: colours.get(letter.object) }, coded, grey)),
+          isSeen(letter, pixelTestFor(letter), coded, grey),
       })),
     );
   });

@@ -1,4 +1,5 @@
 import { withoutMetadata } from '../../utils/jpeg';
+import { LEVELS } from '../../utils/printing';
 import { greyOf } from '../measure/grey';
 import { colourShareOf, paletteFor } from '../measure/tones';
 import { pixelsOf } from './canvas';
@@ -19,6 +20,6 @@ export async function asSmallest(canvas, quality, level) {
   const pixels = pixelsOf(canvas);
   if (colourShareOf(pixels) > COLOUR_THAT_MAY_GO[level]) return jpeg;
   const grey = greyOf(pixels);
-  const bytes = await greyPng(grey, paletteFor(grey));
+  const bytes = await greyPng(grey, paletteFor(grey, level === LEVELS - 1));
   return bytes.length < jpeg.bytes.length ? { ...jpeg, type: 'png', bytes } : jpeg;
 }

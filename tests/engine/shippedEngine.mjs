@@ -37,11 +37,13 @@ export async function startShippedEngine() {
   const file = buildEngine();
   const browser = process.env.ENGINE_BROWSER === 'webkit' ? WEBKIT : await launchChromium();
   const files = new Map();
-  let opening;
+  let opening, onValue;
 
   const engine = createEngine({
     connect({ onMessage, onDeath }) {
-      const own = (opening = browser.open(file, { onText: textReceiver(onMessage), onCrash: onDeath }));
+      const receive = textReceiver(onMessage);
+      const onText = (text) => (text.startsWith('=') ? onValue(text.slice(1)) : receive(text));
+      const own = (opening = browser.open(file, { onText, onCrash: onDeath }));
       return {
         post: (message) => own.then((page) => page.post(JSON.stringify(message))),
         stop: () => own.then((page) => page.close()),
@@ -62,8 +64,13 @@ export async function startShippedEngine() {
       files.set(path, Buffer.from(bytes));
       return { path };
     },
-    /** Runs a script inside the engine's page. */
-    run: async (script) => (await opening).run(script),
+    /** What a promise comes to inside the engine's page. */
+    async evaluate(promise) {
+      const answer = new Promise((resolve) => (onValue = resolve));
+      const script = `${promise}.then((value) => ReactNativeWebView.postMessage('=' + JSON.stringify(value)))`;
+      (await opening).run(script.replaceAll('\n', ' '));
+      return JSON.parse(await answer);
+    },
     async close() {
       await (await opening)?.close();
       await browser.close();

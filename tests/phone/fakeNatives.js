@@ -13,7 +13,6 @@ jest.mock('expo-image-picker', () => require('./natives/pickers'));
 jest.mock('expo-image-manipulator', () => require('./natives/imageManipulator'));
 jest.mock('expo-print', () => require('./natives/print'));
 jest.mock('expo-sharing', () => require('./natives/sharing'));
-jest.mock('expo-intent-launcher', () => require('./natives/system'));
 jest.mock('expo-linking', () => require('./natives/system'));
 jest.mock('expo-network', () => require('./natives/system'));
 jest.mock('expo-localization', () => require('./natives/system'));
