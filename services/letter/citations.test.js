@@ -59,7 +59,7 @@ test('a date cites a file only where it was read or linked', () => {
   const { tracking } = DINNER_SET.files;
   const dossier = caseWith({ ...DINNER_SET, files: { tracking: { ...tracking, reads: ['2027-02-08'] } } });
   expect(shownText(dossier)).toContain('8 February 2027 (Exhibit A)');
-  expect(shownText(dossier)).toContain('on 2 February 2027, under');
+  expect(shownText(dossier)).toContain('on 2 February 2027. Its');
   expect(citedEvents(dossier).map(({ exhibits }) => exhibits)).toEqual(['', '', 'Exhibit A', '']);
 
   dossier.events[1].evidenceIds = ['tracking'];
@@ -83,7 +83,7 @@ test('an edited paragraph keeps its words and its file, and says when the case h
   );
   const later = withDetails(moved(dossier, 'tracking', 0), { trackingNumber: '1Z999' });
   expect(shownText(later)).toContain('UPS handed it over on 8 February 2027 (Exhibit A)');
-  expect(shownText(later)).toContain('tracking number 1Z999');
+  expect(shownText(later)).toContain('tracking number is 1Z999');
   expect(noteKeys(later)).toEqual([]);
   expect(noteKeys(withDetails(later, { carrier: 'DHL' }))).toEqual(['redrafted']);
 });

@@ -102,7 +102,7 @@ test('a reworded claim is left out too, and the wording comes back with it', () 
 
 test('no set of defences and events prints a claim with its contradiction', () => {
   const DELIVERED =
-    /(?<!Part of t)he order was delivered|Order delivered|collected the order|that they have the order/;
+    /(?<!Part of t)he order was delivered|Order delivered|collected the order|confirmed having the order/;
   const PERFORMED = /We provided the service|Service provided/;
   const before = (a, b) => (dates) => dates[a] < dates[b];
   // Each claim, in the printed words, and what would make it false: other printed words or the dates entered.

@@ -154,23 +154,19 @@ export function draftOf(dossier, { businessName, today }) {
   const sender = senderOf(dispute, businessName);
 
   return [
-    {
-      key: 'opening',
-      role: 'opening',
-      text: [...saleSentences, claim, answer].filter(Boolean).join(' '),
-      brief: `${claim} ${answer}`,
-      rests: thesis?.key ?? '',
-      fileIds: [],
-    },
+    { key: 'sale', role: 'sale', text: saleSentences.filter(Boolean).join(' ') },
+    { key: 'opening', role: 'opening', text: `${claim} ${answer}`, rests: thesis?.key ?? '' },
     ...body.map((paragraph, index) => ({ ...paragraph, role: index < MOST_POINTS ? 'point' : 'further' })),
     { key: 'request', role: 'request', text: fill(argument.request, slots) },
-    ...(sender ? [{ key: 'sender', role: 'sender', text: `Submitted by ${sender}` }] : []),
-  ].map((paragraph) => ({
-    lead: '',
-    brief: '',
-    rests: '',
-    itemKeys: [],
-    fileIds: [],
-    ...paragraph,
-  }));
+    { key: 'sender', role: 'sender', text: sender && `Submitted by ${sender}` },
+  ]
+    .filter(({ text }) => text)
+    .map((paragraph) => ({
+      lead: '',
+      brief: '',
+      rests: '',
+      itemKeys: [],
+      fileIds: [],
+      ...paragraph,
+    }));
 }

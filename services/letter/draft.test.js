@@ -160,12 +160,13 @@ describe.each(CHECKLISTS)('%s, %s', (reasonCategory, productType) => {
 
 test('a not-received letter leads with the customer’s own words', () => {
   expect(printedText(caseWith(DINNER_SET)).split('\n\n')).toEqual([
-    'On 1 February 2027 (Exhibit A), Zoë Ångström placed order 1847 for “Stoneware dinner set”, paying with the card ending 4417. The customer says that the order was not received. Both the carrier’s record and their own account show that it was.',
-    '1. The customer confirmed that they have the order. Exhibit D shows her email of 9 February. The outlined passage reads: “The box came Monday, thanks.”',
+    'On 1 February 2027 (Exhibit A), Zoë Ångström placed order 1847 for “Stoneware dinner set”, paying with the card ending 4417.',
+    'The customer says that the order was not received. Both the carrier’s record and their own account show that it was.',
+    '1. The customer has confirmed having the order. Exhibit D shows her email of 9 February. The outlined passage reads: “The box came Monday, thanks.”',
     '2. UPS delivered the order on 8 February 2027 (Exhibit B), 26 days before the dispute. The outlined passage in Exhibit B reads: “Left at Front Door”.',
     '3. The parcel went to the address that the customer gave: 418 Example Court, Sampleton 00000 (Exhibit A).',
     '4. The carrier recorded where it left the parcel. Exhibit C shows the parcel at the door of number 418.',
-    '5. We shipped the order with UPS on 2 February 2027 (Exhibit B), under tracking number 1Z84F7R20391447265.',
+    '5. We shipped the order with UPS on 2 February 2027 (Exhibit B). Its tracking number is 1Z84F7R20391447265.',
     'We ask that the chargeback be reversed and the USD 186.40 returned to us.',
     'Submitted by Fern & Kiln',
   ]);

@@ -4,7 +4,7 @@ import { citedIn, exhibitIdsOf } from './citations';
 export function argumentOrder({ paragraphs }, evidence) {
   const current = exhibitIdsOf(evidence);
   const cited = paragraphs
-    .filter(({ role }) => role !== 'opening')
+    .filter(({ role }) => role !== 'sale')
     .flatMap(({ text }) => citedIn(text, current).flat());
   const order = [...new Set([...cited, ...current])].filter(Boolean);
   return order.every((id, place) => id === current[place]) ? null : order;

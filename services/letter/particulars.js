@@ -4,6 +4,7 @@ import { processorOf } from '../processors/processors';
 import { oneLine } from './prose';
 import { soldPhrase } from './weave';
 
+const PURCHASES = { physical: 'the order', digital: 'the purchase', service: 'had the service' };
 const SHARED_DETAILS = { ip: 'IP address', device: 'device', login: 'login', address: 'delivery address' };
 
 /** "order 1847", whether the merchant typed "1847" or "Order 1847". */
@@ -19,6 +20,7 @@ export function wordsOf(dispute, share) {
   const isWallet = processorOf(dispute.processorLabel)?.key === 'paypal';
   return {
     who,
+    purchase: PURCHASES[dispute.productType],
     buyer: dispute.customerName || who,
     carrier: dispute.productType === 'physical' ? dispute.carrier : '',
     order: referenceTo('order', dispute.orderRef) || 'an order',

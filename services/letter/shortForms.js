@@ -32,8 +32,8 @@ const trim = (paragraph) => ({ ...paragraph, text: sentencesOf(paragraph.text).s
 const STEPS = [
   [(paragraph, bodies) => isBody(paragraph) && bodies > FEWEST_WHOLE_POINTS, drop],
   [({ role }) => role === 'sender', drop],
-  [(paragraph) => isBody(paragraph) && isLonger(paragraph), shorten],
   [isLonger, shorten],
+  [({ role }) => role === 'sale', drop],
   [(paragraph, bodies) => isBody(paragraph) && bodies > 1, drop],
   [(paragraph) => paragraph.role !== 'request' && hasSeveral(paragraph), trim],
   [({ role }) => role === 'opening', drop],

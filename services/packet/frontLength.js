@@ -3,8 +3,8 @@ import { sum } from '../../utils/lists';
 // Points, as the front's style sets them.
 const LINE = 16;
 const HEADER = 34;
-const SECTION = 40;
-const ROW_PADDING = 6;
+const SECTION = 36;
+const ROW_PADDING = 4;
 const PARAGRAPH_GAP = 8;
 const NARROW_SIGN = 5.5;
 const WIDE_SIGN = 12;
@@ -22,7 +22,7 @@ export function guessFrontPages({ summary, letter, timeline, checklist, hasIndex
   const height = (text, width) =>
     sum(text.split('\n'), (line) => Math.max(1, Math.ceil(widthOf(line) / width)) * LINE);
   const section = (texts) =>
-    texts.length && SECTION + sum(texts, (text) => height(text, inner.width * 0.55) + ROW_PADDING);
+    texts.length && SECTION + sum(texts, (text) => height(text, inner.width * 0.62) + ROW_PADDING);
   const wide = summary.filter(isWide).length;
   const page1 =
     HEADER +

@@ -11,8 +11,11 @@ const section = (title, rows) => (rows.length > 0 ? [markup`<h2>${title}</h2>`, 
 const summaryCell = (cell) =>
   markup`<div class="cell${isWide(cell) && ' wide'}">${cell.label}: <b><bdi>${cell.value}</bdi></b>${cell.exhibits && ` (${cell.exhibits})`}</div>`;
 
+const boldBetweenCitations = (lead) =>
+  lead.split(/( \(Exhibits? [^)]+\)[.,]?)/).map((part, index) => (index % 2 ? part : markup`<b>${part}</b>`));
+
 function paragraphHtml({ role, number, lead, text }) {
-  const words = text.startsWith(lead) ? markup`<b>${lead}</b>${text.slice(lead.length)}` : text;
+  const words = text.startsWith(lead) ? [boldBetweenCitations(lead), text.slice(lead.length)] : text;
   // Only the merchant's own paragraphs may run right to left; a drafted one may begin with such a name.
   const direction = role === 'further' && !lead ? 'auto' : 'ltr';
   return number

@@ -22,7 +22,7 @@ const STYLE = new Markup(`
 body { font: 12pt/16pt Helvetica, Arial, "Liberation Sans", sans-serif; color: black; overflow-wrap: anywhere;
   font-kerning: none; font-variant-ligatures: none; -webkit-text-size-adjust: 100%; }
 h1 { flex: none; font-size: 20pt; line-height: 26pt; }
-h2 { font-size: 14pt; line-height: 18pt; padding: 16pt 0 4pt; border-bottom: 1px solid black; break-after: avoid; break-inside: avoid; }
+h2 { font-size: 14pt; line-height: 18pt; padding: 14pt 0 3pt; border-bottom: 1px solid black; break-after: avoid; break-inside: avoid; }
 header { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; padding-bottom: 5pt; border-bottom: 2px solid black; }
 p { padding-top: 8pt; white-space: pre-wrap; }
 .summary { display: flex; flex-wrap: wrap; padding: 6pt 0; margin-bottom: 3pt; border-bottom: 1px solid black; }
@@ -32,8 +32,8 @@ p { padding-top: 8pt; white-space: pre-wrap; }
 .number { flex: none; width: 22pt; padding-top: 8pt; }
 .point p { flex: 1; min-width: 0; }
 .together { break-inside: avoid; }
-.row { display: flex; padding: 2.5pt 0; border-bottom: 1px solid silver; break-inside: avoid; }
-.label { flex: none; width: 28%; padding-right: 8pt; }
+.row { display: flex; padding: 1.5pt 0; border-bottom: 1px solid silver; break-inside: avoid; }
+.label { flex: none; width: 25%; padding-right: 8pt; }
 .value { flex: 1; min-width: 0; white-space: pre-wrap; }
 .aside { flex: none; max-width: 30%; padding-left: 8pt; text-align: right; }
 .strong { font-weight: bold; }
