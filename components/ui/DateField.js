@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { colors } from '../../theme/colors';
+import { space } from '../../theme/spacing';
 import { fullDay, toDate, toDay, toMoment, toTime } from '../../utils/dates';
 import Button from './Button';
 import Copy from './Copy';
@@ -10,6 +11,7 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 import Labelled, { boxStyle } from './Labelled';
 import { Grow, Line } from './layout';
+import Sheet from './Sheet';
 import Touch from './Touch';
 
 const MODES = {
@@ -31,6 +33,11 @@ const MODES = {
   },
 };
 
+// The calendar needs about 320 points, so it takes the sheet's padding too.
+const WHOLE_WIDTH = { alignSelf: 'center', marginHorizontal: -space.xl };
+// In a narrower box the icon would push the date on to a second line.
+const ROOM_FOR_ICON = 160;
+
 /** Holds a day ("2027-03-10") or a time ("14:30"), and "" for none. */
 export default function DateField({
   label,
@@ -44,8 +51,10 @@ export default function DateField({
 }) {
   const { icon, empty, display, show, read, parse } = MODES[mode];
   const startDate = () => (value ? parse(value) : new Date());
-  // On iOS the picker opens in the page, and this is the date that it shows.
+  // On iOS the picker opens in a sheet, and this is the date that it shows.
   const [shown, setShown] = useState(() => (autoFocus && Platform.OS === 'ios' ? startDate() : null));
+
+  const [hasIcon, setHasIcon] = useState(true);
 
   const openDialog = () =>
     DateTimePickerAndroid.open({
@@ -58,19 +67,15 @@ export default function DateField({
 
   function open() {
     Keyboard.dismiss();
-    if (Platform.OS === 'ios') setShown(shown ? null : startDate());
+    if (Platform.OS === 'ios') setShown(startDate());
     else openDialog();
   }
 
-  function turnTo(_, date) {
-    setShown(date);
-    onChange(read(date));
-  }
+  const close = () => setShown(null);
 
-  // A picker reports only changes, so Done is how the date that it opened on is chosen.
   function finish() {
     onChange(read(shown));
-    setShown(null);
+    close();
   }
 
   return (
@@ -81,6 +86,7 @@ export default function DateField({
             label={label}
             aria-valuetext={value ? show(value) : empty}
             onPress={open}
+            onLayout={({ nativeEvent }) => setHasIcon(nativeEvent.layout.width >= ROOM_FOR_ICON)}
             style={boxStyle(error, Boolean(shown))}
           >
             <Grow>
@@ -88,7 +94,7 @@ export default function DateField({
                 {value ? show(value) : empty}
               </Copy>
             </Grow>
-            <Icon name={icon} color="inkSoft" />
+            {hasIcon && <Icon name={icon} color="inkSoft" />}
           </Touch>
         </Grow>
         {optional && Boolean(value) && (
@@ -96,17 +102,19 @@ export default function DateField({
         )}
       </Line>
       {shown && (
-        <>
+        <Sheet title={label} onClose={close}>
           <DateTimePicker
             mode={mode}
             display={display}
             value={shown}
-            onValueChange={turnTo}
+            onValueChange={(_, date) => setShown(date)}
             accentColor={colors.selected}
             themeVariant="light"
+            style={WHOLE_WIDTH}
           />
-          <Button look="small" label="Done" onPress={finish} />
-        </>
+          <Button look="main" label="Done" onPress={finish} />
+          <Button label="Cancel" onPress={close} />
+        </Sheet>
       )}
     </Labelled>
   );

@@ -1,54 +1,28 @@
 import { createContext, useContext, useMemo, useState } from 'react';
-import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard } from 'react-native';
 
-import { colors } from '../../theme/colors';
-import { COLUMN_WIDTH, corners, space } from '../../theme/spacing';
 import Button from './Button';
 import Copy from './Copy';
+import Sheet from './Sheet';
 
 const Dialogs = createContext(null);
 
 export const useDialog = () => useContext(Dialogs);
 
-function Sheet({ title, message, choices, cancelLabel = 'Cancel', answer }) {
-  const insets = useSafeAreaInsets();
+function Question({ title, message, choices, cancelLabel = 'Cancel', answer }) {
+  const cancel = () => answer(undefined);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(undefined)}
-    >
-      <View
-        style={[styles.scrim, { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg }]}
-      >
-        <ScrollView
-          key={title}
-          style={styles.sheet}
-          contentContainerStyle={styles.content}
-          onAccessibilityEscape={() => answer(undefined)}
-        >
-          <Copy variant="title" role="heading" aria-level={2}>
-            {title}
-          </Copy>
-          {[message ?? []].flat().map((line, index) => (
-            <Copy key={index} color="inkSoft">
-              {line}
-            </Copy>
-          ))}
-          {choices.map(({ value, ...button }) => (
-            <Button key={button.label} {...button} onPress={() => answer(value)} />
-          ))}
-          <Button
-            look={choices.length ? 'outline' : 'main'}
-            label={cancelLabel}
-            onPress={() => answer(undefined)}
-          />
-        </ScrollView>
-      </View>
-    </Modal>
+    <Sheet title={title} onClose={cancel}>
+      {[message ?? []].flat().map((line, index) => (
+        <Copy key={index} color="inkSoft">
+          {line}
+        </Copy>
+      ))}
+      {choices.map(({ value, ...button }) => (
+        <Button key={button.label} {...button} onPress={() => answer(value)} />
+      ))}
+      <Button look={choices.length ? 'outline' : 'main'} label={cancelLabel} onPress={cancel} />
+    </Sheet>
   );
 }
 
@@ -87,25 +61,7 @@ export function DialogProvider({ children }) {
   return (
     <Dialogs value={dialog}>
       {children}
-      {request && <Sheet {...request} />}
+      {request && <Question {...request} />}
     </Dialogs>
   );
 }
-
-const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingHorizontal: space.lg,
-    backgroundColor: colors.scrim,
-  },
-  sheet: {
-    flexGrow: 0,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH - space.xxl,
-    borderRadius: corners.lead,
-    backgroundColor: colors.paper,
-  },
-  content: { gap: space.md, padding: space.xl },
-});

@@ -45,7 +45,7 @@ export default function Page({
               <Copy
                 variant="caption"
                 color="inkInverseSoft"
-                numberOfLines={1}
+                numberOfLines={2}
                 maxFontSizeMultiplier={HEADER_TEXT_SCALE}
               >
                 {subtitle}
