@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { areaOf, bottomOf, intersection, outOf, turnBox, unturnBox, WHOLE, within } from '../../utils/boxes';
 import { LEVELS, PICTURE_AREA } from '../../utils/printing';

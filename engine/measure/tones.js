@@ -5,6 +5,7 @@ const VIVID = 40;
 const PATCH = 8;
 const DARKEST_PAPER = 200;
 const FAINTEST_MARK = 18;
+const DARKEST_TINT = 80;
 
 /** The share of pixels that are clearly coloured. */
 export function colourShareOf({ data }) {
@@ -25,7 +26,7 @@ function hasTints({ width, height, data }, white) {
       let index = 0;
       for (; index < PATCH * PATCH; index += 1) {
         const value = data[(top + (index >> 3)) * width + left + (index & 7)];
-        if (value >= white || value < 40) break;
+        if (value >= white || value < DARKEST_TINT) break;
       }
       if (index === PATCH * PATCH) tinted += 1;
     }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sharp from 'sharp';
 
 import { photo, screenshot, signature } from '../support/makeFiles.mjs';
