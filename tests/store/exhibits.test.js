@@ -7,7 +7,6 @@ import { isInPacket } from '../../services/evidence/ordering';
 import { ownPathsOf } from '../../services/evidence/paths';
 import { captionOf } from '../../services/letter/captions';
 import { range } from '../../utils/lists';
-import { phone } from '../phone/phone';
 import { DETAILS, eventOf } from '../support/cases';
 import { named, paper, photo, screenshot } from '../support/makeFiles.mjs';
 import { imagesIn } from '../support/pdfReading.mjs';
@@ -34,10 +33,9 @@ async function chatWithSecret() {
 }
 
 async function showsSecret(image) {
-  const pixels = await sharp(image).removeAlpha().toColourspace('srgb').raw().toBuffer();
-  return pixels.some(
-    (red, at) => at % 3 === 0 && red - pixels[at + 1] > 100 && pixels[at + 2] - pixels[at + 1] > 100,
-  );
+  const magenta = Array(3).fill([0.5, -1, 0.5]);
+  const strength = await sharp(image).toColourspace('srgb').recomb(magenta).png().toBuffer();
+  return (await sharp(strength).stats()).channels[0].max > 100;
 }
 
 describe('what was left out', () => {
@@ -82,7 +80,6 @@ describe('what was left out', () => {
   test('is not in the upload copy after Rotate', async () => {
     const store = await storeWithFile(await chatWithSecret());
     const { actions, dossier, file } = store;
-    phone.printer = 'chromium';
     async function printsSecret() {
       await actions.generatePacket('a');
       const images = imagesIn(Buffer.from(privateFile(dossier().packets.at(-1).uploadPath).bytesSync()));
@@ -178,7 +175,7 @@ describe('links', () => {
       return caption;
     });
     expect(captions).toEqual(
-      [/^Supporting/, /receipt/i, /deliver/i].map((words) => expect.stringMatching(words)),
+      [/^Supporting/, /receipt/i, /carrier/i].map((words) => expect.stringMatching(words)),
     );
     expect(file().caption).toBe('');
   });
