@@ -26,6 +26,7 @@ function EvidenceFileScreen({ navigation, dossier, file }) {
   const facts = useExhibitFacts(file).value;
   const remarks = remarkTexts([facts, place.prepared].flatMap((found) => found?.remarks ?? []));
   const letter = lettersOf(evidence).get(id);
+  const box = place.parts.length > 1 ? place.parts[place.part].box : undefined;
   const open = (route, params) => navigation.navigate(route, { caseId, evidenceId: id, ...params });
 
   async function remove() {
@@ -52,7 +53,7 @@ function EvidenceFileScreen({ navigation, dossier, file }) {
             look="small"
             icon="edit"
             label="Mark up"
-            onPress={() => open(ROUTES.markUp, { page: place.page })}
+            onPress={() => open(ROUTES.markUp, { page: place.page, box })}
           />
           {file.textPath ? (
             <Button look="small" icon="notes" label="Edit text" onPress={() => open(ROUTES.pasteText)} />

@@ -7,7 +7,7 @@ import { itemsLinkedTo } from '../../services/checklist/checklist';
 import { extentOf } from '../../services/evidence/extent';
 import { captionOf } from '../../services/letter/captions';
 import ExhibitThumbnail from '../common/ExhibitThumbnail';
-import { useFileFlags } from '../markUp/FileFlags';
+import { useFileFlags } from '../markUp/useFileFlags';
 
 const PARTLY_DRAWN = { label: 'Not all of it prints', tone: 'caution' };
 
