@@ -1,6 +1,7 @@
 import { casesSteps } from './steps/cases.mjs';
 import { decisionSteps } from './steps/decision.mjs';
 import { evidenceSteps } from './steps/evidence.mjs';
+import { markUpSteps } from './steps/markUp.mjs';
 import { packetSteps } from './steps/packet.mjs';
 import { timelineSteps } from './steps/timeline.mjs';
 
@@ -72,4 +73,12 @@ export class Merchant {
   }
 }
 
-Object.assign(Merchant.prototype, casesSteps, decisionSteps, evidenceSteps, packetSteps, timelineSteps);
+Object.assign(
+  Merchant.prototype,
+  casesSteps,
+  decisionSteps,
+  evidenceSteps,
+  markUpSteps,
+  packetSteps,
+  timelineSteps,
+);
