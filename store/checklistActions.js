@@ -1,4 +1,5 @@
 import { answered, markedUnavailable, newItem, ticked } from '../services/checklist/checklist';
+import { exhibitIdsOf } from '../services/letter/citations';
 import { replaceById } from '../utils/lists';
 
 export function createChecklistActions({ device, dossierOf, save }) {
@@ -9,7 +10,8 @@ export function createChecklistActions({ device, dossierOf, save }) {
   return {
     tickItem: changing(ticked),
     markItemUnavailable: changing(markedUnavailable),
-    answerItem: changing(answered),
+    answerItem: (caseId, itemId, answer) =>
+      changing((item) => answered(item, answer, exhibitIdsOf(dossierOf(caseId).evidence)))(caseId, itemId),
     addItem: (caseId, label) =>
       setItems(caseId, (items) => [...items, newItem(device.newId(), caseId, { label })]),
     removeItem: (caseId, itemId) => setItems(caseId, (items) => items.filter(({ id }) => id !== itemId)),

@@ -12,6 +12,7 @@ import { tallyOf } from '../../services/decision/answers';
 import { assess } from '../../services/decision/assessment';
 import { routeOf } from '../../services/decision/route';
 import { plural } from '../../utils/words';
+import Conflicts from '../common/Conflicts';
 import ItemWork from './ItemWork';
 import OwnItemForm from './OwnItemForm';
 import PreviewButton from './PreviewButton';
@@ -46,6 +47,7 @@ export default function ChecklistPane({ dossier, navigation, itemId }) {
           {routeOf(dispute) === 'ordinary' && <Briefing dispute={dispute} />}
         </Panel>
       )}
+      <Conflicts dossier={dossier} />
       {Object.entries(sectionsOf(items)).map(
         ([section, group]) =>
           group.length > 0 && (

@@ -15,6 +15,7 @@ import { awaitsResponse } from '../../services/cases/status';
 import { adviceForStatus } from '../../services/decision/advice';
 import { tallyOf } from '../../services/decision/answers';
 import { assess } from '../../services/decision/assessment';
+import Conflicts from '../common/Conflicts';
 import DecisionButtons from './DecisionButtons';
 import Questions from './Questions';
 import RateField from './RateField';
@@ -59,6 +60,7 @@ export default function DecisionPane({ dossier, navigation, showPane }) {
           </Fold>
         </Panel>
       )}
+      {isOpen && <Conflicts dossier={dossier} />}
       {isOpen && <Findings findings={findings} />}
       {notes.length > 1 && <Banner text={notes.slice(1).map(({ text }) => text)} />}
       <OddsPanel {...inputs} rateField={!asksRateInCard && rateField}>

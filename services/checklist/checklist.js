@@ -54,9 +54,9 @@ export function ticked(item, isDone) {
 export const markedUnavailable = (item, unavailableReason) =>
   ticked({ ...item, unavailableReason }, !unavailableReason && hasProof(item));
 
-export function answered(item, answer) {
-  const next = { ...item, answer };
-  return answer === item.answer ? item : ticked(next, hasProof(next));
+export function answered(item, answer, exhibitIds = []) {
+  const next = { ...item, answer, exhibitIds };
+  return ticked(next, hasProof(next));
 }
 
 export const linked = (item, evidenceId) =>

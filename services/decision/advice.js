@@ -1,6 +1,5 @@
 import { formatMoney } from '../../utils/money';
 import { formatHours } from '../../utils/numbers';
-import { awaitsResponse } from '../cases/status';
 import { chosenDefences, REFUND_DEFENCES } from '../checklist/guidance';
 import { processorOf } from '../processors/processors';
 import { tippingPoints } from './figures';
@@ -41,20 +40,26 @@ export function adviceForStatus(dispute) {
 }
 
 /** Some money is lost by silence alone, however the rest of the case stands. */
-function reasonToRespond(dispute, findings, signs) {
+function reasonToRespond(dispute, signs) {
   const { refunded } = sharesOf(dispute);
-  const isRefundDated = findings.some(({ key }) => key.startsWith('refunded_'));
-  if (routeOf(dispute) === 'bank_debit') return null;
-  if (argues(dispute, ANY_REFUND) || isRefundDated) {
+  if (argues(dispute, ANY_REFUND)) {
     const sum = refunded
       ? `the ${formatMoney(refunded, dispute.currency, signs)} that you refunded`
       : 'your refund';
     const loss = dispute.stage === 'inquiry' ? 'could be' : 'is';
     return `Respond anyway, or ${sum} ${loss} paid twice. Sending its record alone takes minutes.`;
   }
-  return argues(dispute, ['withdrawn'])
-    ? 'Respond anyway: the bank can read silence as accepting. Sending their withdrawal takes minutes.'
-    : null;
+  return (
+    argues(dispute, ['withdrawn']) &&
+    'Respond anyway: the bank can read silence as accepting. Sending their withdrawal takes minutes.'
+  );
+}
+
+/** What the dates say that must be heard before the verdict is acted on. */
+function reasonToHold(dispute, findings, daysLeft) {
+  if (findings.some(({ key }) => key.startsWith('refunded_')) && !argues(dispute, ANY_REFUND))
+    return 'Your timeline shows a refund. Respond with its record, or it is paid twice. Say below whether it was all or part.';
+  return daysLeft > 1 && findings.find(({ key }) => key === 'no_delivery_scan')?.detail;
 }
 
 function inquiryNote(dispute, isFight) {
@@ -88,15 +93,16 @@ const COMPLIANCE =
  * What the figures leave unsaid, the most pressing first. `isFight` is whether the card says Fight with
  * nothing against it. A note that `urgesResponse` holds even though the card leans to accepting.
  */
-export function notesOn(dispute, { findings, isFight, isClose, isOverdue }, signs) {
-  if (!awaitsResponse(dispute)) return [];
-  const respond = !isFight && !isOverdue && reasonToRespond(dispute, findings, signs);
+export function notesOn(dispute, { findings, isFight, isClose, deadline }, signs) {
+  if (!deadline) return [];
+  const canRespond = !deadline.isOverdue && routeOf(dispute) !== 'bank_debit';
   const isCompliance = routeOf(dispute) === 'compliance';
   const isSettled = argues(dispute, ['refunded']);
   // Klarna's and Etsy's own routes replace the usual one for an inquiry.
   const route = processorOf(dispute.processorLabel)?.advice;
   return [
-    { text: respond, urgesResponse: true },
+    { text: canRespond && !isFight && reasonToRespond(dispute, signs), urgesResponse: true },
+    { text: canRespond && reasonToHold(dispute, findings, deadline.daysLeft), urgesResponse: true },
     { text: dispute.stage === 'inquiry' && !isSettled && !route && inquiryNote(dispute, isFight) },
     { text: isCompliance && COMPLIANCE },
     { text: route },

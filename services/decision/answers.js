@@ -1,3 +1,4 @@
+import { dayOf } from '../../utils/dates';
 import { isAnyIn } from '../checklist/checklist';
 import { chosenDefences, defencesFor, questionsFor } from '../checklist/guidance';
 import { findingsOf } from '../timeline/findings';
@@ -5,10 +6,11 @@ import { findingsOf } from '../timeline/findings';
 const isAnyFound = (findings, keys = []) => findings.some(({ key }) => keys.includes(key));
 
 /** What the checklist and the timeline say to a question. Bad news outweighs good, and either may be absent. */
-function recordsOn({ proof, yes, no }, items, findings) {
+function recordsOn({ proof, yes, no }, { items, events }, findings) {
   if (isAnyFound(findings, no.dates)) return { shown: 'no', shownBy: 'timeline' };
   if (isAnyIn('done', items, proof)) return { shown: 'yes', shownBy: 'checklist' };
-  return isAnyFound(findings, yes.dates) ? { shown: 'yes', shownBy: 'timeline' } : {};
+  const isDated = isAnyFound(findings, yes.dates) || events.some(({ starter }) => starter === yes.event);
+  return isDated ? { shown: 'yes', shownBy: 'timeline' } : {};
 }
 
 /** A Yes and its defence are one fact, so choosing or losing the defence settles the answer too. */
@@ -24,9 +26,10 @@ function statedTo({ key, yes }, { answers }, defences) {
 export function answersOf({ dispute, items, events }, today, findings) {
   const found = findings ?? findingsOf(dispute, events, today, items);
   const defences = chosenDefences(dispute);
+  const past = events.filter(({ starter, occurredAt }) => starter && dayOf(occurredAt) <= today);
   return questionsFor(dispute).map((question) => {
     const stated = statedTo(question, dispute, defences);
-    const { shown, shownBy } = recordsOn(question, items, found);
+    const { shown, shownBy } = recordsOn(question, { items, events: past }, found);
     const isReplaced = defences.some(
       ({ key, settles, replaces }) =>
         key !== question.yes.defence && (settles || replaces?.includes(question.key)),

@@ -19,12 +19,14 @@ export function assess(dossier, now, signs) {
   const { dispute } = dossier;
   const odds = oddsOf(dossier, dayOf(now));
   const figures = figuresOf(dispute);
-  const isOverdue = Boolean(deadlineOf(dispute, now)?.isOverdue);
+  const deadline = deadlineOf(dispute, now);
   const isOpen = awaitsResponse(dispute);
-  const obstacle = isOpen ? obstacleTo(dispute, { against: odds.against, isOverdue }, signs) : null;
+  const obstacle = isOpen
+    ? obstacleTo(dispute, { against: odds.against, isOverdue: deadline.isOverdue }, signs)
+    : null;
   const isFight = figures.verdict === 'fight' && !obstacle?.blocks;
   const isClose = figures.verdict === 'marginal' && !obstacle;
-  const notes = notesOn(dispute, { findings: odds.findings, isFight, isClose, isOverdue }, signs);
+  const notes = notesOn(dispute, { findings: odds.findings, isFight, isClose, deadline }, signs);
   const isLost = obstacle?.blocks || figures.verdict === 'accept';
   return {
     odds,
@@ -36,8 +38,8 @@ export function assess(dossier, now, signs) {
     tone: isOpen ? toneOf(figures.verdict, obstacle) : 'plain',
     leansToAccept: Boolean(isLost) && !notes.some(({ urgesResponse }) => urgesResponse),
     // A firm finding that helps is among the reasons, and a decisive one is the obstacle or has been answered.
-    findings: odds.findings.filter(
-      ({ effect, tentative, decisive }) => !decisive && (tentative || effect === 'hurts'),
-    ),
+    findings: odds.findings
+      .filter(({ effect, tentative, decisive }) => !decisive && (tentative || effect === 'hurts'))
+      .filter(({ detail }) => !notes.some(({ text }) => text === detail)),
   };
 }

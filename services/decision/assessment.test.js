@@ -86,7 +86,9 @@ describe('disputes that are not ordinary', () => {
   });
 
   test('a refund that is only on the timeline gets its word too', () => {
-    expect(seen({ amountMinor: 1900, dates: { refunded: '2027-03-01' } }).said).toMatch(/^Respond anyway/);
+    expect(seen({ amountMinor: 1900, dates: { refunded: '2027-03-01' } }).said).toMatch(
+      /shows a refund\. Respond/,
+    );
   });
 
   test('one of several parcels can win only its own value', () => {
@@ -128,6 +130,19 @@ describe('findings agree with the defence', () => {
     });
     expect(seen({ dates: { ...dates, delivered: '2027-02-20' } }).obstacle).toBeNull();
     expect(seen({ dates, defences: ['refunded'] })).toMatchObject({ percent: 65, obstacle: null, found: [] });
+  });
+
+  test('a parcel on its way is told on the card to wait, and is not pushed to accept while there is time', () => {
+    const onItsWay = { answers: { tracked: 'no' }, dates: { shipped: '2027-03-01' } };
+    expect(seen(onItsWay)).toMatchObject({ verdict: 'accept', leansToAccept: false, findings: [] });
+    expect(seen(onItsWay).said).toMatch(/^Wait for the scan/);
+    expect(seen({ ...onItsWay, dueDate: TODAY })).toMatchObject({ leansToAccept: true, said: '' });
+  });
+
+  test('a defence that the timeline contradicts does not count', () => {
+    const percentWith = (promised) =>
+      seen({ answers: { tracked: 'no' }, defences: ['not_due'], dates: { promised } }).percent;
+    expect(['2027-04-01', '2027-02-01'].map(percentWith)).toEqual([45, 10]);
   });
 
   test('late but kept is a defence, and costs nothing', () => {

@@ -39,13 +39,12 @@ export function withAnswer(dispute, key, answer) {
   const instead = defencesFor(dispute)
     .filter(({ replaces }) => replaces?.includes(key))
     .map((defence) => defence.key);
-  const takesBackNo = answer === 'yes' && dispute.answers[key] === 'no';
   const lesser = yes.defence === 'refunded' ? ['part_refunded'] : [];
   const next = withoutDefences(dispute, answer === 'yes' ? [...instead, ...lesser] : [yes.defence]);
   return {
     ...next,
     answers: { ...next.answers, [key]: answer },
-    acceptSituations: withoutAll(next.acceptSituations, (takesBackNo && no.next) || []),
+    acceptSituations: withoutAll(next.acceptSituations, (answer === 'yes' && no.next) || []),
   };
 }
 

@@ -1,6 +1,7 @@
 import { formatMoney } from '../../utils/money';
 import { listOf } from '../../utils/words';
 import { isUncontestable } from './odds';
+import { groundsOf } from './route';
 import { sharesOf } from './shares';
 
 const MOST_NAMED = 3;
@@ -36,11 +37,14 @@ function onTheMerits(dispute, { rule, against, weights }) {
 export function reasonsFor(dispute, odds, signs) {
   const { refunded, argued } = sharesOf(dispute);
   const money = (minor) => formatMoney(minor, dispute.currency, signs);
+  const needsNetwork =
+    !groundsOf(dispute).network && !odds.rule && odds.standing.some((rule) => rule.network && rule.odds);
   const part = dispute.suppliedMinor
     ? `Only ${money(argued)} can be won on the facts.`
     : 'Only a part can be won. Half is assumed until you enter its value.';
   return [
     ...onTheMerits(dispute, odds),
+    needsNetwork && 'Enter the reason code in Edit case: on a Visa card your defence counts for much more.',
     odds.isPartial && part,
     odds.countsRefund && `The ${money(refunded)} that you refunded should come back.`,
   ].filter(Boolean);

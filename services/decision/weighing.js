@@ -1,5 +1,6 @@
 import { isAnyIn, itemsOfKeys } from '../checklist/checklist';
 import { chosenAcceptSituations, templateFor } from '../checklist/guidance';
+import { pointConflicts } from '../letter/conflicts';
 import { findingsOf } from '../timeline/findings';
 import { answersOf, arguedDefences } from './answers';
 
@@ -9,7 +10,7 @@ const quoted = ({ label }) => `“${label}”`;
 const inSentence = ({ title }) => title[0].toLowerCase() + title.slice(1);
 
 /** A Yes counts until its proof turns out not to exist. A defence that replaces a question forgives its No. */
-function weighAnswer({ question, stated, shown, isReplaced }, { items, core, standing }) {
+function weighAnswer({ question, stated, shown, isReplaced }, { items, core, standing, denied }) {
   const { key, proof = [], yes, no } = question;
   const [lost] = itemsOfKeys(items, proof).filter(({ state }) => state === 'unavailable');
   const isNo = stated === 'no' || shown === 'no';
@@ -19,7 +20,7 @@ function weighAnswer({ question, stated, shown, isReplaced }, { items, core, sta
     if (isForgiven) return [];
     return isNo ? { ...no, isDecisive: no.decides && stated === 'no' } : notAvailable(lost, no.points);
   }
-  const isYes = (stated === 'yes' || shown === 'yes') && !lost;
+  const isYes = (stated === 'yes' || shown === 'yes') && !lost && !denied.includes(yes.defence);
   return isYes && !isAnyIn('unavailable', items, yes.requires) ? yes : [];
 }
 
@@ -41,7 +42,7 @@ function weighFinding(finding, { answers }) {
   const { key, effect, tentative, decisive, unless, detail } = finding;
   const isCounted = answers.some(({ question: { yes, no } }) => [yes.dates, no.dates].flat().includes(key));
   if (tentative || (isCounted && !decisive)) return [];
-  const points = isCounted ? 0 : { helps: STEP, hurts: -STEP }[effect];
+  const points = isCounted ? 0 : (finding.points ?? { helps: STEP, hurts: -STEP }[effect]);
   return { key, points, because: inSentence(finding), isDecisive: decisive, unless, detail };
 }
 
@@ -65,10 +66,15 @@ export function weigh(dossier, today) {
     .filter(({ isCore }) => isCore)
     .map(({ templateKey }) => templateKey);
   const asked = ({ key }) => answers.find(({ question }) => question.yes.defence === key);
+  // Of two claims that clash either may be the true one, so only a claim denied by itself stops counting.
+  const denied = pointConflicts(dossier, today).flatMap(({ points }) => (points.length === 1 ? points : []));
   const standing = arguedDefences(dossier, today, answers).filter(
-    (defence) => !isAnyIn('unavailable', items, defence.requires) && asked(defence)?.shown !== 'no',
+    (defence) =>
+      !isAnyIn('unavailable', items, defence.requires) &&
+      !denied.includes(defence.key) &&
+      asked(defence)?.shown !== 'no',
   );
-  const state = { items, core, answers, standing };
+  const state = { items, core, answers, standing, denied };
   const weights = [
     ...chosenAcceptSituations(dispute).map(weighConcession),
     ...findings.flatMap((finding) => weighFinding(finding, state)),

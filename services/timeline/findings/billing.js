@@ -95,6 +95,7 @@ export const BILLING = [
   hurts({
     key: 'orders_minutes_apart',
     reasons: ['duplicate'],
+    points: -15,
     title: 'The two orders are minutes apart',
     detail: 'With the same basket and one fulfilment, this is almost certainly a real duplicate.',
     holds: (facts) =>
@@ -131,6 +132,15 @@ export const BILLING = [
     detail: 'A bank will rarely let you keep both the goods and the money.',
     holds: (facts) =>
       Boolean(facts.returned) && !facts.refunded && !claimsRefund(facts) && !wasSentAgain(facts),
+  }),
+  hurts({
+    key: 'returned_part_refunded',
+    reasons: [...CREDIT, 'not_as_described', 'not_received'],
+    points: -15,
+    title: 'It came back and only part is refunded',
+    detail:
+      'The rest stands only if they kept part of the order, or a policy that they saw allows the deduction.',
+    holds: (facts) => Boolean(facts.returned) && facts.argues('part_refunded') && !wasSentAgain(facts),
   }),
   hurts({
     key: 'late_capture',

@@ -70,6 +70,13 @@ const OTHER_BOUNDARIES = [
       {},
     ],
     ['no_delivery_scan', { dates: { shipped: '2027-03-01' } }, {}, { defences: ['customs'] }],
+    ['no_delivery_scan', { dates: { shipped: '2027-03-01' } }, {}, { productType: 'digital' }],
+    [
+      'returned_part_refunded',
+      { dates: { returned: '2027-03-01' } },
+      { refundedMinor: 500 },
+      { refundedMinor: 20_000 },
+    ],
     ['no_delivery_scan', { dates: { shipped: '2027-03-01' } }, {}, { done: ['proof_of_delivery'] }],
     [
       'early_after_return',

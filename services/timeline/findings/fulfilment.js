@@ -9,7 +9,16 @@ const awaitsScan = ({ dispute, shipped, delivered, returned, argues, concedes, h
   dispute.productType === 'physical' &&
   Boolean(shipped) &&
   !(delivered || returned || has('proof_of_delivery')) &&
-  !argues('delivered', 'picked_up', 'partly', 'customs', 'late_kept', 'refunded', 'withdrawn') &&
+  !argues(
+    'delivered',
+    'picked_up',
+    'partly',
+    'customs',
+    'late_kept',
+    'acknowledged',
+    'refunded',
+    'withdrawn',
+  ) &&
   !concedes('never_sent', 'lost', 'untracked', 'came_back');
 const cameBack = ({ returned, concedes }) => Boolean(returned) || concedes('came_back');
 const cameLate = ({ promised, delivered }) => isBefore(promised, delivered);

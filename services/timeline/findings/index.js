@@ -1,6 +1,7 @@
 import { isAnyIn } from '../../checklist/checklist';
 import { chosenAcceptSituations, chosenDefences } from '../../checklist/guidance';
 import { routeOf } from '../../decision/route';
+import { fitsCase } from '../events';
 import { factsOf } from '../facts';
 import { BILLING } from './billing';
 import { CONFLICTS } from './conflicts';
@@ -13,7 +14,7 @@ export const RULES = [...CONFLICTS, ...FULFILMENT, ...BILLING, ...NETWORK_RULES]
 export function findingsOf(dispute, events, today, items = []) {
   const defences = chosenDefences(dispute);
   const facts = {
-    ...factsOf(dispute, events, today),
+    ...factsOf(dispute, events.filter(fitsCase(dispute)), today),
     argues: (...keys) => defences.some(({ key }) => keys.includes(key)),
     concedes: (...keys) => chosenAcceptSituations(dispute).some(({ key }) => keys.includes(key)),
     has: (...templateKeys) => isAnyIn('done', items, templateKeys),
