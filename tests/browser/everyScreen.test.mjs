@@ -1,8 +1,7 @@
 // The tour of every screen, checked for access, layout and privacy.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import axe from 'axe-core';
-import { installer } from './harness.mjs';
+import { axeFaults, installer } from './harness.mjs';
 import { controlFaults, doubleTextSize, layoutFaults } from './inPage.mjs';
 import { tour } from './tour.mjs';
 
@@ -12,14 +11,6 @@ async function faultsOnTour(app, check) {
   const faults = [];
   await tour(app, async (screen) => faults.push(...(await check()).map((fault) => `${screen}: ${fault}`)));
   return faults;
-}
-
-async function axeFaults(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => globalThis.axe.run());
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id} ${html.slice(0, 160)}`));
 }
 
 test('every control is named and large enough, axe finds nothing serious, and nothing leaves the app', async (t) => {

@@ -2,6 +2,7 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 import { after, before } from 'node:test';
 
+import axe from 'axe-core';
 import { chromium } from 'playwright-core';
 import sirv from 'sirv';
 
@@ -56,4 +57,12 @@ export function installer() {
     });
     return merchant;
   };
+}
+
+export async function axeFaults(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => globalThis.axe.run());
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id} ${html.slice(0, 160)}`));
 }
