@@ -36,6 +36,12 @@ export function useForm(makeInitial, readAll, complete = (typed) => typed) {
       error: shown[name],
       onChange: (value) => update({ [name]: value }),
     }),
+    /** Takes back earlier changes, where they still stand, and makes others. */
+    replace: (earlier, changes) =>
+      setTyped((current) => ({
+        ...Object.fromEntries(Object.entries(current).filter(([name, value]) => earlier[name] !== value)),
+        ...changes,
+      })),
     /** Forgets what was typed. */
     reset() {
       const initial = makeInitial();

@@ -1,4 +1,4 @@
 import { useRead } from '../context/WorkbenchContext';
 
 /** The local moment, to the minute. */
-export const useNow = () => useRead((read) => read.session().now ?? read.session().today);
+export const useNow = () => useRead((read) => read.session().now);

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import FreePacketNote from '../components/packet/FreePacketNote';
 import { Banner, Button, Choice, Field, Page, PageBody, Panel, SectionTitle } from '../components/ui';
 import { useIsPro, useRead, useSettings, useSigns, useToday } from '../context/WorkbenchContext';
@@ -8,10 +10,13 @@ import { caseRecord } from '../records/case';
 import { packetAccess } from '../services/billing/limits';
 import { caseFormOf, factsToOffer } from '../services/cases/caseForm';
 import { readCaseForm } from '../services/cases/readCaseForm';
+import { fillingOf } from '../services/notice/filling';
 import { readCurrency } from '../utils/currencies';
 import AmountFields from './caseEditor/AmountFields';
 import DateFields from './caseEditor/DateFields';
 import MoreDetails from './caseEditor/MoreDetails';
+import NoticeTaken from './caseEditor/NoticeTaken';
+import PasteNotice from './caseEditor/PasteNotice';
 import ProcessorFields from './caseEditor/ProcessorFields';
 import ReasonFields from './caseEditor/ReasonFields';
 import { useSaveCase } from './caseEditor/useSaveCase';
@@ -48,6 +53,14 @@ function CaseEditorScreen({ navigation, params, dossier }) {
   const currency = readCurrency(form.currency).value;
   const fields = { form, field, update, currency, scene };
   const { limits } = caseRecord;
+  const [notice, setNotice] = useState(null);
+
+  function fillFrom(reading) {
+    const filling = fillingOf(reading, currency, scene.signs);
+    // A second notice replaces the first, and leaves none of it behind.
+    editor.replace(notice?.changes ?? {}, filling.changes);
+    setNotice(filling);
+  }
 
   return (
     <Page title={titleOf(scene)} onBack={navigation.goBack}>
@@ -56,15 +69,19 @@ function CaseEditorScreen({ navigation, params, dossier }) {
         footer={<Button look="main" label="Save" busy={isBusy} onPress={() => attempt(save)} />}
       >
         {!dossier && access === 'needs_pro' && <FreePacketNote access={access} />}
-        {scene.source && (
+        {scene.source && !notice && (
           <Banner text="The customer, your answers and the files carry over. Give the new charge’s amount, references and dates." />
+        )}
+        {notice && <NoticeTaken notice={notice} {...fields} />}
+        {(!dossier || scene.cameBack) && (
+          <PasteNotice today={scene.today} currency={currency} onRead={fillFrom} />
         )}
         <Panel>
           <AmountFields {...fields} />
           <ReasonFields {...fields} />
           <DateFields {...fields} />
           <Choice label="What did you sell?" options={PRODUCT_TYPES} {...field('productType')} />
-          <ProcessorFields {...fields} />
+          <ProcessorFields foreignFee={notice?.foreignFee} {...fields} />
         </Panel>
         <MoreDetails
           facts={factsToOffer(form, typed)}

@@ -5,28 +5,17 @@ import { editedCase, newCase, withDecisionInput } from '../services/cases/caseCh
 import { closingTime, outcomeAfterEdit } from '../services/cases/outcome';
 import { rateFor, withRate } from '../services/cases/rates';
 import { isActive, moved } from '../services/cases/status';
-import { fitChecklist } from '../services/checklist/checklist';
 import { withCorrections } from '../services/processors/terms';
 import { Problem } from '../utils/problem';
 
-const SHAPES_CHECKLIST = ['reasonCategory', 'productType', 'defences'];
-
 export function createCaseActions(core, jobs) {
-  const { records, device, read, now, dossierOf, save, settingsChange } = core;
+  const { records, read, now, dossierOf, save, settingsChange } = core;
 
   const touched = (dispute) => ({ ...dispute, updatedAt: now() });
 
   function checkRoomForCase() {
     if (!hasRoomForCase(read.cases(), read.isPro()))
       throw new Problem(`The free plan holds ${FREE_ACTIVE_CASES} active cases.`, 'needs_pro');
-  }
-
-  function withChecklist(dossier, dispute) {
-    const isReshaped = SHAPES_CHECKLIST.some((field) => dispute[field] !== dossier.dispute[field]);
-    return {
-      case: touched(dispute),
-      ...(isReshaped && { checklist: fitChecklist(dossier.items, dispute, device.newId) }),
-    };
   }
 
   const changesTo = (settings) => (settings === read.settings() ? [] : [settingsChange(settings)]);
@@ -46,7 +35,7 @@ export function createCaseActions(core, jobs) {
     const changes = Object.entries(details).filter(([field, value]) => value !== before[field]);
     save(
       dispute.id,
-      { ...withChecklist(dossier, dispute), ...(outcome !== dossier.outcome && { outcome }) },
+      { case: touched(dispute), ...(outcome !== dossier.outcome && { outcome }) },
       remembering(dispute, Object.fromEntries(changes)),
     );
   }
@@ -70,11 +59,7 @@ export function createCaseActions(core, jobs) {
       if (records.get('case', id)) return;
       const dispute = newCase(id, details, read.settings(), now());
       if (dispute.isRealCase) checkRoomForCase();
-      save(
-        id,
-        { case: dispute, checklist: fitChecklist([], dispute, device.newId) },
-        remembering(dispute, details),
-      );
+      save(id, { case: dispute }, remembering(dispute, details));
     },
 
     editCase(id, details) {

@@ -12,7 +12,7 @@ export default function DateFields({ form, field, update, scene: { today } }) {
         />
         <DateField label="Response due date" {...field('dueDate')} />
       </Pair>
-      <Pair>
+      <Pair style={{ alignItems: 'flex-end' }}>
         <DateField optional mode="time" label="Due time" {...field('dueTime')} />
         <Toggle
           label="Only an inquiry"

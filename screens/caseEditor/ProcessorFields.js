@@ -4,15 +4,14 @@ import { namesToOffer } from '../../services/processors/processors';
 import { feeNote, termsSummary } from '../../services/processors/terms';
 import Pair from './Pair';
 
-/** `feeQuestion` stands in for what is known of the processor's fee, while the notice's own is unanswered. */
-export default function ProcessorFields({ form, field, update, currency, scene, feeQuestion }) {
+export default function ProcessorFields({ form, field, update, currency, scene, foreignFee }) {
   const { dispute, settings, signs } = scene;
   const sale = { ...form, currency };
   const names = namesToOffer(form.processorLabel);
   // A saved case keeps its terms, so today's are told only when they are about to apply.
   const isNewChoice = currency && form.processorLabel !== dispute?.processorLabel;
   const note = [
-    feeQuestion || (isNewChoice && feeNote('feeMinor', sale, settings, signs)),
+    foreignFee ? `The notice says ${foreignFee}.` : isNewChoice && feeNote('feeMinor', sale, settings, signs),
     isNewChoice && termsSummary(sale, settings, signs),
   ]
     .filter(Boolean)

@@ -68,7 +68,9 @@ export function editedCase(dispute, details, settings) {
   return {
     ...next,
     ...(!hasOwnTitle(dispute) && { title: suggestedTitle(next) }),
-    ...(isOpen && hasNewReason && unlessSet(dispute, startingGuess(next.reasonCategory))),
+    ...(isOpen &&
+      hasNewReason &&
+      unlessSet(dispute, { estHours: startingGuess(next.reasonCategory).estHours })),
     ...(isOpen && hasNewTerms && onNewTerms(dispute, next, settings)),
     ...(next.currency !== dispute.currency && inNewCurrency(dispute, next, settings)),
     ...changes,

@@ -1,5 +1,6 @@
 import { plainDigits } from '../../utils/numbers';
 import CODES from './reasonCodes.json';
+import { reasonsNamedBy } from './reasonWords';
 
 const CARD_NETWORKS = ['visa', 'mastercard', 'amex', 'discover'];
 const NAMED_SOURCE = new RegExp(Object.keys(CODES).join('|'));
@@ -31,7 +32,7 @@ function entriesSpelled(text, source) {
   return exact.length ? exact : matches;
 }
 
-/** Reads a code as it stands on a notice, with or without the network's name or the code's title. */
+/** Reads a code as it stands on a notice, with or without the network's name or the code's title, or a reason's words. */
 export function lookUpReasonCode(typed) {
   const text = plainDigits(typed)
     .toLowerCase()
@@ -45,8 +46,9 @@ export function lookUpReasonCode(typed) {
   const matches = attempts.map((attempt) => entriesSpelled(...attempt)).find((found) => found.length) ?? [];
   const [only] = new Set(matches.map((match) => match.source)).size === 1 ? matches : [];
   const isCardCode = CARD_NETWORKS.includes(only?.source);
+  const byCode = [...new Set(matches.flatMap(({ reasons }) => reasons))];
   return {
-    reasons: [...new Set(matches.flatMap(({ reasons }) => reasons))],
+    reasons: byCode.length ? byCode : reasonsNamedBy(rest),
     network: isCardCode ? only.source : (CARD_NETWORKS.find((network) => network === source) ?? null),
     code: isCardCode ? only.code : null,
   };

@@ -5,9 +5,23 @@ import CODES from './reasonCodes.json';
 test.each([
   ...['13.1', ' 13 . 1 ', '13,1', '1310', 'Visa 13.1', 'Reason code: 13.1 - Merchandise not received'],
   ...['Visa 13,1 - Merchandise', '13, 1 Merchandise', '१३.१'],
+  ...['Item not received', 'INR', 'Goods not received', 'The customer didn’t receive the order'],
   ...['C08', 'c 08', 'AMEX C-08', 'Ｃ０８', 'product_not_received', 'Product Not Received'],
 ])('%j picks Not received', (code) => {
   expect(reasonFor(code, 'fraud')).toBe('not_received');
+});
+
+test.each([
+  ['Transaction unauthorized', 'fraud'],
+  ['Significantly not as described', 'not_as_described'],
+  ['SNAD', 'not_as_described'],
+  ['Faulty goods', 'not_as_described'],
+  ['Already paid', 'duplicate'],
+  ['Cancelled recurring billing', 'subscription_canceled'],
+  ['Refund not received', 'credit_not_processed'],
+  ['Pre-compliance', 'other'],
+])('a processor’s words %j pick %s', (words, reason) => {
+  expect(reasonFor(words, null)).toBe(reason);
 });
 
 test('a code that spans several reasons asks, unless the merchant has already chosen one of them', () => {

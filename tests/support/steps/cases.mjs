@@ -24,6 +24,26 @@ export const casesSteps = {
     await this.value('verdict');
   },
 
+  /** In the open editor. */
+  async pasteNotice(text) {
+    await this.tap('Paste a notice');
+    await this.type('Notice', text);
+    await this.tap('Fill in the form');
+  },
+
+  /** From an open case to its copy's verdict. */
+  async copyCase({ amount, due, disputed, paid, ...fields }) {
+    await this.tapEach('Case options', 'Copy case');
+    await this.type('Disputed amount', amount);
+    if (disputed) await this.pickDate('Dispute date', disputed);
+    await this.pickDate('Response due date', due);
+    if (paid) await this.pickDate('Payment date', paid);
+    await this.typeEach(fields);
+    await this.tap('Save');
+    await this.until(async () => !(await this.offers('Paste a notice')));
+    await this.value('verdict');
+  },
+
   /** Creates a case for each title, and returns to the list. */
   async newCases(...titles) {
     for (const Title of titles) {
