@@ -45,9 +45,9 @@ export function paletteFor(grey, isLean) {
   const white = paper - Math.max(FAINTEST_MARK, grain * 4);
   if (paper < DARKEST_PAPER || hasTints(grey, white))
     return { bits: 4, table: Uint8Array.from(counts, (_, value) => Math.round(value / 17)) };
-  // Rounded towards black, so that dark grey type comes out solid.
-  const shadeOf = (value) => Math.min(2, Math.floor((value * 3) / paper + 0.2));
-  const leanShadeOf = (value) => (value < paper / 2 ? 0 : 2);
+  // Rounded towards black, so that grey type survives a fax.
+  const shadeOf = (value) => (value < paper * 0.38 ? 0 : value < paper * 0.72 ? 1 : 2);
+  const leanShadeOf = (value) => (value < paper * 0.62 ? 0 : 2);
   const inkShadeOf = isLean ? leanShadeOf : shadeOf;
   return { bits: 2, table: Uint8Array.from(counts, (_, value) => (value >= white ? 3 : inkShadeOf(value))) };
 }

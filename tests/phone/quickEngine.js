@@ -8,6 +8,9 @@ import { files } from '../../device/files';
 import { EngineHost } from '../../device/engine/view';
 import { phone } from './phone';
 
+// The engine's replies arrive between a test's steps, as they do on a phone.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
 const real = jest.requireActual('../../device/engine').engine;
 const answers = new Map();
 let host;
@@ -28,8 +31,6 @@ async function remembered(name, source, request, options) {
   if (!bytes) return ask();
   const key = `${name} ${JSON.stringify(request)} ${createHash('sha1').update(bytes).digest('hex')}`;
   if (!answers.has(key)) {
-    // The engine's replies arrive between a test's steps, as they do on a phone.
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     host ??= create(<EngineHost />);
     answers.set(key, await ask().finally(() => real.close(source)));
   }
