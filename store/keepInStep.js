@@ -2,7 +2,7 @@ import { awaitsResponse } from '../services/cases/status';
 import { fitChecklist } from '../services/checklist/checklist';
 import { withFollowedOdds } from '../services/decision/odds';
 
-const WEIGHED = ['case', 'checklist', 'events'];
+const WEIGHED = ['case', 'checklist', 'events', 'evidence'];
 const SHAPING = ['reasonCategory', 'productType', 'reasonCode', 'answers', 'defences', 'refundedMinor'];
 
 /** Adds to a save what follows from it, whichever action made it: the checklist's shape, then the odds. */
@@ -18,8 +18,8 @@ export function keptInStep({ records, device, read }, caseId, parts) {
     awaitsResponse(dispute) || SHAPING.some((field) => dispute[field] !== stored('case')?.[field]);
   const held = next('checklist') ?? [];
   const items = mayRefit ? fitChecklist(held, dispute, device.newId) : held;
-  const dossier = { dispute, items, events: next('events') ?? [] };
-  const followed = isKnown('events') ? withFollowedOdds(dossier, read.session().today) : dispute;
+  const dossier = { dispute, items, events: next('events') ?? [], evidence: next('evidence') ?? [] };
+  const followed = WEIGHED.every(isKnown) ? withFollowedOdds(dossier, read.session().today) : dispute;
   return {
     ...parts,
     ...(followed !== dispute && { case: followed }),
