@@ -55,6 +55,18 @@ const weighConcession = (situation) => ({
 });
 
 /**
+ * Of two claims that clash either may be the true one, so only a claim denied by itself stops counting.
+ * What was read in a file may clear a claim, but never costs it.
+ */
+function deniedClaims(dossier, today) {
+  const deniedIn = (records) =>
+    pointConflicts(records, today).flatMap(({ points }) => (points.length === 1 ? points : []));
+  const entered = deniedIn({ ...dossier, evidence: [] });
+  const read = entered.length ? deniedIn(dossier) : [];
+  return entered.filter((key) => read.includes(key));
+}
+
+/**
  * Everything that bears on the odds. Each of the `weights` has points and its cause in words; `against` are
  * those that decide the case. A defence is `standing` until its proof is unavailable or the dates deny it.
  */
@@ -66,8 +78,7 @@ export function weigh(dossier, today) {
     .filter(({ isCore }) => isCore)
     .map(({ templateKey }) => templateKey);
   const asked = ({ key }) => answers.find(({ question }) => question.yes.defence === key);
-  // Of two claims that clash either may be the true one, so only a claim denied by itself stops counting.
-  const denied = pointConflicts(dossier, today).flatMap(({ points }) => (points.length === 1 ? points : []));
+  const denied = deniedClaims(dossier, today);
   const standing = arguedDefences(dossier, today, answers).filter(
     (defence) =>
       !isAnyIn('unavailable', items, defence.requires) &&

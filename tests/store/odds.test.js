@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { upgraded } from '../../records/migrations';
+import { upgradeChecklist, upgradeDecision } from '../../records/migrations/toFormat2/decision';
 import { figuresOf } from '../../services/decision/figures';
 import { resetPhone } from '../phone/phone';
 import { eventOf } from '../support/cases';
@@ -67,12 +67,12 @@ test('format 1 choices keep their meaning, and work from another reason is set a
     defences: ['matched'],
     acceptSituations: ['no_consent', 'no_reminder'],
   };
-  expect(upgraded('case', old, 1)).toMatchObject({
+  expect(upgradeDecision(old)).toMatchObject({
     defences: ['as_agreed'],
     acceptSituations: ['no_reminder'],
     answers: { consented: 'no' },
   });
   const items = ['fraud', 'duplicate', ''].map((reason) => ({ reason }));
-  const kept = upgraded('checklist', items, 1, { case: { reasonCategory: 'fraud' } });
+  const kept = upgradeChecklist(items, { case: { reasonCategory: 'fraud' } });
   expect(kept.map(({ isAside }) => isAside)).toEqual([false, true, false]);
 });
