@@ -14,9 +14,15 @@ const layoutOf = (_, index) => ({ index, length: STEP, offset: space.lg + STEP *
 /** A row of tiles that runs to its panel's edges. Of a long one, only those near sight exist, or are drawn. */
 export default function Filmstrip({ count, shownIndex, renderTile }) {
   const list = useRef(null);
+  const sight = useRef({ left: 0, width: IN_SIGHT * STEP });
+  // Gliding along a long one would start drawing every page on the way.
+  const isLong = count > MOST_AT_ONCE;
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: Math.max(0, (shownIndex - 1) * STEP) });
-  }, [shownIndex]);
+    const { left, width } = sight.current;
+    const { offset } = layoutOf(null, shownIndex);
+    if (offset >= left && offset + TILE_WIDTH <= left + width) return;
+    list.current?.scrollToOffset({ offset: Math.max(0, (shownIndex - 1) * STEP), animated: !isLong });
+  }, [shownIndex, isLong]);
   return (
     <FlatList
       ref={list}
@@ -24,8 +30,10 @@ export default function Filmstrip({ count, shownIndex, renderTile }) {
       data={range(count)}
       keyExtractor={String}
       getItemLayout={layoutOf}
-      initialNumToRender={count > MOST_AT_ONCE ? IN_SIGHT : count}
+      initialNumToRender={isLong ? IN_SIGHT : count}
       windowSize={3}
+      onLayout={({ nativeEvent }) => (sight.current.width = nativeEvent.layout.width)}
+      onScroll={({ nativeEvent }) => (sight.current.left = nativeEvent.contentOffset.x)}
       keyboardShouldPersistTaps="handled"
       style={{ marginHorizontal: -space.lg }}
       contentContainerStyle={{ paddingHorizontal: space.lg }}

@@ -1,4 +1,4 @@
-import { printedPagesOf, sourceOf } from '../../services/evidence/choices';
+import { marksOn, partsOf, printedPagesOf, sourceOf } from '../../services/evidence/choices';
 import { keyOf, REQUESTS } from '../../services/evidence/copyKeys';
 import { copyStem, factsPath } from '../../services/evidence/paths';
 import { WHOLE } from '../../utils/boxes';
@@ -64,9 +64,9 @@ function createWorkingCopies(core) {
     return (await Promise.all(checks)).every(Boolean);
   }
 
-  function pageOf(file, number, { levels = [0], signal, isNew } = {}) {
-    const stem = copyStem(file, number, 'printed');
-    const request = REQUESTS.printed(file, number);
+  function preparedAs(file, number, way, { levels = [0], signal, isNew } = {}) {
+    const stem = copyStem(file, number, way);
+    const request = REQUESTS[way](file, number);
     return inTurn(stem, async () => {
       const found = await readJson(`${stem}.json`);
       const held = found && (await isIntact(found)) ? found : null;
@@ -84,6 +84,17 @@ function createWorkingCopies(core) {
       await keep(file, [...entries, [`${stem}.json`, jsonBytes(made)]], isNew);
       return made;
     });
+  }
+
+  /** Leaving out whole parts changes no other part, so the page is drawn again only when a region cuts through one. */
+  async function pageOf(file, number, options) {
+    if (!marksOn(file, number).leftOut.length) return preparedAs(file, number, 'whole', options);
+    const states = partsOf(file, await preparedAs(file, number, 'whole', { ...options, levels: [] }));
+    if (states.some(({ prints }) => prints === 'some')) return preparedAs(file, number, 'printed', options);
+    const page = await preparedAs(file, number, 'whole', options);
+    const shown = (part, index) =>
+      states[index].prints === 'all' ? part : { ...part, isLeftOut: true, pictures: {} };
+    return { ...page, parts: page.parts.map(shown) };
   }
 
   const pagesOf = (file, { onPage, ...options } = {}) =>

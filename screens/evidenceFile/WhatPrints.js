@@ -30,7 +30,7 @@ function Pages({ file, place }) {
 
   function chooseRange(chosenPages) {
     updateEvidence(caseId, id, { chosenPages });
-    if (chosenPages?.length) place.showPage(chosenPages[0]);
+    place.showFirst();
   }
 
   return (

@@ -11,10 +11,13 @@ export function keyOf(value) {
   return [1, 2].map((seed) => new MurmurHash3(text, seed).result().toString(36).padStart(7, '0')).join('');
 }
 
+const withNothingLeftOut = (file, page) => ({ ...marksOn(file, page), leftOut: [] });
+
 /** What the page engine is asked, for each way in which a page is drawn. A working copy is keyed by all of it. */
 export const REQUESTS = {
   printed: (file, page) => ({ page, rotation: file.rotation, look: file.look, marks: marksOn(file, page) }),
-  marked: (file, page) => ({ page, rotation: file.rotation, marks: { ...marksOn(file, page), leftOut: [] } }),
+  whole: (file, page) => ({ ...REQUESTS.printed(file, page), marks: withNothingLeftOut(file, page) }),
+  marked: (file, page) => ({ page, rotation: file.rotation, marks: withNothingLeftOut(file, page) }),
   plain: (_, page) => ({ page }),
 };
 

@@ -103,6 +103,9 @@ test('a printer that hangs can be cancelled, and leaves the last packet and no s
   expect(await snapshot()).toEqual(before);
 });
 
+// Starting the page engine again after each deletion would take most of the time.
+const WARM_ENGINE = { ...device.engine, reset() {} };
+
 test.each([
   ['an import', async (store) => addFiles(store, [await paper('One'), await paper('Two')])],
   ['a generation', ({ actions }) => actions.generatePacket('a')],
@@ -110,7 +113,7 @@ test.each([
   ['the sample', ({ actions }) => actions.createSample()],
 ])('Delete all data at any point of %s leaves nothing', async (_, work) => {
   for (let changes = 1; ; changes += 1) {
-    const store = await storeWithPhoto();
+    const store = await storeWithPhoto({ device: { engine: WARM_ENGINE } });
     let [seen, deleting] = [0, null];
     store.subscribe(
       () =>

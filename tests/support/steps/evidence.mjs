@@ -9,4 +9,15 @@ export const evidenceSteps = {
     await this.tap(`Details: ${label}`);
     await this.attach(button, files);
   },
+
+  /** From the Evidence list to an exhibit's own screen. */
+  openExhibit(letter) {
+    return this.tap(new RegExp(`^Exhibit ${letter}\\b`));
+  },
+
+  async choosePages(letter, range) {
+    await this.openExhibit(letter);
+    await this.type('Pages to include', range);
+    await this.tapEach('Use these pages', 'Done');
+  },
 };
