@@ -34,8 +34,7 @@ import OverLimit from './packet/OverLimit';
 import { useForecast } from './packet/useForecast';
 import Version from './packet/Version';
 
-const REMINDER =
-  'Review the draft, then upload it yourself on your processor’s site. There is usually only one submission.';
+const REMINDER = 'Review the draft, then upload it yourself on your processor’s site.';
 
 function PacketScreen({ navigation, params: { caseId }, dossier }) {
   const { dispute, packets } = dossier;
@@ -80,7 +79,7 @@ function PacketScreen({ navigation, params: { caseId }, dossier }) {
         footer={<NextStep plan={plan} forecast={forecast} generateButton={generateButton} />}
       >
         {plan.made ? (
-          <Version packet={latest} plan={plan} />
+          <Version packet={latest} plan={plan} forecast={forecast} />
         ) : (
           <NextVersion
             title={latest ? 'With your changes' : 'Your packet'}

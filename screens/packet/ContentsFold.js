@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { CheckRow, Fold, Grow, Line, Touch } from '../../components/ui';
+import { CheckRow, Fold, Grow, Icon, Line, Touch } from '../../components/ui';
 import { useActions } from '../../context/WorkbenchContext';
 import { PACKET_SECTIONS } from '../../locales/en';
 import { extentOf } from '../../services/evidence/extent';
@@ -22,7 +22,10 @@ function FileRow({ file, exhibit, onOpen }) {
         />
       </Grow>
       <Touch label={`Choose pages or parts of ${file.fileName}`} onPress={onOpen}>
-        <ExhibitThumbnail file={file} />
+        <Line gap="xs">
+          <ExhibitThumbnail file={file} />
+          <Icon name="chevron-right" size={24} color="inkSoft" />
+        </Line>
       </Touch>
     </Line>
   );

@@ -31,9 +31,7 @@ export default function NextVersion({ title, paper, forecast, error }) {
       <PageStrip
         count={forecast?.pageCount ?? 1}
         paper={paper}
-        renderPage={(page) => (
-          <Sketch sheet={forecast?.sheets[page - 1 - forecast.frontPages]} paper={paper} />
-        )}
+        renderPage={(page) => <Sketch page={page} forecast={forecast} paper={paper} />}
       />
     </Panel>
   );

@@ -5,8 +5,8 @@ import { Copy } from '../../components/ui';
 import { useActions } from '../../context/WorkbenchContext';
 import { colors } from '../../theme/colors';
 
-/** A real page of a saved PDF, `width` pixels across. The last picture stays until a sharper one is drawn. */
-export default function PagePicture({ packet, copy, page, width }) {
+/** A real page of a saved PDF, `width` pixels across. Its children, or its last picture, stay until it is drawn. */
+export default function PagePicture({ packet, copy, page, width, children }) {
   const { drawPacketPage } = useActions();
   const [{ uri, hasFailed }, setDrawn] = useState({});
   useEffect(() => {
@@ -19,6 +19,7 @@ export default function PagePicture({ packet, copy, page, width }) {
   }, [drawPacketPage, packet, copy, page, width]);
 
   if (uri) return <Image source={{ uri }} fadeDuration={0} aria-hidden style={StyleSheet.absoluteFill} />;
+  if (children && !hasFailed) return children;
   return (
     <View style={styles.waiting}>
       {hasFailed ? (

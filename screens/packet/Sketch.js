@@ -20,11 +20,12 @@ function Picture({ cell: { tile, width, column }, scale }) {
 }
 
 /** A page that is not printed yet: a sheet's pictures where they will stand, or the shape of a letter. */
-export default function Sketch({ sheet, paper: { width, margins } }) {
+export default function Sketch({ page, forecast, paper: { width, margins } }) {
+  const sheet = forecast?.sheets[page - 1 - forecast.frontPages];
   const scale = MINIATURE_WIDTH / width;
   const padding = { paddingTop: margins.top * scale, paddingHorizontal: margins.left * scale };
   return (
-    <View aria-hidden style={padding}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, padding]}>
       {sheet
         ? sheet.map(({ cells, heading }, index) => (
             <View key={index} style={[styles.row, { paddingTop: heading * scale }]}>

@@ -23,6 +23,7 @@ import { space } from '../../theme/spacing';
 import { fullDay, toDay } from '../../utils/dates';
 import { formatBytes, plural } from '../../utils/words';
 import PagePicture from './PagePicture';
+import Sketch from './Sketch';
 
 const BADGES = {
   ready: { label: 'Ready', tone: 'good' },
@@ -32,7 +33,7 @@ const BADGES = {
 const MINIATURE_PIXELS = 372;
 
 /** One generated version. It opens and shares on any plan. The current one shows its pages. */
-export default function Version({ packet, plan }) {
+export default function Version({ packet, plan, forecast }) {
   const { caseId, id, version } = packet;
   const navigation = useNavigation();
   const { sharePacket, deletePacket } = useActions();
@@ -53,7 +54,9 @@ export default function Version({ packet, plan }) {
       onPress={() => open('upload', page)}
       style={StyleSheet.absoluteFill}
     >
-      <PagePicture packet={packet} copy="upload" page={page} width={MINIATURE_PIXELS} />
+      <PagePicture packet={packet} copy="upload" page={page} width={MINIATURE_PIXELS}>
+        <Sketch page={page} forecast={forecast} paper={plan.paper} />
+      </PagePicture>
     </Touch>
   );
 

@@ -1,5 +1,6 @@
 import { sum } from '../../utils/lists';
 import { Problem } from '../../utils/problem';
+import { listOf } from '../../utils/words';
 import { hasCovers, isExcerpt, printedPagesOf } from '../evidence/choices';
 
 // A whole page of text, which stands in for those of a long file until they are drawn.
@@ -8,6 +9,10 @@ const USUAL_PAGE_BYTES = [60_000, 45_000, 35_000];
 const MOST_PAGES_TO_PREVIEW = 50;
 
 const numbered = (noun, number, count) => (count > 1 ? `${noun} ${number} of ${count}` : []);
+
+/** "Exhibit A", or "Exhibits A, C and D". */
+export const namesOf = (exhibits) =>
+  `Exhibit${exhibits.length > 1 ? 's' : ''} ${listOf(exhibits.map(({ letter }) => letter))}`;
 
 /** What a heading tells the bank about the merchant's cuts. */
 export const noteOf = (file) =>

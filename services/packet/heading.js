@@ -1,4 +1,6 @@
-export const HEADING = { size: 11, lineHeight: 14, gap: 4 };
+export const HEADING = { size: 11, lineHeight: 14, gap: 3 };
+/** Keeps a picture's frame off the lines between which it was sliced. */
+export const FRAME_PADDING = 2;
 
 // iOS prints CSS points about 7% large.
 const ALLOWANCE = 1.08;
@@ -23,11 +25,11 @@ function linesOf(text, width) {
   return ems <= room ? 1 : Math.ceil(ems / (room - RAGGED_EMS));
 }
 
-/** The room that a cell's heading needs, in a column of this width. */
+/** The room that a cell's heading and frame need, in a column of this width. */
 export function headingHeight(cell, width) {
   const { exhibit, hasCaption } = cell;
   const lines =
     linesOf(`Exhibit ${exhibit.letter}${detailOf(cell)}`, width) +
     (hasCaption ? linesOf(exhibit.caption, width) : 0);
-  return (lines * HEADING.lineHeight + HEADING.gap) * ALLOWANCE;
+  return (lines * HEADING.lineHeight + HEADING.gap + 2 * (FRAME_PADDING + 1)) * ALLOWANCE;
 }

@@ -3,6 +3,7 @@ import { formatBytes, listOf, plural } from '../../utils/words';
 import { lookUpReasonCode } from '../cases/reasonCodes';
 import { printedPagesOf } from '../evidence/choices';
 import { processorOf } from '../processors/processors';
+import { namesOf } from './exhibits';
 import { leastBytesOf } from './fit';
 import { fitTestOf } from './forecast';
 import { UPLOAD_LIMITS, uploadLimitOf } from './uploadLimits';
@@ -62,13 +63,12 @@ export const excessTitle = ({ pageCount, byteSize, isOverPages }, limit) =>
 function cutAdvice(cuts) {
   if (!cuts.length) return 'Shorten the statement, or leave the timeline out.';
   const [longest] = [...cuts].sort((a, b) => b.tiles.length - a.tiles.length);
-  const names = `Exhibit${cuts.length > 1 ? 's' : ''} ${listOf(cuts.map(({ letter }) => letter))}`;
   const { file, tiles } = longest;
   const fewer =
     file.pageCount > 1
       ? `a page range in ${file.fileName} (${plural(printedPagesOf(file).length, 'page')})`
       : `fewer parts of ${file.fileName} (${plural(tiles.length, 'part')})`;
-  return `It fits without ${names}.${tiles.length > 1 ? ` Or tap one and choose less of it, such as ${fewer}.` : ''}`;
+  return `It fits without ${namesOf(cuts)}.${tiles.length > 1 ? ` Or tap one and choose less of it, such as ${fewer}.` : ''}`;
 }
 
 /** For a packet that is over its limit: `cuts`, the processor's `ownLimit` if that would do, and the advice. */

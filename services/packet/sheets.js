@@ -8,6 +8,8 @@ export const GAP = 14;
 const SPARE = 8;
 // The narrowest column that a heading can be read in.
 const NARROWEST = 150;
+// Text may outgrow the width that it was prepared for by this much, and still look sharp.
+const MOST_GROWTH = 1.12;
 const HALVINGS = 8;
 
 /**
@@ -15,7 +17,7 @@ const HALVINGS = 8;
  * share of the width that it was prepared for, and a photo's long edge. All are in points but the share.
  */
 export const DENSITIES = [
-  { text: READABLE_POINTS, share: 0.85, photo: 310 },
+  { text: READABLE_POINTS, share: 0.85, photo: 280 },
   { text: READABLE_POINTS, share: 0.65, photo: 240 },
   { text: 8, share: 0.55, photo: 240 },
   { text: SMALLEST_POINTS, share: 0.5, photo: 200 },
@@ -27,7 +29,7 @@ function widthsOf({ look, printWidth, textSize, aspect, isBlank }, { text, share
     look === 'object'
       ? photo / Math.max(1, aspect)
       : printWidth * Math.max(share, text / (textSize ?? READABLE_POINTS));
-  return { least: Math.min(least, printWidth), most: printWidth };
+  return { least: Math.min(least, printWidth), most: printWidth * (look === 'object' ? 1 : MOST_GROWTH) };
 }
 
 /** Cells side by side, sharing the width by their needs. Null if they do not fit across. */

@@ -1,4 +1,4 @@
-import { detailOf, HEADING } from './heading';
+import { detailOf, FRAME_PADDING, HEADING } from './heading';
 import { markup } from './markup';
 import { GAP } from './sheets';
 
@@ -13,14 +13,15 @@ body { font: ${HEADING.size}pt/${HEADING.lineHeight}pt Helvetica, Arial, "Libera
 .headings, .pictures { display: flex; justify-content: space-between; }
 .headings { padding-bottom: ${HEADING.gap}pt; }
 .pictures + .headings { padding-top: ${GAP - 1}pt; }
-img { display: block; border: 1px solid gray; }
+.frame { padding: ${FRAME_PADDING}pt 0; border: 1px solid gray; }
+img { display: block; width: 100%; }
 `;
 
 const headingOf = (cell) =>
   markup`<b>Exhibit ${cell.exhibit.letter}</b>${detailOf(cell)}${cell.hasCaption && markup`<div><bdi>${cell.exhibit.caption}</bdi></div>`}`;
 
 const imageOf = ({ width, column, tile }, source) =>
-  markup`<img alt="" src="${source}" style="width:${percent(width, column)};aspect-ratio:${(1 / tile.aspect).toFixed(4)}">`;
+  markup`<div class="frame" style="width:${percent(width, column)}"><img alt="" src="${source}" style="aspect-ratio:${(1 / tile.aspect).toFixed(4)}"></div>`;
 
 /** `sources` maps each cell to its picture's data address. A row's headings share a line, so its pictures align. */
 export function sheetsHtml(sheets, sources, { inner }) {

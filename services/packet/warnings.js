@@ -1,32 +1,58 @@
 import { fullDay } from '../../utils/dates';
 import { READABLE_POINTS } from '../../utils/printing';
-import { groupBy } from '../../utils/lists';
 import { deadlineOf } from '../cases/deadlines';
 import { progressOf, ticksWithoutFile } from '../checklist/checklist';
 import { remarkTexts } from '../evidence/remarks';
 import { letterWarnings } from '../letter/warnings';
 import { unreadNotes } from '../reading/unread';
 import { findingsOf } from '../timeline/findings';
+import { namesOf } from './exhibits';
 import { cellsOf, SMALLEST_POINTS, textSizeOf } from './sheets';
 
 // `fix` says where a warning is mended: a pane, the editor, the statement, Settings or one file.
 const itemWarning = (key, title, items) =>
   items.length
-    ? { key, title, lines: items.map(({ label }) => label), fix: { to: 'checklist', itemId: items[0].id } }
+    ? {
+        key,
+        title,
+        lines: [items.map(({ label }) => label).join(' · ')],
+        fix: { to: 'checklist', itemId: items[0].id },
+      }
     : [];
 
 const exhibitWarning = (kind, { id, letter }, title, lines) =>
   lines.length ? { key: `${kind}-${letter}`, title, lines, fix: { to: 'evidenceFile', evidenceId: id } } : [];
 
-/** Text that would not survive a fax, even across the whole sheet. */
-function smallTextWarnings({ sheets }) {
-  const cells = sheets.flatMap(cellsOf).filter((cell) => textSizeOf(cell) < SMALLEST_POINTS - 0.05);
-  return [...groupBy(cells, ({ exhibit }) => exhibit)].flatMap(([exhibit, small]) => {
-    const size = Math.floor(10 * Math.min(...small.map(textSizeOf))) / 10;
-    return exhibitWarning('small', exhibit, `Exhibit ${exhibit.letter}’s text prints at ${size} pt`, [
-      `A bank’s fax needs ${READABLE_POINTS} pt. Crop it to what matters with Mark up, or use Paste text.`,
-    ]);
-  });
+// Below this, a fax loses most numbers.
+const SHAKY_POINTS = 8;
+
+const isUnder = (points) => (cell) => textSizeOf(cell) < points - 0.05;
+
+const smallestIn = (cells) => `${Math.floor(10 * Math.min(...cells.map(textSizeOf)) + 0.5) / 10} pt`;
+
+/** Text that would not survive a fax: small even across the sheet, or made small to meet the page limit. */
+function smallTextWarnings({ sheets }, { limit }) {
+  const cells = sheets.flatMap(cellsOf);
+  const tiny = cells.filter(isUnder(SMALLEST_POINTS));
+  const named = [...new Set(tiny.map(({ exhibit }) => exhibit))];
+  const squeezed = cells.filter(
+    (cell) => isUnder(SHAKY_POINTS)(cell) && cell.tile.textSize >= READABLE_POINTS,
+  );
+  const needed = `A bank’s fax needs ${READABLE_POINTS} pt.`;
+  return [
+    tiny.length > 0 && {
+      key: 'small',
+      title: `Text in ${namesOf(named)} prints as small as ${smallestIn(tiny)}`,
+      lines: [`${needed} Crop it to what matters with Mark up, or use Paste text.`],
+      fix: { to: 'evidenceFile', evidenceId: named[0].id },
+    },
+    squeezed.length > 0 && {
+      key: 'squeezed',
+      title: `To fit ${limit.pages} pages, some text prints at ${smallestIn(squeezed)}`,
+      lines: [`${needed} Leave something out, and the rest grows.`],
+      fix: { to: 'evidence' },
+    },
+  ].filter(Boolean);
 }
 
 function drawingWarnings({ exhibits }) {
@@ -93,6 +119,6 @@ export function warningsOf(dossier, plan, forecast, now) {
         }
       : [],
     readingWarnings(dossier, plan),
-    forecast ? [...drawingWarnings(forecast), ...smallTextWarnings(forecast)] : [],
+    forecast ? [...drawingWarnings(forecast), ...smallTextWarnings(forecast, plan)] : [],
   ].flat();
 }

@@ -39,8 +39,17 @@ test('small text, a blank file and what could not be drawn each name their exhib
   expect(aboutFiles.map(({ title, lines, fix }) => `${fix.evidenceId} ${title} ${lines}`)).toEqual([
     expect.stringMatching(/^f2 Exhibit C is blank Leave it out/),
     expect.stringMatching(/^f3 Not all of Exhibit D prints.*invoice\.xml/),
-    expect.stringMatching(/^f1 Exhibit B’s text prints at 4\.7 pt.*Crop it/),
+    expect.stringMatching(/^f1 Text in Exhibit B prints as small as 4\.7 pt.*Crop it/),
   ]);
+});
+
+test('text that is made small to meet the page limit is owned up to', () => {
+  const titlesAt = (uploadLimit) =>
+    warningsFor([measureWith(Array(8).fill({ ...TILES.receipt, printWidth: 315 }))], { uploadLimit }).map(
+      ({ title }) => title,
+    );
+  expect(titlesAt('ebay')).toContain('To fit 5 pages, some text prints at 7.2 pt');
+  expect(titlesAt('safe').join()).not.toContain(' pt');
 });
 
 const planWith = (details, fields) =>

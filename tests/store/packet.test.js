@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { sum } from '../../utils/lists';
 import { phone } from '../phone/phone';
+import { fullPaper } from '../support/fullPaper.mjs';
 import { named, paper, photo } from '../support/makeFiles.mjs';
 import { pagesOf } from '../support/pdfReading.mjs';
 import { addFiles, privateFile, storeWithCase } from './openStore';
@@ -23,8 +24,6 @@ async function storeWith(files, details) {
 }
 
 const smallPhoto = async () => named('box.jpg', await photo({ width: 1600, height: 1200 }));
-
-afterEach(() => Object.assign(phone, { printFaults: [], frontBytes: 0 }));
 
 test('the checklist is in the review draft and not in the upload copy', async () => {
   const { filePath, uploadPath } = await generated(await storeWithCase());
@@ -114,13 +113,7 @@ test('eBay gets at most five readable JPEG pages within its size, or is told wha
     width: 1700,
   });
 
-  const filled = (pdf) =>
-    pdf
-      .getPages()
-      .forEach((page) =>
-        page.drawText('Small print\n'.repeat(60), { x: 480, y: 740, size: 9, lineHeight: 11 }),
-      );
-  await addFiles(store, [await paper('Terms', 6, filled)]);
+  await addFiles(store, [await fullPaper('Terms', 4)]);
   await generated(store);
   await expect(store.actions.makePicturePages('a')).rejects.toThrow(
     /eBay takes 5 pictures.*what to leave out/,

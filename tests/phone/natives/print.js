@@ -29,7 +29,7 @@ const PRINTERS = {
       }
     }
     if (fault === 'addsBlankPage') pdf.addPage([width, height]);
-    if (!sheets.length) keep(pdf.getPage(0), html + ' '.repeat(phone.frontBytes ?? 0));
+    if (!sheets.length) keep(pdf.getPage(0), html + ' '.repeat(phone.frontBytes));
     return pdf.save({ useObjectStreams: false });
   },
 
@@ -51,7 +51,7 @@ const PRINTERS = {
 
 /** Each print takes the next of `phone.printFaults`. `phone.frontBytes` stands for a front's heavy fonts. */
 export async function printToFileAsync(options) {
-  const fault = phone.printFaults?.shift();
+  const fault = phone.printFaults.shift();
   if (fault === 'hangs') return new Promise(() => {});
   if (fault === 'rejects') throw new Error('An error occured while writing the PDF data');
   const bytes = await PRINTERS[phone.printer](options, fault);
