@@ -54,6 +54,7 @@ function CaseEditorScreen({ navigation, params, dossier }) {
   const fields = { form, field, update, currency, scene };
   const { limits } = caseRecord;
   const [notice, setNotice] = useState(null);
+  const [isPasting, setPasting] = useState(false);
 
   function fillFrom(reading) {
     const filling = fillingOf(reading, currency, scene.signs);
@@ -61,6 +62,16 @@ function CaseEditorScreen({ navigation, params, dossier }) {
     editor.replace(notice?.changes ?? {}, filling.changes);
     setNotice(filling);
   }
+
+  if (isPasting)
+    return (
+      <PasteNotice
+        today={scene.today}
+        currency={currency}
+        onRead={fillFrom}
+        onClose={() => setPasting(false)}
+      />
+    );
 
   return (
     <Page title={titleOf(scene)} onBack={navigation.goBack}>
@@ -74,7 +85,12 @@ function CaseEditorScreen({ navigation, params, dossier }) {
         )}
         {notice && <NoticeTaken notice={notice} {...fields} />}
         {(!dossier || scene.cameBack) && (
-          <PasteNotice today={scene.today} currency={currency} onRead={fillFrom} />
+          <Button
+            look={notice ? 'link' : 'outline'}
+            icon="content-paste"
+            label="Paste a notice"
+            onPress={() => setPasting(true)}
+          />
         )}
         <Panel>
           <AmountFields {...fields} />

@@ -19,7 +19,7 @@ export default function AskedMoney({ currency, signs, ...props }) {
     <LiveField
       as={Input}
       quiet
-      selectTextOnFocus
+      selectTextOnFocus={props.value !== null}
       format={(minor) => (minor === null ? '' : formatTyped(minor, currency, signs))}
       read={(text) => (text.trim() ? readMoney(text, currency, signs) : { value: blank })}
       {...{ currency, signs }}

@@ -4,7 +4,7 @@ import { Choice, Copy, Panel, useAnnouncement } from '../../components/ui';
 import { stillToGive } from '../../services/notice/filling';
 import { space } from '../../theme/spacing';
 
-const TITLE = 'Taken from the notice. Please check it.';
+const TITLE = 'Check what was taken from the notice';
 
 function Question({ question, options, form, update }) {
   const chosen = options.find(({ changes }) =>
@@ -49,6 +49,6 @@ export default function NoticeTaken({ notice, form, update, scene }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.sm },
-  fact: { maxWidth: '100%' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.sm },
+  fact: { minWidth: '46%', maxWidth: '100%' },
 });

@@ -6,8 +6,9 @@ import { space } from '../../theme/spacing';
 const LEAST_WIDTH = 140;
 
 /** Short fields two to a row, or one under another where the screen is narrow or the text large. */
-export default function Pair({ style, children }) {
-  const flexBasis = LEAST_WIDTH * useWindowDimensions().fontScale;
+export default function Pair({ stacked, style, children }) {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = stacked ? '100%' : LEAST_WIDTH * fontScale;
   return (
     <View style={[styles.row, style]}>
       {Children.map(children, (child) => child && <View style={[styles.cell, { flexBasis }]}>{child}</View>)}

@@ -1,73 +1,78 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button, Field, Panel, Spread, useUnsaved } from '../../components/ui';
+import { Button, Cells, Field, Page, PageBody, Panel, useDialog, useUnsaved } from '../../components/ui';
 import { useActions } from '../../context/WorkbenchContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { readNotice } from '../../services/notice/readNotice';
 
-const FILE_SOURCES = [
-  { picker: 'library', icon: 'image', label: 'Use a screenshot' },
-  { picker: 'document', icon: 'description', label: 'Use a PDF' },
-];
+const FILE_SOURCES = {
+  library: { icon: 'image', label: 'Use a screenshot' },
+  document: { icon: 'description', label: 'Use a PDF' },
+};
 
 /** Takes a notice as text, or as a picture or PDF of it. Nothing of it is kept but what goes into the form. */
-export default function PasteNotice({ today, currency, onRead }) {
+export default function PasteNotice({ today, currency, onRead, onClose }) {
   const { readNoticeFile } = useActions();
+  const dialog = useDialog();
   const [attempt, isBusy] = useAttempt();
   const [picker, setPicker] = useState(null);
-  const [draft, setDraft] = useState(null);
-  useUnsaved(Boolean(draft?.text.trim()));
+  const [{ text, error }, setDraft] = useState({ text: '' });
+  const hasText = Boolean(text.trim());
+  useUnsaved(hasText);
 
-  function fillFrom(text) {
-    const reading = text.trim()
-      ? readNotice(text, { today, currency })
-      : { error: 'There is no text to read yet.' };
-    if (reading.error) return setDraft({ text, error: reading.error });
+  function fillFrom(notice) {
+    const reading = readNotice(notice, { today, currency });
+    if (reading.error) return setDraft({ text: notice, error: reading.error });
     Keyboard.dismiss();
-    setDraft(null);
-    return onRead(reading);
+    onRead(reading);
+    return onClose();
   }
 
   async function readFile(chosen) {
     setPicker(chosen);
-    const text = await readNoticeFile(chosen);
-    if (text !== null) fillFrom(text);
+    const notice = await readNoticeFile(chosen);
+    if (notice !== null) fillFrom(notice);
   }
 
-  if (!draft)
-    return <Button icon="content-paste" label="Paste a notice" onPress={() => setDraft({ text: '' })} />;
+  async function leave() {
+    const loss = 'Nothing has been taken from it.';
+    if (!hasText || (await dialog.confirmLoss('Discard', 'Discard this notice?', loss, 'Keep editing')))
+      onClose();
+  }
 
   return (
-    <Panel>
-      <Field
-        multiline
-        autoFocus
-        autoCorrect={false}
-        label="Notice"
-        hint="The email or dashboard page. It is read on this device."
-        value={draft.text}
-        error={draft.error}
-        onChange={(text) => setDraft({ text })}
-      />
-      <Button
-        icon="auto-fix-high"
-        label="Fill in the form"
-        disabled={isBusy}
-        onPress={() => fillFrom(draft.text)}
-      />
-      <Spread>
-        {FILE_SOURCES.map(({ picker: name, ...button }) => (
-          <Button
-            key={name}
-            look="link"
-            busy={isBusy && picker === name}
-            onPress={() => attempt(() => readFile(name))}
-            {...button}
+    <Page title="From the notice" onBack={leave}>
+      <PageBody
+        footer={
+          <Button look="main" label="Fill in the form" disabled={isBusy} onPress={() => fillFrom(text)} />
+        }
+      >
+        <Panel>
+          <Field
+            multiline
+            rows={8}
+            autoFocus
+            autoCorrect={false}
+            label="Notice"
+            hint="Paste the email, or the text of the dispute’s page. It is read on this device."
+            value={text}
+            error={error}
+            onChange={(typed) => setDraft({ text: typed })}
           />
-        ))}
-        <Button look="link" label="Cancel" onPress={() => setDraft(null)} />
-      </Spread>
-    </Panel>
+        </Panel>
+        <Cells>
+          {Object.entries(FILE_SOURCES).map(([name, button]) => (
+            <Button
+              key={name}
+              look="small"
+              busy={isBusy && picker === name}
+              onPress={() => attempt(() => readFile(name))}
+              {...button}
+            />
+          ))}
+        </Cells>
+      </PageBody>
+    </Page>
   );
 }

@@ -7,6 +7,8 @@ import { caseRecord } from '../../records/case';
 import { lookUpReasonCode, reasonFor } from '../../services/cases/reasonCodes';
 import Pair from './Pair';
 
+const FITS_HALF_A_ROW = 14;
+
 function meaningOf(code) {
   const names = lookUpReasonCode(code).reasons.map((reason) => REASONS[reason]);
   if (names.length > 1)
@@ -36,7 +38,7 @@ export default function ReasonFields({ form, field, update }) {
     <>
       <Choice label="Reason" options={REASONS} {...field('reasonCategory')} onChange={choose} />
       <Stack gap="xs">
-        <Pair>
+        <Pair stacked={form.reasonCode.length > FITS_HALF_A_ROW || form.orderRef.length > FITS_HALF_A_ROW}>
           <Field
             label="Reason code"
             limit={caseRecord.limits.reasonCode}

@@ -5,7 +5,7 @@ import { Banner, LiveField } from '../../components/ui';
 import { useActions, useSettings, useSigns } from '../../context/WorkbenchContext';
 import { rateFor } from '../../services/cases/rates';
 import { currencyName, readCurrency } from '../../utils/currencies';
-import { formatMoney } from '../../utils/money';
+import { formatMoney, formatTyped } from '../../utils/money';
 
 /** The default currency and its hourly rate, as the first-run notice and Settings both ask for them. */
 export default function DefaultRate() {
@@ -37,7 +37,8 @@ export default function DefaultRate() {
         key={currency}
         label="Labor rate"
         suffix="per hour"
-        placeholder="0"
+        selectTextOnFocus
+        format={(minor) => formatTyped(minor ?? 0, currency, signs)}
         hint="What an hour of your time is worth, for new cases."
         currency={currency}
         signs={signs}

@@ -22,7 +22,7 @@ export const SALE_FACTS = {
   carrier: { label: 'Carrier', input: NAME },
   trackingNumber: { label: 'Tracking number', input: { ...CODE, autoCapitalize: 'characters' } },
   paymentDate: { label: 'Payment date', type: 'day' },
-  refundedMinor: { label: 'Already refunded', type: 'money' },
+  refundedMinor: { label: 'Already refunded', type: 'money', hint: 'Of the disputed amount.' },
 };
 
 function readLastFour(typed) {

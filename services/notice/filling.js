@@ -1,6 +1,6 @@
 import { REASONS } from '../../locales/en';
 import { dayOf, fullDay, timeOf, withTime } from '../../utils/dates';
-import { formatMoney, formatTyped, formatWithCode } from '../../utils/money';
+import { formatTyped, formatWithCode } from '../../utils/money';
 import { listOf } from '../../utils/words';
 import { SALE_FACTS } from '../cases/saleFacts';
 
@@ -56,10 +56,7 @@ function feeOf({ fee, candidates }, formCurrency, signs) {
   if (currencies.every((currency) => currency === fee.currency))
     return {
       changes: { feeMinor: typed(fee, signs) },
-      row: {
-        label: 'Fee',
-        value: fee.currency ? formatMoney(fee.minor, fee.currency, signs) : typed(fee, signs),
-      },
+      row: { label: 'Fee', value: spoken(fee, signs) },
     };
   return { changes: { feeMinor: '' }, foreign: spoken(fee, signs) };
 }
@@ -97,8 +94,9 @@ export function fillingOf(reading, formCurrency, signs) {
 const NEEDED = { amountMinor: 'amount', currency: 'currency', reasonCategory: 'reason', dueDate: 'due date' };
 
 /** What the notice did not settle and the form does not yet hold, in sentences. */
-export function stillToGive({ changes, foreignFee }, form, { today }) {
-  const missing = Object.keys(NEEDED).filter((name) => !form[name]);
+export function stillToGive({ changes, questions, foreignFee }, form, { today }) {
+  const isAsked = (name) => questions.some(({ options }) => name in options[0].changes);
+  const missing = Object.keys(NEEDED).filter((name) => !form[name] && !isAsked(name));
   const isTodayAssumed = !('disputeDate' in changes) && form.disputeDate === today;
   return [
     missing.length > 0 && `Still needed: ${listOf(missing.map((name) => NEEDED[name]))}.`,

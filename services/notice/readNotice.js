@@ -24,6 +24,7 @@ const NO_DUE_DATE =
  * `currency` is the merchant's own, which a bare "$" may mean.
  */
 export function readNotice(pasted, { today, currency, localMomentAt = momentAt }) {
+  if (!pasted.trim()) return { error: 'There is no text to read yet.' };
   if (pasted.length > NOTICE_LIMIT) return { error: TOO_LONG };
   const text = flattened(pasted);
   if (!OF_A_DISPUTE.test(text)) return { error: NOT_A_NOTICE };

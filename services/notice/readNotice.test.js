@@ -49,7 +49,7 @@ test.each([
   ['Disputed amount: $10.00\n'.repeat(9000), /too long/],
   ['Your invoice of $29.00 is due by March 31, 2027. Reply with any questions.', /does not read like/],
   ['About your dispute', /No amount, date or reason/],
-  ['', /does not read like/],
+  [' ', /no text/],
 ])('text that gives nothing says why (%#)', (text, why) => {
   expect(readNotice(text, DEVICE)).toEqual({ error: expect.stringMatching(why) });
 });

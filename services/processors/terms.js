@@ -87,7 +87,7 @@ export function termsSummary(dispute, settings, signs) {
   if (!processorOf(dispute.processorLabel)) return '';
   const { responseFeeMinor, feeRecoverable, uploadLimit } = termsOf(dispute, settings);
   return [
-    responseFeeMinor === undefined && 'It charges to contest.',
+    responseFeeMinor === undefined && 'Contesting costs extra.',
     responseFeeMinor > 0 && `${formatMoney(responseFeeMinor, dispute.currency, signs)} more to contest.`,
     feeRecoverable && 'A win returns the fee.',
     uploadLimit !== 'safe' && `Uploads up to ${formatBytes(UPLOAD_LIMITS[uploadLimit].bytes)}.`,
