@@ -20,18 +20,16 @@ export function createFileJobs({ records, device: { files, engine }, read, setSe
   async function sweepFolder(folder) {
     if (folder === INBOX ? records.isUnreadable('inbox') : read.hasUnknownFiles(folder)) return;
     const listOf = (type) => records.get(type, folder) ?? [];
-    // Asked afresh for each path, since screens make working copies while a sweep runs.
+    // Asked again before each removal, since a choice may be undone while a sweep runs.
     const isKept = (path) =>
       folder === INBOX
         ? read.inbox().some((held) => held.path === path)
         : isInUse(path, listOf('evidence'), listOf('packets'));
     const paths = await files.list(folder);
-    for (const path of paths) {
-      if (isKept(path)) continue;
-      engine.close({ path });
-      await files.remove(path);
-    }
-    if (!(await files.list(folder)).length) await files.removeFolder(folder);
+    const strays = paths.filter((path) => !isKept(path));
+    strays.forEach((path) => engine.close({ path }));
+    if (strays.length === paths.length) await files.removeFolder(folder);
+    else for (const path of strays) if (!isKept(path)) await files.remove(path);
   }
 
   async function sweep() {

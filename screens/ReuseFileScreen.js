@@ -13,7 +13,10 @@ import withDossier from './common/withDossier';
 
 const SEARCH_FROM_FILES = 8;
 
-const detailOf = (file) => [extentOf(file), file.marks.length && 'Marked up'].filter(Boolean).join(' · ');
+const detailOf = (file) =>
+  [file.marks.length && 'Marked up', extentOf(file), file.caption && file.fileName]
+    .filter(Boolean)
+    .join(' · ');
 
 /** Answers a checklist item with a file that this case, or another, already holds. */
 function ReuseFileScreen({ navigation, params: { caseId, itemId }, dossier: { evidence, items } }) {
@@ -88,8 +91,8 @@ function ReuseFileScreen({ navigation, params: { caseId, itemId }, dossier: { ev
               label={[file.fileName, file.caption, source]}
               thumbnail={<ExhibitThumbnail file={file} />}
               place={source}
-              caption={file.fileName}
-              fileName={[file.caption, detailOf(file)].filter(Boolean).join(' · ')}
+              caption={file.caption || file.fileName}
+              detail={detailOf(file)}
               icon="add"
               disabled={isBusy}
               onPress={() => attempt(() => take(file))}

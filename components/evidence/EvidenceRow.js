@@ -10,7 +10,7 @@ export default function EvidenceRow({
   isPrinted = true,
   caption,
   isUnwritten = false,
-  fileName,
+  detail,
   linkedLabels = [],
   flags = [],
   icon = 'chevron-right',
@@ -18,29 +18,25 @@ export default function EvidenceRow({
 }) {
   return (
     <Touch
-      label={[place, caption, fileName, ...linkedLabels, ...flags.map(({ label }) => label)]}
+      label={[place, caption, detail, ...linkedLabels, ...flags.map(({ label }) => label)]}
       style={styles.row}
       {...touch}
     >
       {thumbnail}
       <Grow>
-        {Boolean(place) && (
-          <Copy variant="badge" color={isPrinted ? 'inkLink' : 'noteInk'} numberOfLines={1}>
+        <Copy variant="caption" color="inkSoft" numberOfLines={1}>
+          <Copy variant="badge" color={isPrinted ? 'inkLink' : 'noteInk'}>
             {place}
           </Copy>
-        )}
+          {place && detail ? ` · ${detail}` : detail}
+        </Copy>
         <Copy variant="item" color={isUnwritten ? 'inkSoft' : 'ink'} numberOfLines={2}>
           {caption}
         </Copy>
-        {Boolean(fileName) && (
-          <Copy variant="caption" color="inkSoft" numberOfLines={1}>
-            {fileName}
-          </Copy>
-        )}
         {linkedLabels.length > 0 && (
           <Line gap="xs">
             <Icon name="link" size={15} color="goodInk" />
-            <Copy variant="caption" color="goodInk" numberOfLines={2}>
+            <Copy variant="caption" color="goodInk" numberOfLines={1}>
               {linkedLabels.join(', ')}
             </Copy>
           </Line>

@@ -8,7 +8,7 @@ export default function Thumbnail({ uri, isPdf }) {
   return (
     <View aria-hidden style={[styles.frame, uri && styles.white]}>
       {uri ? (
-        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+        <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
       ) : (
         <Icon name={isPdf ? 'picture-as-pdf' : 'image'} size={28} color="inkLink" />
       )}

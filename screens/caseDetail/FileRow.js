@@ -6,6 +6,7 @@ import { useExhibitFacts } from '../../hooks/useExhibit';
 import { itemsLinkedTo } from '../../services/checklist/checklist';
 import { extentOf } from '../../services/evidence/extent';
 import { captionOf } from '../../services/letter/captions';
+import { without } from '../../utils/lists';
 import ExhibitThumbnail from '../common/ExhibitThumbnail';
 import { useFileFlags } from '../markUp/useFileFlags';
 
@@ -20,7 +21,7 @@ const Drawn = memo(function Drawn({ file, shown, navigation }) {
       testID="evidence-item"
       thumbnail={<ExhibitThumbnail file={file} />}
       isUnwritten={!file.caption}
-      fileName={file.fileName}
+      detail={file.fileName}
       onPress={() => navigation.navigate(ROUTES.evidenceFile, { caseId: file.caseId, evidenceId: file.id })}
       {...shown}
     />
@@ -29,13 +30,15 @@ const Drawn = memo(function Drawn({ file, shown, navigation }) {
 
 export default function FileRow({ dossier, file, letter, navigation }) {
   const hasRemarks = useExhibitFacts(file).value?.remarks.length > 0;
+  const caption = captionOf(file, dossier);
+  const labels = itemsLinkedTo(dossier.items, file.id).map(({ label }) => label);
   const shown = {
     place: letter
       ? [`Exhibit ${letter}`, extentOf(file)].filter(Boolean).join(' · ')
       : 'Left out of the packet',
     isPrinted: Boolean(letter),
-    caption: captionOf(file, dossier),
-    linkedLabels: itemsLinkedTo(dossier.items, file.id).map(({ label }) => label),
+    caption,
+    linkedLabels: without(labels, caption),
     flags: [...(hasRemarks ? [PARTLY_DRAWN] : []), ...useFileFlags(file, dossier)],
   };
   return <Drawn file={file} shown={shown} navigation={navigation} />;

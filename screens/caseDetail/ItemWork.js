@@ -8,6 +8,7 @@ import { ROUTES } from '../../constants/routes';
 import { useActions, useRead, useSigns } from '../../context/WorkbenchContext';
 import { isOwnItem, ITEM_LIMITS } from '../../services/checklist/checklist';
 import { guidanceFor } from '../../services/checklist/guidance';
+import { relettered } from '../../services/letter/citations';
 import AddFiles from '../common/AddFiles';
 import LinkedFiles from './LinkedFiles';
 
@@ -19,6 +20,8 @@ export default function ItemWork({ dossier, item }) {
   const signs = useSigns();
   const dialog = useDialog();
   const [asksWhy, setAsksWhy] = useState(item.state === 'unavailable');
+  const [wantsGuidance, setWantsGuidance] = useState(false);
+  const showsGuidance = wantsGuidance || !item.evidenceIds.length;
   const guidance = guidanceFor(item);
   const { caseId, id } = item;
   const hasOtherCases = useRead((read) =>
@@ -33,7 +36,7 @@ export default function ItemWork({ dossier, item }) {
 
   return (
     <>
-      {Boolean(guidance.why) && <ItemGuidance guidance={guidance} />}
+      {Boolean(guidance.why) && showsGuidance && <ItemGuidance guidance={guidance} />}
       <LinkedFiles dossier={dossier} item={item} />
       <AddFiles caseId={caseId} itemId={id} />
       {Boolean(guidance.write || item.answer) && (
@@ -46,7 +49,7 @@ export default function ItemWork({ dossier, item }) {
               : 'Printed in your statement to the bank.'
           }
           limit={ITEM_LIMITS.answer}
-          value={item.answer}
+          value={relettered(item.answer, item.exhibitIds, evidence)}
           onCommit={(answer) => answerItem(caseId, id, answer)}
         />
       )}
@@ -67,6 +70,14 @@ export default function ItemWork({ dossier, item }) {
         />
       )}
       <Spread>
+        {Boolean(guidance.why) && !showsGuidance && (
+          <Button
+            look="link"
+            icon="help-outline"
+            label="What it must show"
+            onPress={() => setWantsGuidance(true)}
+          />
+        )}
         {hasOtherFiles && (
           <Button
             look="link"
