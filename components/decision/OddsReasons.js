@@ -1,12 +1,14 @@
 import { hasOwnOdds } from '../../services/decision/odds';
 import { Button, Copy, Spread, Stack } from '../ui';
 
-/** The reasons for the app's odds, which are only offered beside the merchant's own figure. */
-export default function OddsReasons({ dispute, assessment: { odds, reasons }, onFollow }) {
-  const lines = reasons.length ? reasons : ['A starting guess, until you answer the questions.'];
+/** What the card had no room for. Beside the merchant's own figure, the app's odds are only offered. */
+export default function OddsReasons({ dispute, assessment: { odds, reasons, gist, tip }, onFollow }) {
+  const lines = [...(reasons.join(' ') === gist ? [] : reasons), tip].filter(Boolean);
+  const isOffered = hasOwnOdds(dispute);
+  if (!isOffered && !lines.length) return null;
   return (
     <Stack gap="xs" testID="odds-reasons">
-      {hasOwnOdds(dispute) && (
+      {isOffered && (
         <Spread>
           <Copy variant="action" testID="suggested-odds">
             Your case suggests about {odds.percent}%

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { VERDICTS } from '../../locales/en';
 import { colors, tones } from '../../theme/colors';
 import { corners, space } from '../../theme/spacing';
+import { typography } from '../../theme/typography';
 import { formatMoney } from '../../utils/money';
 import { Copy, Grow, Icon, Line, Panel, Spread, Stack, useAnnouncement } from '../ui';
 import SumLines from './SumLines';
@@ -32,9 +33,9 @@ function Obstacle({ obstacle: { title, text, blocks } }) {
   );
 }
 
-/** What stands in the way, the verdict, the most pressing note on it, then the lines that add up to it. */
+/** What stands in the way, the verdict, why in two lines, then the lines that add up to it. */
 export default function VerdictPanel({ dispute, assessment, signs, children }) {
-  const { figures, obstacle, notes, tone } = assessment;
+  const { figures, obstacle, gist, tone } = assessment;
   const { net, verdict } = figures;
   const { ink, wash } = tones[tone];
   useAnnouncement([obstacle?.title, `Verdict: ${VERDICTS[verdict]}`].filter(Boolean).join('. '), {
@@ -67,9 +68,9 @@ export default function VerdictPanel({ dispute, assessment, signs, children }) {
             </Copy>
           </View>
         </Spread>
-        {notes.length > 0 && (
-          <Copy variant="label" color={ink} testID="verdict-note">
-            {notes[0].text}
+        {Boolean(gist) && (
+          <Copy variant="detail" color={ink} testID="verdict-note" style={styles.gist}>
+            {gist}
           </Copy>
         )}
       </Stack>
@@ -84,6 +85,7 @@ export default function VerdictPanel({ dispute, assessment, signs, children }) {
 const styles = StyleSheet.create({
   section: { paddingHorizontal: space.lg, paddingVertical: space.sm + 2 },
   obstacle: { alignItems: 'flex-start' },
+  gist: { minHeight: 2 * typography.detail.lineHeight },
   disc: { padding: space.md - 1, borderRadius: corners.pill },
   shrinks: { flexShrink: 1, maxWidth: '100%' },
   net: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%' },

@@ -61,7 +61,7 @@ export default function DecisionPane({ dossier, navigation, showPane }) {
         </Panel>
       )}
       {isOpen && <Conflicts dossier={dossier} />}
-      {isOpen && <Findings findings={findings} />}
+      <Findings findings={findings} />
       {notes.length > 1 && <Banner text={notes.slice(1).map(({ text }) => text)} />}
       <OddsPanel {...inputs} rateField={!asksRateInCard && rateField}>
         {isOpen && (

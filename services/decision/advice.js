@@ -73,7 +73,7 @@ function inquiryNote(dispute, isFight) {
   return `This is an inquiry: ${money}. ${move}`;
 }
 
-function whatWouldTip(dispute, signs) {
+export function whatWouldTip(dispute, signs) {
   const { percent, hours } = tippingPoints(dispute);
   const ways = [
     percent !== null && `at odds of ${percent}% or more`,
@@ -93,7 +93,7 @@ const COMPLIANCE =
  * What the figures leave unsaid, the most pressing first. `isFight` is whether the card says Fight with
  * nothing against it. A note that `urgesResponse` holds even though the card leans to accepting.
  */
-export function notesOn(dispute, { findings, isFight, isClose, deadline }, signs) {
+export function notesOn(dispute, { findings, isFight, deadline }, signs) {
   if (!deadline) return [];
   const canRespond = !deadline.isOverdue && routeOf(dispute) !== 'bank_debit';
   const isCompliance = routeOf(dispute) === 'compliance';
@@ -107,6 +107,5 @@ export function notesOn(dispute, { findings, isFight, isClose, deadline }, signs
     { text: isCompliance && COMPLIANCE },
     { text: route },
     { text: isFight && !isCompliance && dispute.asksForResponseFee && NO_RESPONSE_FEE },
-    { text: isClose && whatWouldTip(dispute, signs) },
   ].filter(({ text }) => text);
 }

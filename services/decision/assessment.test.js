@@ -189,6 +189,21 @@ test('unanswered is unknown: a first tick raises the odds, and dates count befor
   ).toBe(45);
 });
 
+test('an Accept that the questions could turn says so, and is not pushed until they are answered', () => {
+  const undecided = { amountMinor: 12_000 };
+  expect(seen(undecided)).toMatchObject({ verdict: 'accept', leansToAccept: false });
+  expect(seen(undecided).gist).toMatch(/could make it a Fight/);
+  expect(seen({ ...undecided, answers: { tracked: 'no', acknowledged: 'no' } }).leansToAccept).toBe(true);
+  expect(seen({ amountMinor: 1900 }).leansToAccept).toBe(true);
+});
+
+test('the card names the weightiest reasons, and counts the rest', () => {
+  const answers = { tracked: 'yes', right_address: 'yes', drop_off: 'yes', acknowledged: 'yes' };
+  expect(seen({ answers }).gist).toBe(
+    'For you: tracking shows it delivered, it went to the address on the order and 2 more.',
+  );
+});
+
 test('with no rate, $19 is not green, and the rate below which fighting pays is named', () => {
   const noRate = { amountMinor: 1900, laborRateMinor: 0, asksForRate: true };
   expect(seen({}, noRate)).toMatchObject({
