@@ -133,7 +133,7 @@ describe('findings agree with the defence', () => {
   });
 
   test('a parcel on its way is told on the card to wait, and is not pushed to accept while there is time', () => {
-    const onItsWay = { answers: { tracked: 'no' }, dates: { shipped: '2027-03-01' } };
+    const onItsWay = { answers: { tracked: 'no', acknowledged: 'no' }, dates: { shipped: '2027-03-01' } };
     expect(seen(onItsWay)).toMatchObject({ verdict: 'accept', leansToAccept: false, findings: [] });
     expect(seen(onItsWay).said).toMatch(/^Wait for the scan/);
     expect(seen({ ...onItsWay, dueDate: TODAY })).toMatchObject({ leansToAccept: true, said: '' });
