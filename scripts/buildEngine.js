@@ -54,10 +54,10 @@ function buildEngine() {
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
     '<title>Page engine</title>',
     inert('worker', worker),
+    `<script>${page}</script>`,
     ...payloads.map(({ id, bytes, isPacked }) =>
       inert(id, (isPacked ? bytes : gzipSync(bytes)).toString('base64')),
     ),
-    `<script>${page}</script>`,
   ].join('\n');
   mkdirSync(path.dirname(ENGINE_PAGE), { recursive: true });
   const draft = `${ENGINE_PAGE}.${process.pid}`;

@@ -1,74 +1,72 @@
-import { within } from '../../utils/boxes';
-import { decodeImage } from '../askPage';
+import { areaOf, within } from '../../utils/boxes';
 import { frameOf, pixelsInside } from '../layout/pixelBoxes';
 import { blankCanvas, contextOf, release, resized, scaled, shrinkToFitCanvas } from '../pixels/canvas';
 import { paintCovers } from '../pixels/marks';
-import { damaged } from '../problems';
-import { uprightSizeOf } from './imageHeaders';
+import { decodeEighths, decodeWhole } from './decode';
+import { headerOf } from './imageHeaders';
 
 // How far the decoder's own shrinking can smear a pixel.
-const SHRINKING_SMEAR = 3;
+const SHRINKING_SMEAR = 4;
+// A whole photo is measured, printed and shown at no more than this many pixels along its longer side.
+const OVERVIEW_EDGE = 2000;
 
-function decode(blob, size) {
-  const shrink = shrinkToFitCanvas(size);
-  const { width, height } = scaled(size, shrink);
-  const smaller = shrink < 1 ? { resizeWidth: width, resizeHeight: height, resizeQuality: 'high' } : {};
-  return decodeImage(blob, smaller).catch(() => Promise.reject(damaged()));
+function scatteredPixels(source, region, side) {
+  const { x, y, width, height } = pixelsInside(region, source);
+  const canvas = blankCanvas({ width: side, height: side });
+  contextOf(canvas).imageSmoothingEnabled = false;
+  contextOf(canvas).drawImage(source, x, y, width, height, 0, 0, side, side);
+  return canvas;
 }
 
-function pageOf(bitmap, isShrunk) {
-  let half;
+/** Covers go onto a copy at full size, so that no scaling can carry what they hide outside them. */
+function coveredCopy(source, area, size, covers, smear) {
+  const covered = resized(source, area, area);
+  paintCovers(covered, within(area, frameOf(source)), covers, smear);
+  const canvas = resized(covered, size);
+  release(covered);
+  return canvas;
+}
 
-  function paintCovered(area, size, covers) {
-    const covered = resized(bitmap, area, area);
-    paintCovers(covered, within(area, frameOf(bitmap)), covers, isShrunk ? SHRINKING_SMEAR : 0);
-    const canvas = resized(covered, size);
-    release(covered);
-    return canvas;
+/** A JPEG or PNG, decoded only when its pixels are needed, and no larger than they are needed. */
+export function openImage(bytes, blob) {
+  const header = headerOf(bytes);
+  const { size } = header;
+  const maxScale = shrinkToFitCanvas(size);
+  const overviewEighths = Math.ceil((8 * OVERVIEW_EDGE) / Math.max(size.width, size.height));
+  const overviewSize = scaled(size, overviewEighths / 8);
+  const hasOverview = header.type === 'jpeg' && overviewEighths <= 5 && size.height < size.width * 2;
+  let full, overview;
+
+  async function fullSize() {
+    if (maxScale < 1) full ??= await decodeEighths(bytes, header, Math.max(1, Math.floor(maxScale * 8)));
+    return (full ??= await decodeWhole(blob, size, maxScale));
   }
 
-  return {
-    width: bitmap.width,
-    height: bitmap.height,
-    maxScale: 1,
+  async function sourceFor(region, width) {
+    if (!hasOverview || areaOf(region) < 1 || width > overviewSize.width) return fullSize();
+    overview ??= await decodeEighths(bytes, header, overviewEighths);
+    return (overview ??= resized(await fullSize(), overviewSize));
+  }
+
+  const page = {
+    ...size,
+    maxScale,
     remarks: [],
 
-    paint(region, size, covers) {
-      const area = pixelsInside(region, bitmap);
-      if (covers.length) return paintCovered(area, size, covers);
-      const isWhole = area.width === bitmap.width && area.height === bitmap.height;
-      if (!isWhole || size.width * 2 > bitmap.width) return resized(bitmap, size, area);
-      // A photo is measured, printed and made a thumbnail, and each would begin by halving it.
-      half ??= resized(bitmap, scaled(bitmap, 0.5));
-      return resized(half, size);
+    async paint(region, wanted, covers) {
+      const source = await (covers.length ? fullSize() : sourceFor(region, wanted.width));
+      const area = pixelsInside(region, source);
+      if (!covers.length) return resized(source, wanted, area);
+      return coveredCopy(source, area, wanted, covers, maxScale < 1 ? SHRINKING_SMEAR : 0);
     },
 
-    /** Scattered pixels of a region, unblended, so that a camera's noise is still in them. */
-    sample(region, side) {
-      const { x, y, width, height } = pixelsInside(region, bitmap);
-      const canvas = blankCanvas({ width: side, height: side });
-      contextOf(canvas).imageSmoothingEnabled = false;
-      contextOf(canvas).drawImage(bitmap, x, y, width, height, 0, 0, side, side);
-      return canvas;
-    },
-
-    close() {
-      bitmap.close();
-      if (half) release(half);
-    },
+    /** Single pixels from all over a region, unblended, so that a camera's noise is still in them. */
+    sample: async (region, side) => scatteredPixels(await sourceFor(region, side), region, side),
   };
-}
 
-/** A JPEG or PNG, decoded once, and only when its pixels are needed. */
-export function openImage(bytes, blob) {
-  const size = uprightSizeOf(bytes);
-  let page;
   return {
     inspect: () => ({ pageCount: 1, pages: [size], remarks: [] }),
-    async withPage(number, work) {
-      page ??= pageOf(await decode(blob, size), shrinkToFitCanvas(size) < 1);
-      return work(page);
-    },
-    close: () => page?.close(),
+    withPage: (number, work) => work(page),
+    close: () => [full, overview].forEach((source) => (source?.close ? source.close() : source && release(source))),
   };
 }

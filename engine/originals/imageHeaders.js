@@ -4,7 +4,9 @@ import { exifOf, isWholeJpeg } from '../../utils/jpeg';
 import { damaged } from '../problems';
 
 const ORIENTATION_TAG = 0x0112;
+const UPRIGHT = 1;
 const FIRST_SIDEWAYS_ORIENTATION = 5;
+const LAST_ORIENTATION = 8;
 
 const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
@@ -18,26 +20,26 @@ function pngChunks(bytes) {
   return chunks;
 }
 
-function isSideways(exif) {
-  if (!exif || exif.length < 8) return false;
+function orientationIn(exif) {
+  if (!exif || exif.length < 8) return UPRIGHT;
   const view = viewOf(exif);
   const isLittleEndian = exif[0] === 0x49;
   const start = view.getUint32(4, isLittleEndian);
-  if (start + 2 > exif.length) return false;
+  if (start + 2 > exif.length) return UPRIGHT;
   const end = Math.min(exif.length, start + 2 + 12 * view.getUint16(start, isLittleEndian));
   for (let at = start + 2; at + 12 <= end; at += 12) {
     if (view.getUint16(at, isLittleEndian) === ORIENTATION_TAG)
-      return view.getUint16(at + 8, isLittleEndian) >= FIRST_SIDEWAYS_ORIENTATION;
+      return view.getUint16(at + 8, isLittleEndian);
   }
-  return false;
+  return UPRIGHT;
 }
 
-/** The upright size, without decoding. Decoders draw half of a cut-off file in silence, so its ending is checked. */
-export function uprightSizeOf(bytes) {
+/** The type and upright size, without decoding. Decoders draw half of a cut-off file in silence, so its ending is checked. */
+export function headerOf(bytes) {
   const { type, width, height } = imageDimensionsFromData(bytes) ?? {};
   const chunks = type === 'png' && pngChunks(bytes);
   if (!width || !height || !(chunks ? chunks.has('IEND') : isWholeJpeg(bytes))) throw damaged();
-  return isSideways(chunks ? chunks.get('eXIf') : exifOf(bytes))
-    ? { width: height, height: width }
-    : { width, height };
+  const orientation = orientationIn(chunks ? chunks.get('eXIf') : exifOf(bytes));
+  const isSideways = orientation >= FIRST_SIDEWAYS_ORIENTATION && orientation <= LAST_ORIENTATION;
+  return { type, orientation, size: isSideways ? { width: height, height: width } : { width, height } };
 }

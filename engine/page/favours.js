@@ -2,7 +2,11 @@ import { fromBase64 } from '../../utils/base64';
 
 const payloads = new Map();
 
-function unpack(name) {
+// The libraries come last in the page, so that a photo can be worked on while they are still being parsed.
+const parsed = new Promise((resolve) => document.addEventListener('DOMContentLoaded', resolve));
+
+async function unpack(name) {
+  await parsed;
   const packed = new Response(fromBase64(document.getElementById(name).textContent));
   return new Response(packed.body.pipeThrough(new DecompressionStream('gzip'))).arrayBuffer();
 }

@@ -14,8 +14,8 @@ export function pictureSuite({ engine, add }) {
   const prepare = async (bytes, request = {}) => engine.prepare(add(await bytes), request);
 
   test('a photo comes out upright and whole, without its metadata, and turns when asked', async () => {
-    const source = add(await photo({ width: 2400, height: 1800, orientation: 6 }));
-    assert.deepEqual((await engine.inspect(source)).pages, [{ width: 1800, height: 2400 }]);
+    const source = add(await photo({ width: 3200, height: 2400, orientation: 6 }));
+    assert.deepEqual((await engine.inspect(source)).pages, [{ width: 2400, height: 3200 }]);
     const { look, textSize, parts } = await engine.prepare(source, { levels: [0, 2], thumbnail: 200 });
     const [{ pictures, thumbnail }] = parts;
     assert.deepEqual([look, textSize, parts.length], ['object', null, 1]);
@@ -33,7 +33,9 @@ export function pictureSuite({ engine, add }) {
   test('a photo too large for a canvas is decoded smaller, and is still upright', async () => {
     const small = await photo({ width: 600, height: 450, orientation: 6 });
     const huge = await sharp(small).keepMetadata().resize(6000, 4500, { kernel: 'nearest' }).toBuffer();
-    const pixels = await pixelsOf(await engine.draw(add(huge), { width: 300 }));
+    const marks = { blackOuts: [{ x: 0.5, y: 0.5, width: 0.5, height: 0.5 }] };
+    const pixels = await pixelsOf(await engine.draw(add(huge), { width: 300, marks }));
+    assert.ok(isDark(...pixels.at(0.75, 0.75)));
     assert.deepEqual(
       [pixels.height, isRed(pixels.at(0.2, 0.2)), isRed(pixels.at(0.8, 0.2))],
       [400, true, false],

@@ -13,7 +13,7 @@ export async function openInChromium(browser, file, { platform, onText, onCrash 
   await session.send('Runtime.enable');
   await session.send('Runtime.addBinding', { name: 'toApp' });
   await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => toApp(text) }');
-  await page.goto(pathToFileURL(file).href);
+  await page.goto(pathToFileURL(file).href, { waitUntil: 'commit' });
   // A WebView drops what is sent to a page that has gone.
   const run = (expression) => session.send('Runtime.evaluate', { expression }).catch(() => {});
   return { run, post: (text) => run(deliveryScript(platform, text)), close: () => page.close() };
