@@ -22,9 +22,12 @@ export async function prepare(page, { rotation, look, levels = [0], thumbnail, .
   const marks = request.marks ?? {};
   const crop = croppedTo(marks.crop);
   const surveyed = await survey(page, crop, rotation);
-  const pixelsPerPoint = surveyed.grey.width / sizeOf(page, crop, rotation).width;
-  const statedSizes = page.isPdf ? page.typeSizesIn(crop).map((size) => size * pixelsPerPoint) : [];
-  const plan = planFor(surveyed, { isPdf: page.isPdf, look, statedSizes });
+  const plan = planFor(surveyed, {
+    look,
+    isPdf: page.isPdf,
+    statedSizes: page.isPdf ? page.typeSizesIn(crop) : [],
+    pointsPerPixel: sizeOf(page, crop, rotation).width / surveyed.grey.width,
+  });
   const onPage = (box) => outOf(box, turnBox(crop, rotation));
   const frame = unturnBox(onPage(plan.frame), rotation);
   const leftOut = (marks.leftOut ?? []).map((box) => turnBox(box, rotation));

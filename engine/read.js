@@ -1,11 +1,11 @@
 import { union, WHOLE } from '../utils/boxes';
+import { sum } from '../utils/lists';
 import { render } from './pixels/render';
 import { ocrLines } from './reading/ocr';
 import { greyFrom, survey } from './survey';
 
 // Pixels across the page's shorter side at which its letters are looked for.
 const CHECKING_SIDE = 1400;
-const SHORTEST_WORTH_READING = 5;
 
 const rounded = (box) =>
   Object.fromEntries(Object.entries(box).map(([side, value]) => [side, Number(value.toFixed(6))]));
@@ -22,15 +22,16 @@ async function ownText(page) {
   return page.visibleLines(await greyFrom(await render(page, { region: WHOLE, rotation: 0, width })));
 }
 
-const confidenceIn = (lines) =>
-  lines.flat().reduce((sum, { text, confidence }) => sum + text.length * confidence ** 2, 0);
+// One word of five letters, or a number in widely spaced groups of four.
+const isWorthReading = ({ longestRun, letters, share }) => longestRun >= 5 || (letters >= 12 && share > 0.5);
+
+const confidenceIn = (lines) => sum(lines.flat(), ({ text, confidence }) => text.length * confidence ** 2);
 
 /** The writing that the known words do not account for. Writing on its side is tried both ways up. */
 async function otherText(page, rotation, known, mayTurn = true) {
   const surveyed = await survey(page, WHOLE, rotation, known);
-  const { longestRun, isSideways } = surveyed.writing;
-  if (longestRun < SHORTEST_WORTH_READING) return [];
-  if (!isSideways) return ocrLines(page, surveyed, { rotation, known });
+  if (!isWorthReading(surveyed.writing)) return [];
+  if (!surveyed.writing.isSideways) return ocrLines(page, surveyed, { rotation, known });
   if (!mayTurn) return [];
   const right = await otherText(page, (rotation + 90) % 360, known, false);
   const left = await otherText(page, (rotation + 270) % 360, known, false);

@@ -24,8 +24,9 @@ function measuringWidth({ width, height }, { isPdf, isFlat }) {
 
 /** A region as shown, in grey, with the writing on it. `isFlat` is true of what a computer drew. */
 export async function survey(page, region, rotation, leftOut = []) {
-  const isFlat = page.isPdf || flatnessOf(await greyFrom(await page.sample(region, SAMPLE_SIDE))) >= FLAT_ENOUGH;
+  const isFlat =
+    page.isPdf || flatnessOf(await greyFrom(await page.sample(region, SAMPLE_SIDE))) >= FLAT_ENOUGH;
   const width = measuringWidth(sizeOf(page, region, rotation), { isPdf: page.isPdf, isFlat });
   const grey = await greyFrom(await render(page, { region, rotation, width, marks: { leftOut } }));
-  return { grey, isFlat, writing: writingIn(inkOf(grey, GROUND_CELL)) };
+  return { grey, isFlat, writing: writingIn(inkOf(grey, GROUND_CELL), isFlat) };
 }

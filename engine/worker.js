@@ -35,7 +35,7 @@ async function run({ key, blob, name, request }) {
     const bytes = await bytesOf(blob);
     open = {
       key,
-      original: await (JPEG_OR_PNG.includes(bytes[0]) ? openImage(bytes, blob) : openPdf(bytes)),
+      original: await (JPEG_OR_PNG.includes(bytes[0]) ? openImage : openPdf)(bytes),
     };
   }
   return JOBS[name](open.original, request);

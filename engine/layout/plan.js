@@ -19,12 +19,19 @@ function typeSizeOf(writing, isWritten, statedSizes) {
 }
 
 /** How a surveyed picture prints. Its boxes are fractions of the picture. */
-export function planFor({ grey, isFlat, writing }, { isPdf, look: chosenLook, statedSizes = [] }) {
+export function planFor({ grey, isFlat, writing }, { isPdf, look: chosenLook, statedSizes, pointsPerPixel }) {
   const whole = frameOf(grey);
   const pageAspect = grey.height / grey.width;
   const isWritten = hasWriting(writing, isFlat);
   const look = chosenLook ?? lookOf({ isPdf, isFlat, isWritten, aspect: pageAspect });
-  const typeSize = look === 'object' ? null : typeSizeOf(writing, isWritten, statedSizes);
+  const typeSize =
+    look === 'object'
+      ? null
+      : typeSizeOf(
+          writing,
+          isWritten,
+          statedSizes.map((points) => points / pointsPerPixel),
+        );
 
   const content = contentOf(grey);
   const margin = Math.ceil(typeSize ? typeSize * MARGIN_EMS : grey.width * MARGIN_WITHOUT_TEXT);
@@ -33,7 +40,14 @@ export function planFor({ grey, isFlat, writing }, { isPdf, look: chosenLook, st
 
   const em = typeSize && typeSize / frame.width;
   const canSlice = maySlice({ look, isPdf, pageAspect }) && !(isWritten && writing.isSideways);
-  const { printWidth, isSliced } = sizeOnPaper({ aspect: frame.height / frame.width, em, canSlice });
+  // Paper may carry handwriting that was not measured, so a page stays life size and a photo of one fills the sheet.
+  const leastWidth = look !== 'page' ? 0 : isPdf ? frame.width * pointsPerPixel : Infinity;
+  const { printWidth, isSliced } = sizeOnPaper({
+    aspect: frame.height / frame.width,
+    em,
+    canSlice,
+    leastWidth,
+  });
   const tallest = (frame.width * PICTURE_AREA.height) / printWidth;
   const bands = isSliced ? bandsOf(busynessOf(grey, frame), tallest) : [{ y: 0, height: frame.height }];
   if (bands.length > MAX_PARTS) throw tooTall(MAX_PARTS);

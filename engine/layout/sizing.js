@@ -4,7 +4,8 @@ import { PICTURE_AREA, READABLE_POINTS } from '../../utils/printing';
 /** Two of these fit side by side. */
 const COLUMN = 243;
 const COMFORTABLE_POINTS = 11;
-const LARGEST_POINTS = 14;
+// Generous, because joined scripts such as Arabic measure larger than they are.
+const LARGEST_POINTS = 20;
 const SMALLEST_LONG_EDGE = 200;
 // Text this near the goal is not worth cutting a picture in two for.
 const NEAR_ENOUGH = 0.95;
@@ -39,8 +40,11 @@ export function lookOf({ isPdf, isFlat, isWritten, aspect }) {
 export const maySlice = ({ look, isPdf, pageAspect }) =>
   look === 'screenshot' || (look === 'page' && isPdf && pageAspect > TALLEST_PAPER);
 
-/** `em` is the type size as a share of the picture's width, or null without text. */
-export function sizeOnPaper({ aspect, em, canSlice }) {
+/**
+ * `em` is the type size as a share of the picture's width, or null without text.
+ * Large type alone does not shrink it below `leastWidth`.
+ */
+export function sizeOnPaper({ aspect, em, canSlice, leastWidth = 0 }) {
   const whole = Math.min(PICTURE_AREA.width, PICTURE_AREA.height / aspect);
   if (!em) {
     const isSliced = canSlice && aspect > TALLEST_SCREEN;
@@ -51,7 +55,7 @@ export function sizeOnPaper({ aspect, em, canSlice }) {
   if (canSlice && whole < needed * NEAR_ENOUGH)
     return { printWidth: Math.max(needed, inColumn), isSliced: true };
   const enough = needed <= COLUMN ? inColumn : COMFORTABLE_POINTS / em;
-  const smallest = SMALLEST_LONG_EDGE / Math.max(1, aspect);
+  const smallest = Math.max(leastWidth, SMALLEST_LONG_EDGE / Math.max(1, aspect));
   return { printWidth: Math.min(whole, Math.max(enough, smallest)), isSliced: false };
 }
 

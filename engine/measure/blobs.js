@@ -1,5 +1,5 @@
 // Low enough to keep the hairlines of a serif face joined.
-const SOLID = 85;
+export const SOLID = 85;
 
 /** The connected patches of ink, each as `{ left, top, right, bottom, area }` with right and bottom outside it. */
 export function blobsOf({ width, height, data }) {

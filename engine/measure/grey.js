@@ -1,4 +1,5 @@
 // A grey picture is { width, height, data }, with one byte for each pixel.
+import { sum } from '../../utils/lists';
 
 export const greyOfColour = (red, green, blue) => (red * 77 + green * 150 + blue * 29) >> 8;
 
@@ -17,7 +18,7 @@ export function histogramOf({ data }, step = 1) {
 
 /** The grey that `share` of the counted pixels are no lighter than. */
 export function greyAt(counts, share) {
-  let left = counts.reduce((sum, count) => sum + count) * share;
+  let left = sum(counts) * share;
   return counts.findIndex((count) => (left -= count) < 0);
 }
 

@@ -1,6 +1,8 @@
 // Finds writing without reading it: rows of patches that are the size of letters and stand on one line.
-import { boxBetween } from '../../utils/boxes';
-import { blobsOf } from './blobs';
+import { bottomOf, boxBetween, intersection, rightOf, union } from '../../utils/boxes';
+import { sum } from '../../utils/lists';
+import { frameOf, grown } from '../layout/pixelBoxes';
+import { blobsOf, SOLID } from './blobs';
 import { valueAt } from './grey';
 
 const SMALLEST_LETTER = 4;
@@ -9,19 +11,35 @@ const SHORTEST_RUN = 4;
 // Capitals, digits and letters such as "h" and "p" are about this tall, and are over a quarter of any text.
 const TALL_LETTER_EMS = 0.73;
 const BAND = 16;
+const CLEARING = 0.4;
+const OWN_INK = 0.65;
 
 /** The body text is the size that this share of the letters are no larger than. */
 export const BODY_TEXT = 0.4;
 
 const heightOf = ({ top, bottom }) => bottom - top;
 const widthOf = ({ left, right }) => right - left;
-const transposed = ({ left, top, right, bottom, area }) => ({
-  left: top,
-  top: left,
-  right: bottom,
-  bottom: right,
-  area,
-});
+
+// Each gives a patch's sides as they would be with the picture turned that way, and keeps the patch itself.
+const TURNS = [
+  (blob) => ({ ...blob, blob }),
+  (blob) => ({
+    left: blob.top,
+    right: blob.bottom,
+    top: -blob.right,
+    bottom: -blob.left,
+    area: blob.area,
+    blob,
+  }),
+  (blob) => ({
+    left: -blob.bottom,
+    right: -blob.top,
+    top: blob.left,
+    bottom: blob.right,
+    area: blob.area,
+    blob,
+  }),
+];
 
 function couldBeLetter(blob) {
   const [width, height] = [widthOf(blob), heightOf(blob)];
@@ -82,27 +100,34 @@ function isWriting(run) {
   return valueAt(run.map(widthOf), 0.6) >= height * 0.3 && standing.length >= run.length * 0.7;
 }
 
-function survey(blobs) {
-  const letters = blobs.filter(couldBeLetter);
-  const runs = runsOf(letters).filter(isWriting);
-  const count = runs.reduce((sum, run) => sum + run.length, 0);
-  return { runs, count, share: count / Math.max(1, letters.length) };
+const boxOf = (run) => union(run.map(({ blob }) => boxBetween(blob.left, blob.top, blob.right, blob.bottom)));
+
+/** Letters have a clear ground around them. A row that turns up by chance in a photo is crowded by other patches. */
+function standsClear(run, ink) {
+  const clearing = grown(boxOf(run), Math.ceil(valueAt(run.map(heightOf), 0.5) * CLEARING));
+  const area = intersection(clearing, frameOf(ink));
+  let inked = 0;
+  for (let y = area.y; y < bottomOf(area); y += 1)
+    for (let x = area.x; x < rightOf(area); x += 1) if (ink.data[y * ink.width + x] >= SOLID) inked += 1;
+  return sum(run, (letter) => letter.area) >= inked * OWN_INK;
 }
 
-function boxOf(run, isSideways) {
-  const along = [run[0].left, run.at(-1).right];
-  const across = [Math.min(...run.map(({ top }) => top)), Math.max(...run.map(({ bottom }) => bottom))];
-  const [xs, ys] = isSideways ? [across, along] : [along, across];
-  return boxBetween(xs[0], ys[0], xs[1], ys[1]);
+function survey(patches, isBelieved) {
+  const letters = patches.filter(couldBeLetter);
+  const runs = runsOf(letters).filter(isWriting).filter(isBelieved);
+  const count = sum(runs, ({ length }) => length);
+  return { runs, count, share: count / Math.max(1, letters.length) };
 }
 
 /**
  * `size` is the body text's type size in pixels, or null. `share` is how many of the letter-sized patches are
  * in writing: high for a page, low for a hedge. `slope` is the tilt of the lines.
  */
-export function writingIn(ink) {
+export function writingIn(ink, isFlat) {
   const blobs = blobsOf(ink);
-  const [upright, sideways] = [survey(blobs), survey(blobs.map(transposed))];
+  const isBelieved = (run) => isFlat || standsClear(run, ink);
+  const [upright, ...others] = TURNS.map((turn) => survey(blobs.map(turn), isBelieved));
+  const [sideways] = others.sort((a, b) => b.count - a.count);
   const isSideways = sideways.count > upright.count * 1.5;
   const { runs, count, share } = isSideways ? sideways : upright;
   const perLetter = (measure) => runs.flatMap((run) => Array(run.length).fill(measure(run)));
@@ -114,6 +139,6 @@ export function writingIn(ink) {
     longestRun: Math.max(0, ...runs.map(({ length }) => length)),
     size: count ? valueAt(sizes, BODY_TEXT) : null,
     slope: count ? valueAt(perLetter(slopeOf), 0.5) : 0,
-    boxes: runs.map((run) => boxOf(run, isSideways)),
+    boxes: runs.map(boxOf),
   };
 }

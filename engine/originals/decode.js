@@ -1,32 +1,53 @@
 import { withoutMetadata } from '../../utils/jpeg';
 import { decodeImage } from '../askPage';
-import { resized, scaled, turned, turnSize } from '../pixels/canvas';
+import { blankCanvas, contextOf, scaled, turned, turnSize } from '../pixels/canvas';
 import { damaged } from '../problems';
+import { withoutPngExif } from './imageHeaders';
 
-// EXIF's orientations that are plain turns. The other four are mirrored, and rare.
-const ROTATIONS = { 1: 0, 3: 180, 6: 90, 8: 270 };
+// By EXIF's number: how far to turn the stored picture clockwise, after mirroring it if it is one of those.
+const ROTATIONS = { 3: 180, 4: 180, 5: 270, 6: 90, 7: 90, 8: 270 };
+const MIRRORED = [2, 4, 5, 7];
+
+const storedSizeOf = ({ size, orientation }) => turnSize(size, ROTATIONS[orientation] ?? 0);
+
+/** Draws a bitmap or a decoded frame upright, and closes it. */
+function upright(image, size, orientation) {
+  const canvas = blankCanvas(size);
+  const context = contextOf(canvas);
+  if (MIRRORED.includes(orientation)) context.setTransform(-1, 0, 0, 1, size.width, 0);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, size.width, size.height);
+  context.resetTransform();
+  image.close();
+  return turned(canvas, ROTATIONS[orientation]);
+}
 
 /**
  * A JPEG can be decoded straight to any number of eighths of its size, in less time and far less memory.
  * Null where the WebView cannot. Versions differ on EXIF, so it is removed and the turn is made here.
  */
-export async function decodeEighths(bytes, { type, size, orientation }, eighths) {
-  const rotation = ROTATIONS[orientation];
-  if (type !== 'jpeg' || rotation === undefined || !self.ImageDecoder) return null;
-  const stored = turnSize(size, rotation);
-  const [desiredWidth, desiredHeight] = [stored.width, stored.height].map((side) => Math.ceil((side * eighths) / 8));
-  const decoder = new ImageDecoder({ type: 'image/jpeg', data: withoutMetadata(bytes), desiredWidth, desiredHeight });
+export async function decodeEighths(bytes, header, eighths) {
+  if (header.type !== 'jpeg' || !self.ImageDecoder) return null;
+  const stored = storedSizeOf(header);
+  const [width, height] = [stored.width, stored.height].map((side) => Math.ceil((side * eighths) / 8));
+  const data = withoutMetadata(bytes);
+  const decoder = new ImageDecoder({ type: 'image/jpeg', data, desiredWidth: width, desiredHeight: height });
   const { image } = await decoder.decode().catch(() => ({}));
-  const area = image && { x: 0, y: 0, width: image.displayWidth, height: image.displayHeight };
-  const canvas = image && resized(image, { width: desiredWidth, height: desiredHeight }, area);
-  image?.close();
+  const canvas = image ? upright(image, { width, height }, header.orientation) : null;
   decoder.close();
-  return canvas ? turned(canvas, rotation) : null;
+  return canvas;
 }
 
-/** Any image, upright, at `scale` of its size. */
-export function decodeWhole(blob, size, scale) {
+function decodeAt(blob, size, scale) {
   const { width, height } = scaled(size, scale);
   const smaller = scale < 1 ? { resizeWidth: width, resizeHeight: height, resizeQuality: 'high' } : {};
   return decodeImage(blob, smaller).catch(() => Promise.reject(damaged()));
+}
+
+/** Any image, upright, at `scale` of its size. Every WebView follows a JPEG's EXIF, but only some a PNG's. */
+export async function decodeWhole(bytes, header, scale) {
+  if (header.type === 'jpeg' || header.orientation === 1)
+    return decodeAt(new Blob([bytes]), header.size, scale);
+  const bitmap = await decodeAt(withoutPngExif(bytes), storedSizeOf(header), scale);
+  return upright(bitmap, scaled(bitmap, 1), header.orientation);
 }

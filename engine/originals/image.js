@@ -28,7 +28,7 @@ function coveredCopy(source, area, size, covers, smear) {
 }
 
 /** A JPEG or PNG, decoded only when its pixels are needed, and no larger than they are needed. */
-export function openImage(bytes, blob) {
+export function openImage(bytes) {
   const header = headerOf(bytes);
   const { size } = header;
   const maxScale = shrinkToFitCanvas(size);
@@ -39,7 +39,7 @@ export function openImage(bytes, blob) {
 
   async function fullSize() {
     if (maxScale < 1) full ??= await decodeEighths(bytes, header, Math.max(1, Math.floor(maxScale * 8)));
-    return (full ??= await decodeWhole(blob, size, maxScale));
+    return (full ??= await decodeWhole(bytes, header, maxScale));
   }
 
   async function sourceFor(region, width) {
@@ -67,6 +67,7 @@ export function openImage(bytes, blob) {
   return {
     inspect: () => ({ pageCount: 1, pages: [size], remarks: [] }),
     withPage: (number, work) => work(page),
-    close: () => [full, overview].forEach((source) => (source?.close ? source.close() : source && release(source))),
+    close: () =>
+      [full, overview].forEach((source) => (source?.close ? source.close() : source && release(source))),
   };
 }

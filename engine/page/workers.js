@@ -36,8 +36,10 @@ export function createWorkers(tellApp) {
       new Blob([document.getElementById('worker').textContent], { type: 'text/javascript' }),
     );
     const worker = new Worker(scriptUrl);
-    worker.onerror = ({ message }) => finish(name, { error: { code: 'engine', message } });
-    worker.onmessage = ({ data }) => (data.favour ? doFavour(worker, data) : finish(name, data));
+    // A worker that was ended must not answer for the one that took its place.
+    const answer = (outcome) => slots.get(name)?.worker === worker && finish(name, outcome);
+    worker.onerror = ({ message }) => answer({ error: { code: 'engine', message } });
+    worker.onmessage = ({ data }) => (data.favour ? doFavour(worker, data) : answer(data));
     slots.set(name, { worker });
   }
 

@@ -30,6 +30,31 @@ export function pictureSuite({ engine, add }) {
     );
   });
 
+  test('each of EXIF’s eight orientations is followed, in a large JPEG and in a PNG', async () => {
+    const corners = [
+      [0.1, 0.1],
+      [0.9, 0.1],
+      [0.1, 0.9],
+      [0.9, 0.9],
+    ];
+    const redCorner = async (picture) => {
+      const { at, width, height } = await pixelsOf(picture);
+      return [corners.findIndex((corner) => isRed(at(...corner))), width > height];
+    };
+    const marked = await drawn(40, 24, '<rect width="10" height="6" fill="red"/>').png().toBuffer();
+    for (let orientation = 1; orientation <= 8; orientation += 1) {
+      const stored = () => sharp(marked).withMetadata({ orientation });
+      const png = await stored().png().toBuffer();
+      const expected = await redCorner({ bytes: await sharp(png).autoOrient().toBuffer() });
+      for (const bytes of [png, await stored().resize(3200, 1700, { fit: 'fill' }).jpeg().toBuffer()])
+        assert.deepEqual(
+          await redCorner(await engine.draw(add(bytes), { width: 40 })),
+          expected,
+          `${orientation}`,
+        );
+    }
+  });
+
   test('a photo too large for a canvas is decoded smaller, and is still upright', async () => {
     const small = await photo({ width: 600, height: 450, orientation: 6 });
     const huge = await sharp(small).keepMetadata().resize(6000, 4500, { kernel: 'nearest' }).toBuffer();

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import sharp from 'sharp';
+
 import { photo, scannedPdf } from '../support/makeFiles.mjs';
 import { drawn, textLines } from './makePages.mjs';
 
@@ -37,6 +39,10 @@ export function readingSuite({ engine, add }) {
     const sideways = () => drawn(500, 1000, sentenceAt(250, 900, 36, 'transform="rotate(-90 250 900)"'));
     await assertFound(sideways(), [0.48, 0.85], { rotation: 90 });
     await assertFound(sideways(), [0.48, 0.85]);
+    await assertFound(
+      drawn(500, 1000, sentenceAt(250, 100, 36, 'transform="rotate(90 250 100)"')),
+      [0.52, 0.15],
+    );
   });
 
   test('the foot of a tall thread', () =>
@@ -53,6 +59,27 @@ export function readingSuite({ engine, add }) {
     const read = async (ocr) => (await engine.read(source, { ocr })).lines.map(({ text }) => text);
     assert.deepEqual(await read(true), ['Scan sheet 1', SENTENCE]);
     assert.deepEqual(await read(false), ['Scan sheet 1']);
+  });
+
+  test('a number that stands alone in widely spaced groups', async () => {
+    const groups = ['4242', '5555', '0606', '1881'].map(
+      (group, n) => `<text x="${60 + n * 200}" y="150" font-size="44">${group}</text>`,
+    );
+    const { lines } = await engine.read(add(await drawn(900, 300, groups.join('')).png().toBuffer()), {});
+    assert.deepEqual(
+      lines.map(({ text }) => text),
+      ['4242 5555 0606 1881'],
+    );
+  });
+
+  test('a label in a busy photo', async () => {
+    const label = await drawn(620, 120, sentenceAt(30, 70, 28))
+      .png()
+      .toBuffer();
+    await assertFound(
+      sharp(await photo({ width: 1600, height: 1200 })).composite([{ input: label, left: 700, top: 800 }]),
+      [0.48, 0.718],
+    );
   });
 
   test('a photo without writing has no lines', async () =>
