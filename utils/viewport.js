@@ -3,7 +3,7 @@
 
 const MOST_WIDTHS = 6;
 // Content that would be narrower than this share of the frame opens at full width instead of whole.
-const LEAST_OPENING_WIDTH = 0.45;
+const LEAST_OPENING_WIDTH = 0.55;
 
 export const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
 

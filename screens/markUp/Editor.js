@@ -38,7 +38,7 @@ export default function Editor({ dossier, stored, params, onLeave }) {
   const [quoting, setQuoting] = useState(null);
   const withdraw = useUnsaved(marking.isChanged, 'Discard your marks?');
   const showsLines = prefersLines ?? hasScreenReader;
-  const aspect = facts && aspectOf(facts.pages[page - 1], stored.rotation);
+
   const subtitle = stored.pageCount > 1 ? `Page ${page} of ${stored.pageCount}` : stored.fileName;
   const pages = chosenPagesOf(stored);
   const turner = pages.some((other) => other !== page) && (
@@ -55,6 +55,24 @@ export default function Editor({ dossier, stored, params, onLeave }) {
     marking.replace(quote ? { ...quoting, quote } : reshaped(quoting, quoting.box));
     setQuoting(null);
   }
+
+  const picture = facts ? (
+    <Canvas
+      key={page}
+      {...{ stored, page, marking, finds }}
+      aspect={aspectOf(facts.pages[page - 1], stored.rotation)}
+      bar={turner || TWO_FINGERS}
+      focus={marking.selected?.box ?? (page === params.page && params.box)}
+    />
+  ) : (
+    <View style={styles.waiting}>
+      {error ? (
+        <Banner tone="bad" text={explain(error)} />
+      ) : (
+        <ActivityIndicator color={colors.ink} aria-label="Opening the page" />
+      )}
+    </View>
+  );
 
   const actions = (
     <>
@@ -80,26 +98,7 @@ export default function Editor({ dossier, stored, params, onLeave }) {
       {/* Hidden and not removed, so that the picture keeps its zoom and place. */}
       <View style={quoting ? styles.hidden : styles.fill}>
         <Page title="Mark up" subtitle={subtitle} onBack={onLeave} actions={actions}>
-          {showsLines && <LineList marking={marking} finds={finds} />}
-          {showsLines && turner}
-          <View style={showsLines ? styles.hidden : styles.fill}>
-            {facts ? (
-              <Canvas
-                key={page}
-                {...{ stored, page, aspect, marking, finds }}
-                bar={turner || TWO_FINGERS}
-                focus={page === params.page && params.box}
-              />
-            ) : (
-              <View style={styles.waiting}>
-                {error ? (
-                  <Banner tone="bad" text={explain(error)} />
-                ) : (
-                  <ActivityIndicator color={colors.ink} aria-label="Opening the page" />
-                )}
-              </View>
-            )}
-          </View>
+          {showsLines ? <LineList key={page} {...{ marking, finds }} bar={turner} /> : picture}
           <PageFooter>
             <NextStep marking={marking} finds={finds} onQuote={setQuoting} />
             <View style={styles.tools}>

@@ -62,12 +62,13 @@ export default function FileNotes({ dossier, file }) {
       icon: 'visibility',
       color: 'cautionInk',
       text: name,
-      detail: texts.join(', '),
+      detail: `${kind === 'email' ? 'Someone else’s? ' : ''}${texts.join(', ')}`,
       action: { label: 'Cover', name: `Cover ${name}`, onPress: () => mark('cover', found) },
       otherwise: kind === 'email' &&
         texts.length === 1 &&
         !dossier.dispute.customerEmail && {
           label: 'It is the customer’s',
+          icon: 'check',
           onPress: () => editCase(caseId, { customerEmail: texts[0] }),
         },
     })),

@@ -62,7 +62,7 @@ export function withLine(marks, blank, box, rotation) {
   );
   return withMark(
     marks.filter((mark) => !joined.includes(mark)),
-    { ...blank, box: union([isCrop ? withMargin(box) : box, ...joined.map((mark) => mark.box)]) },
+    { ...blank, box: union([box, ...joined.map((mark) => mark.box)]) },
   );
 }
 

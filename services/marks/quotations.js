@@ -1,9 +1,10 @@
 import { QUOTE_LIMIT } from '../../records/marks';
-import { union } from '../../utils/boxes';
+import { turnBox, union } from '../../utils/boxes';
 import { groupBy } from '../../utils/lists';
 import { lengthOf } from '../../utils/text';
 import { heartOf, pageTextOf } from '../reading/pageText';
 import { isMostlyIn, sightOf } from './printed';
+import { wholeSentences, withoutChatTime } from './sentences';
 
 const GAP = '…';
 
@@ -14,33 +15,42 @@ export const quotationsOf = (file) =>
     .filter(({ page, box, quoted = [box] }) => quoted.every(sightOf(file, page).isWhole))
     .map(({ id, page, quote }) => ({ id, page, text: quote }));
 
-/** A chat bubble ends in its time, often after an emoji that is read as some sign. Neither was said. */
-function withoutChatTime(text) {
-  const [, said] = /^(.*?[A-Za-z][.!?]*)(?: [^\w\s…]{1,2})? \d\d?:\d\d(?: ?[AP]M)?$/.exec(text) ?? [];
-  return said && !/\b(at|by|until|till|from|to|and|before|after|around|is|was)$/i.test(said) ? said : text;
+/** The words inside an outline. A slanted line that only dips into it is left out. */
+function wordsInside(box, pageText) {
+  const shown = turnBox(box, pageText.rotation);
+  const column = { ...shown, y: 0, height: 1 };
+  const inColumn = pageText.words.filter((word) => isMostlyIn(word.box, column));
+  return [...groupBy(inColumn, ({ lineIndex }) => lineIndex).values()]
+    .filter((line) => line.every((word) => isMostlyIn(heartOf(pageText, word), box)))
+    .flat();
 }
 
 /** What an outline offers as `{ quote, quoted }`: its words that print, and where they are. Null if none. */
 export function offeredQuotation(file, { page, box }, reading) {
   const pageText = pageTextOf(reading);
   const { isWhole } = sightOf(file, page);
-  const words = pageText.words
-    .map((word) => ({ ...word, heart: heartOf(pageText, word) }))
-    .filter(({ heart }) => isMostlyIn(heart, box));
+  const inside = wordsInside(box, pageText);
+  if (!inside.length) return null;
+  const said = withoutChatTime(inside);
+  const following = pageText.words[pageText.words.indexOf(said.at(-1)) + 1];
+  const { words, isCutBefore, isCutAfter } = wholeSentences(said, following);
 
-  let quote = '';
-  let gaps = 0;
+  const pieces = isCutBefore ? [GAP] : [];
+  const markGap = () => pieces.at(-1) !== GAP && pieces.push(GAP);
   const taken = [];
   for (const word of words) {
-    const isShown = isWhole(word.heart);
-    if (lengthOf(`${quote} ${word.text} ${GAP}`) > QUOTE_LIMIT) {
-      quote += quote.endsWith(GAP) ? '' : ` ${GAP}`;
+    const heart = heartOf(pageText, word);
+    if (lengthOf([...pieces, word.text, GAP].join(' ')) > QUOTE_LIMIT) {
+      markGap();
       break;
     }
-    if (isShown) taken.push({ ...word, run: `${word.lineIndex} ${gaps}` });
-    else gaps += 1;
-    if (isShown || !quote.endsWith(GAP)) quote += ` ${isShown ? word.text : GAP}`;
+    if (isWhole(heart)) {
+      taken.push({ heart, run: `${word.lineIndex} ${pieces.length - taken.length}` });
+      pieces.push(word.text);
+    } else markGap();
   }
+  if (isCutAfter) markGap();
+  const quote = pieces.join(' ');
   if (!/[\p{L}\p{N}]/u.test(quote)) return null;
 
   // One box for a run of words keeps the record small, unless that box would reach a cover on a slanted line.
@@ -48,5 +58,5 @@ export function offeredQuotation(file, { page, box }, reading) {
     const hearts = run.map(({ heart }) => heart);
     return isWhole(union(hearts)) ? [union(hearts)] : hearts;
   });
-  return { quote: withoutChatTime(quote.trim()), quoted };
+  return { quote, quoted };
 }

@@ -11,8 +11,7 @@ import { pagesToReadAhead } from './unread';
 const DETAIL_NAMES = {
   card: (count) => plural(count, 'possible card number'),
   account: (count) => plural(count, 'account number'),
-  email: (count) =>
-    `${count} email ${count === 1 ? 'address that may be someone else’s' : 'addresses that may be other people’s'}`,
+  email: (count) => `${count} email address${count === 1 ? '' : 'es'}`,
   note: (count) => plural(count, 'staff note'),
 };
 

@@ -1,1 +1,0 @@
-export { useFileFlags } from './useFileFlags';
