@@ -6,7 +6,7 @@ import Icon from './Icon';
 import { Grow } from './layout';
 import Touch from './Touch';
 
-export default function CheckRow({ label, name = label, aside, detail, checked, onChange }) {
+export default function CheckRow({ label, name = label, detail, checked, onChange }) {
   return (
     <Touch
       role="checkbox"
@@ -21,10 +21,7 @@ export default function CheckRow({ label, name = label, aside, detail, checked, 
         color={checked ? 'goodSolid' : 'outline'}
       />
       <Grow>
-        <Copy>
-          {label}
-          {Boolean(aside) && <Copy variant="caption" color="inkSoft">{` ${aside}`}</Copy>}
-        </Copy>
+        <Copy>{label}</Copy>
         {Boolean(detail) && (
           <Copy variant="caption" color="inkSoft">
             {detail}

@@ -62,6 +62,7 @@ export default function Field({
           }}
           multiline={multiline}
           autoComplete="off"
+          placeholderTextColor={colors.inkSoft}
           style={[
             styles.input,
             large && styles.large,

@@ -27,7 +27,6 @@ function TextPreview({ label, text }) {
 /** One box of a processor's form, with what goes in it. `isCopied` is true while its text is on the clipboard. */
 export default function StepRow({ step, isDone, isCopied, onTick, onHandOut }) {
   const { text, file, note, detail } = step;
-  const label = step.isVerified ? step.label : `${step.label}, or similar`;
   const isLong = text?.length > SHORT_TEXT;
   const verb = file ? 'Share' : isCopied ? 'Copied' : 'Copy';
   useAnnouncement(isCopied && 'Copied');
@@ -36,9 +35,8 @@ export default function StepRow({ step, isDone, isCopied, onTick, onHandOut }) {
       <Line>
         <Grow>
           <CheckRow
-            label={step.label}
-            aside={!step.isVerified && 'or similar'}
-            name={label}
+            label={step.isVerified ? step.label : `${step.label}*`}
+            name={[step.label, !step.isVerified && 'label unconfirmed']}
             detail={[isLong ? `${text.length} characters` : (text ?? detail), note]
               .filter(Boolean)
               .join('\n')}

@@ -4,7 +4,7 @@ import { Button, Field, PageBody, Panel, useDialog, useUnsaved } from '../../com
 import { useActions } from '../../context/WorkbenchContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { lossesOnEdit } from '../../services/text/losses';
-import { LIMIT_IN_WORDS, textError, tidied } from '../../services/text/pastedText';
+import { LIMIT_IN_WORDS, TEXT_LIMIT, textError, tidied, TOO_LONG } from '../../services/text/pastedText';
 import WhileIdle from '../common/WhileIdle';
 import TableNote from './TableNote';
 
@@ -15,8 +15,15 @@ export default function TextForm({ params: { caseId, text: offered, ...target },
   const [attempt, isBusy] = useAttempt();
   const [text, setText] = useState(offered ?? saved);
   const [failedSaves, setFailedSaves] = useState(0);
+  const [wasRefused, setRefused] = useState(false);
   const release = useUnsaved(text !== saved, 'Discard this text?');
   const error = text.trim() || failedSaves ? textError(text) : undefined;
+
+  /** A paste over the limit never reaches the field, which could take minutes to lay it out. */
+  function change(next) {
+    setRefused(next.length > TEXT_LIMIT);
+    if (next.length <= TEXT_LIMIT) setText(next);
+  }
 
   async function save() {
     if (textError(text)) return setFailedSaves((count) => count + 1);
@@ -42,16 +49,18 @@ export default function TextForm({ params: { caseId, text: offered, ...target },
       <Panel>
         <Field
           multiline
-          tall
+          tall={text !== ''}
+          autoFocus={!offered && !file}
           label="Text"
-          hint={`An email, a chat, a log or a clause, with its names and dates. Up to ${LIMIT_IN_WORDS}.`}
+          placeholder="An email, a chat, a log or a clause, with its names and dates"
+          hint={`Rows with commas, semicolons or tabs print as a table. Up to ${LIMIT_IN_WORDS}.`}
           autoCapitalize="none"
           autoCorrect={false}
           spellCheck={false}
           editable={!isBusy}
           value={text}
-          error={error}
-          onChange={setText}
+          error={wasRefused ? TOO_LONG : error}
+          onChange={change}
         />
         <TableNote text={error ? '' : text} />
       </Panel>

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 
 import FormPanel from '../../components/upload/FormPanel';
+import SourceNote from '../../components/upload/SourceNote';
 import StepRow from '../../components/upload/StepRow';
-import { Banner, Button, Choice, Copy, PageBody, Panel } from '../../components/ui';
+import { Banner, Button, Choice, PageBody, Panel } from '../../components/ui';
 import { useActions, useSettings, useToday } from '../../context/WorkbenchContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { slotsOf } from '../../services/upload/slots';
 import { stepsOf } from '../../services/upload/steps';
 import { isBySlot, withBySlot, withTick } from '../../services/upload/ticks';
-import { spelledDay } from '../../utils/dates';
 import { explain, Problem } from '../../utils/problem';
 import WhileIdle from '../common/WhileIdle';
 import Finish from './Finish';
 import { useCutFiles } from './useCutFiles';
 
-const WAYS = { whole: 'One PDF', slots: 'One file a slot' };
+const WAYS = { whole: 'One PDF', slots: 'Separate files' };
 
 /** The steps of a form, for a packet that is ready. */
 export default function FormSteps({ form, dossier, onFinished }) {
@@ -48,15 +48,17 @@ export default function FormSteps({ form, dossier, onFinished }) {
   }
 
   const done = steps.filter(isDone).length;
+  // Files that are still to be made count as a step.
+  const total = steps.length + (cut && !files ? 1 : 0);
   return (
     <PageBody
       footer={
         <WhileIdle>
-          <Finish form={form} dispute={dispute} left={steps.length - done} onFinished={onFinished} />
+          <Finish form={form} dispute={dispute} left={total - done} onFinished={onFinished} />
         </WhileIdle>
       }
     >
-      <FormPanel form={form} done={done} total={steps.length} />
+      <FormPanel form={form} done={done} total={total} />
       {slots.length > 0 && (
         <Choice
           label="Send the evidence as"
@@ -82,11 +84,7 @@ export default function FormSteps({ form, dossier, onFinished }) {
           />
         ))}
       </Panel>
-      <Copy variant="caption" color="inkSoft">
-        {form.name
-          ? `From ${form.name}’s help pages and other sources as of ${spelledDay(form.asOf)}, not from its live form. Skip a box that you do not see.`
-          : 'These are general steps: the app does not know this processor’s form.'}
-      </Copy>
+      <SourceNote form={form} steps={steps} />
     </PageBody>
   );
 }

@@ -2,9 +2,9 @@ import { range, sum } from '../../utils/lists';
 
 // No printer repeats a table's header on all three platforms, so pages are planned here, with generous guesses.
 
-export const CELL = { size: 10, lineHeight: 13, gap: 8, padding: 2 };
+export const CELL = { size: 9.5, lineHeight: 12, gap: 7, padding: 1.5 };
 // iOS prints CSS points about 7% large.
-const ALLOWANCE = 1.08;
+const ALLOWANCE = 1.07;
 const NARROWEST_COLUMN = 56;
 
 /** A number as long as a card's. It is kept on one line, or it would not be found and covered. */
@@ -40,17 +40,23 @@ export function linesOf(text, room) {
   });
 }
 
-/** Widths that fill `room`, taking from the widest columns first. Null when the columns cannot stand side by side. */
+/**
+ * Widths that fill `room`. A short column never wraps, and the others share what is left by how much they
+ * hold. Null when the columns cannot stand side by side.
+ */
 export function columnWidths(rows, room) {
   const full = rows.filter((row) => row.length > 1);
   const columns = full[0].map((_, column) => {
     const cells = full.map((row) => row[column]);
     const most = widest(cells.flatMap((cell) => cell.split('\n'))) + CELL.gap;
     const unbroken = widest(cells.map((cell) => LONG_NUMBER.exec(cell)?.[0] ?? '')) + CELL.gap;
-    return { most, least: Math.min(most, Math.max(NARROWEST_COLUMN, unbroken)) };
+    const fair = room / full[0].length;
+    const word = Math.min(fair, widest(cells.flatMap((cell) => cell.split(/\s/))) + CELL.gap);
+    const least = most <= fair ? most : Math.min(most, Math.max(NARROWEST_COLUMN, word, unbroken));
+    return { most, least, usual: sum(cells, widthOf) / cells.length };
   });
-  for (let cap = room; cap >= NARROWEST_COLUMN; cap -= 1) {
-    const widths = columns.map(({ most, least }) => Math.max(least, Math.min(most, cap)));
+  for (let scale = 50; scale > 0.001; scale *= 0.98) {
+    const widths = columns.map(({ most, least, usual }) => Math.max(least, Math.min(most, usual * scale)));
     if (sum(widths) <= room) return widths.map((width) => (width * room) / sum(widths));
   }
   return null;

@@ -21,15 +21,16 @@ const NEEDS_LOOKING_UP = {
   otherChargeId: (defences) => defences.includes('two_orders'),
 };
 
-function fileStep(file) {
-  const exhibits =
-    file.letters?.length > 0 && `${file.letters.length > 1 ? 'Exhibits' : 'Exhibit'} ${listOf(file.letters)}`;
-  const pages = file.name.endsWith('.pdf') && plural(file.pageCount, 'page');
-  return {
-    file,
-    detail: [file.name, exhibits || pages, formatBytes(file.byteSize)].filter(Boolean).join(' · '),
-  };
+function contentsOf({ key, name, letters, pageCount }) {
+  if (!letters) return name.endsWith('.pdf') && plural(pageCount, 'page');
+  const exhibits = letters.length > 0 && `${letters.length > 1 ? 'Exhibits' : 'Exhibit'} ${listOf(letters)}`;
+  return [key === 'packet' && 'Letter', exhibits].filter(Boolean).join(', ');
 }
+
+const fileStep = (file) => ({
+  file,
+  detail: [file.name, contentsOf(file), formatBytes(file.byteSize)].filter(Boolean).join(' · '),
+});
 
 const wholeFileOf = ({ names, uploadByteSize, uploadPageCount }) => ({
   key: 'packet',
@@ -41,7 +42,8 @@ const wholeFileOf = ({ names, uploadByteSize, uploadPageCount }) => ({
 /**
  * A form's boxes in order, each with its `text` or its `file`. A box with nothing to put in it is skipped.
  * `cutFiles` are the packet's slot files or pictures; without them the packet goes whole.
- * A step's `tick` changes with what it gives, so that a tick never stands for an older text or file.
+ * A step's `tick` changes with what it gives, and with the form and its deadline, so that a tick never stands
+ * for an older text or file, or for an earlier round.
  */
 export function stepsOf(form, dossier, { businessName, today, cutFiles }) {
   const packet = dossier.packets.at(-1);
@@ -69,7 +71,7 @@ export function stepsOf(form, dossier, { businessName, today, cutFiles }) {
   return form.boxes
     .flatMap((box) => GIVEN[box.gives](box).map((given) => ({ ...box, ...given })))
     .map(({ key, label, isVerified = false, note, text, file, detail }) => {
-      const content = text ?? (file ? packet.id + file.name : '');
+      const content = [form.key, dossier.dispute.dueDate, text, file && packet.id + file.name].join();
       return {
         key,
         label,
