@@ -56,7 +56,7 @@ export default function PageBody({ footer, failedSaves = 0, children }) {
       viewport.current.revealed = failedSaves;
       measure(view, (top) => scroller.current?.scrollTo({ y: Math.max(0, top - space.xl) }));
     }
-    return { failedSaves, revealError, keepInView };
+    return { failedSaves, revealError, keepInView, toTop: () => scroller.current?.scrollTo({ y: 0 }) };
   }, [failedSaves, measure, keepInView]);
 
   return (

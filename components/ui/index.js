@@ -19,6 +19,7 @@ export { default as MoneyField } from './MoneyField';
 export { default as Page, PageNotices } from './Page';
 export { default as PageBody, PageFooter } from './PageBody';
 export { default as Panel } from './Panel';
+export { useScrollToTop } from './scrolling';
 export { default as SectionTitle } from './SectionTitle';
 export { default as Segments } from './Segments';
 export { default as Slider } from './Slider';

@@ -1,4 +1,6 @@
-import { createContext } from 'react';
+import { createContext, useContext } from 'react';
 
-/** How a field asks the page around it to bring it into view. */
-export const Scrolling = createContext({ failedSaves: 0, revealError() {}, keepInView() {} });
+/** How a control asks the page around it to scroll. */
+export const Scrolling = createContext({ failedSaves: 0, revealError() {}, keepInView() {}, toTop() {} });
+
+export const useScrollToTop = () => useContext(Scrolling).toTop;
