@@ -1,6 +1,6 @@
 import { withoutMetadata } from '../../utils/jpeg';
 import { decodeImage } from '../askPage';
-import { blankCanvas, contextOf, scaled, turned, turnSize } from '../pixels/canvas';
+import { scaled, turnedCopy, turnSize } from '../pixels/canvas';
 import { damaged } from '../problems';
 import { withoutPngExif } from './imageHeaders';
 
@@ -12,14 +12,9 @@ const storedSizeOf = ({ size, orientation }) => turnSize(size, ROTATIONS[orienta
 
 /** Draws a bitmap or a decoded frame upright, and closes it. */
 function upright(image, size, orientation) {
-  const canvas = blankCanvas(size);
-  const context = contextOf(canvas);
-  if (MIRRORED.includes(orientation)) context.setTransform(-1, 0, 0, 1, size.width, 0);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(image, 0, 0, size.width, size.height);
-  context.resetTransform();
+  const canvas = turnedCopy(image, size, ROTATIONS[orientation] ?? 0, MIRRORED.includes(orientation));
   image.close();
-  return turned(canvas, ROTATIONS[orientation]);
+  return canvas;
 }
 
 /**

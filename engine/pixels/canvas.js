@@ -57,15 +57,14 @@ export function resized(source, size, area = { x: 0, y: 0, width: source.width, 
   return smaller;
 }
 
-/** Turns a canvas clockwise, and frees the one given. */
-export function turned(canvas, rotation) {
-  if (!rotation) return canvas;
-  const result = blankCanvas(turnSize(canvas, rotation));
+/** A copy of `source` at `size`, mirrored if asked, and then turned clockwise. */
+export function turnedCopy(source, size, rotation, isMirrored) {
+  const result = blankCanvas(turnSize(size, rotation));
   const context = contextOf(result);
-  context.translate(result.width / 2, result.height / 2);
-  context.rotate((rotation * Math.PI) / 180);
-  context.drawImage(canvas, -canvas.width / 2, -canvas.height / 2);
+  const [cos, sin] = [Math.cos, Math.sin].map((of) => Math.round(of((rotation * Math.PI) / 180)));
+  context.setTransform(cos, sin, -sin, cos, result.width / 2, result.height / 2);
+  if (isMirrored) context.scale(-1, 1);
+  context.drawImage(source, -size.width / 2, -size.height / 2, size.width, size.height);
   context.resetTransform();
-  release(canvas);
   return result;
 }

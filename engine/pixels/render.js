@@ -1,5 +1,5 @@
 import { intersection, WHOLE } from '../../utils/boxes';
-import { scaled, shrinkToFitCanvas, turned, turnSize } from './canvas';
+import { consume, scaled, shrinkToFitCanvas, turnedCopy, turnSize } from './canvas';
 import { coversIn, paintOutlines } from './marks';
 
 const OUTLINE_SHARE_OF_WIDTH = 1 / 200;
@@ -18,5 +18,5 @@ export async function render(page, { region, rotation, width, marks = {}, frame,
   const canvas = await page.paint(region, turnSize(shown, rotation), coversIn(region, marks));
   const thickness = Math.max(2, shown.width * (outlineShare ?? OUTLINE_SHARE_OF_WIDTH));
   paintOutlines(canvas, { region, frame, outlines: marks.outlines, thickness });
-  return turned(canvas, rotation);
+  return rotation ? consume(canvas, () => turnedCopy(canvas, canvas, rotation)) : canvas;
 }
