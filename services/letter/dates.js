@@ -63,7 +63,9 @@ export function namedDates(facts, usage, dossier) {
       reminders.findLast((moment) => moment <= facts.charged),
     ),
     refund_asked: ofKinds(facts.all('refund_request')[0], ['refund_request']),
-    onlyUse: isUsedOnce && ofKinds(uses[0], ['access']),
+    onlyUse: isUsedOnce
+      ? ofKinds(uses[0], ['access'])
+      : !uses.length && days.length === 1 && readIn(logs, days[0]),
     firstUse: !isUsedOnce && ofKinds(uses[0], ['access']),
     lastUse: !isUsedOnce && ofKinds(uses.at(-1), ['access']),
     // One citation, after the second date, serves the span.

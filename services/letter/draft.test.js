@@ -9,6 +9,7 @@ import { contentsOf } from '../packet/contents';
 import { startersFor } from '../timeline/events';
 import { argumentFor } from './arguments';
 import { captionOf, exampleFor, recordOf } from './captions';
+import { citedIn, exhibitIdsOf } from './citations';
 import { conflictsOf } from './conflicts';
 import { draftOf } from './draft';
 import { sentencesOf } from './prose';
@@ -139,13 +140,13 @@ describe.each(CHECKLISTS)('%s, %s', (reasonCategory, productType) => {
   });
 
   test('every ticked strong item is used, and every item has an example and a name for the bank', () => {
-    const { dispute, items } = caseWith(kind);
+    const { items } = caseWith(kind);
     const ticked = items.filter((item) => !guidanceFor(item).forMerchant);
     const files = Object.fromEntries(
       ticked.map(({ templateKey }) => [templateKey, { proves: [templateKey] }]),
     );
     const dossier = caseWith({ ...kind, files });
-    const used = draftOf(dossier, CONTEXT).flatMap(({ fileIds }) => fileIds);
+    const used = citedIn(printedText(dossier), exhibitIdsOf(dossier.evidence)).flat();
     const strong = ticked.filter((item) => guidanceFor(item).strong).map(({ templateKey }) => templateKey);
     expect(used).toEqual(expect.arrayContaining(strong));
     expectWellFormed(printedText(dossier));
@@ -153,7 +154,7 @@ describe.each(CHECKLISTS)('%s, %s', (reasonCategory, productType) => {
     for (const item of defences.flatMap((defence) => caseWith(detailsOf(defence)).items)) {
       if (guidanceFor(item).forMerchant) continue;
       expect([item.templateKey, Boolean(recordOf(item)?.name)]).toEqual([item.templateKey, true]);
-      expect(exampleFor(item, dispute)).not.toBe(exampleFor(undefined, dispute));
+      expect(exampleFor(item)).not.toBe(exampleFor());
     }
   });
 });
@@ -225,7 +226,7 @@ test.each([
   ['This shows that she signed', 'Exhibit A shows that she signed.'],
   ['Screenshot of the tracking page', 'Exhibit A is a screenshot of the tracking page.'],
   ['Zoë’s reply', 'Exhibit A shows Zoë’s reply.'],
-  ['I offered a reshoot,', 'Exhibit A shows we offered a reshoot.'],
+  ['I offered a reshoot,', 'Exhibit A shows that we offered a reshoot.'],
   ['I love them, she wrote', 'See Exhibit A: I love them, she wrote.'],
   ['Delivered  to the porch', 'See Exhibit A: delivered to the porch.'],
   ['Order #12, paid', 'See Exhibit A: Order #12, paid.'],

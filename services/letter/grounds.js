@@ -35,7 +35,6 @@ export function groundsOf(dossier, facts) {
       dispute.itemDescription ||
       dispute.cardLastFour ||
       facts.ordered,
-    isUsedInPeriod: usage.isUsedInPeriod,
     isUsedOnlyOutside: usage.isUsedOnlyOutside,
     isPartRefund: refundedMinor > 0 && refundedMinor < amountMinor,
     isFullRefund: refundedMinor >= amountMinor,
@@ -51,6 +50,7 @@ export function groundsOf(dossier, facts) {
     dates: namedDates(facts, usage, dossier),
   };
   const holds = testerOf(known);
+  const isCited = (name) => name !== 'charged' && known.dates[name]?.ids?.length > 0;
   const argument = argumentFor(dispute.reasonCategory);
   const raised = argument.points
     .map((point) => ({
@@ -61,7 +61,7 @@ export function groundsOf(dossier, facts) {
           ({ templateKey }) => point.provedBy.includes(templateKey) && vouched.includes(templateKey),
         ) ?? implied.find(({ key }) => point.defences.includes(key)),
       isDated: point.shownBy.some(holds),
-      hasCitedDate: point.shownBy.some((name) => known.dates[name]?.ids?.length > 0),
+      hasCitedDate: point.shownBy.flatMap((condition) => condition.split(/\W+/)).some(isCited),
     }))
     .filter(({ defence, proof, isDated }) => defence || proof || isDated);
   return { argument, items, situations, known, holds, raised };

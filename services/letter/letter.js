@@ -38,7 +38,6 @@ function paragraphOf(entry, draft, evidence) {
   const [first] = sentencesOf(typed);
   return {
     itemKeys: [],
-    fileIds: [],
     ...drafted,
     key: entry.key,
     role: entry.role,

@@ -2,6 +2,9 @@ const ENDED = /[.!?…。！？][)"”’']?$/;
 
 export const oneLine = (text) => text.replace(/\s+/g, ' ').trim();
 
+/** Starts with a capital, unless its first word has its own, as "iPhone" has. */
+export const asHeading = (text) => text.replace(/^[a-z](?=[a-z'’-]*(\s|$))/, (sign) => sign.toUpperCase());
+
 export const ended = (text) => (ENDED.test(text) ? text : `${text.replace(/[\s,;:–-]+$/, '')}.`);
 
 /** Puts a citation inside a sentence's full stop. */

@@ -6,6 +6,7 @@ import { citationOf, exhibitIdsOf } from './citations';
 import { pointConflicts } from './conflicts';
 import { letterFacts } from './facts';
 import { groundsOf } from './grounds';
+import { asHeading } from './prose';
 
 const DELIVERY_LABELS = { physical: 'Delivered', digital: 'Access provided', service: 'Service provided' };
 const TRACKING_ITEMS = ['proof_of_shipment', 'delivery_verified', 'renewal_shipment'];
@@ -51,6 +52,6 @@ export function summaryOf(dossier, today) {
     ),
     row('Transaction ID', dispute.transactionId),
     row('Email', dispute.customerEmail),
-    row('Sold', dispute.itemDescription),
+    row('Sold', asHeading(dispute.itemDescription)),
   ].flat();
 }

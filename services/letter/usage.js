@@ -33,7 +33,6 @@ export function usageOf(facts, { dispute, items, evidence }) {
     uses,
     logs,
     days,
-    isUsedInPeriod,
     isUsedOnlyOutside: Boolean(first) && !isUsedInPeriod && facts.all('access').length + logged.length > 0,
   };
 }

@@ -3,7 +3,8 @@ import { ended, gistOf, oneLine } from './prose';
 
 const PREAMBLE = /^(?:(?:this|it|the exhibit|exhibit [A-Z]{1,2})\s+)?(?:shows|showing|proves|confirms):?\s+/i;
 const FOLLOWS_SHOWS =
-  /^(the|a|an|our|their|his|her|its|both|all|each|every|two|three|four|that|how|what|when|where|who|we|they|he|she)\s/i;
+  /^(the|a|an|our|their|his|her|its|both|all|each|every|two|three|four|that|how|what|when|where|who)\s/i;
+const TAKES_THAT = /^(we|they|he|she|it)\s/i;
 const TAKES_THE =
   /^(customer|client|cardholder|buyer|carrier|courier|parcel|package|box|order|receipt|invoice|listing|contract|agreement|policy|signed|final|tracking|shipping|delivery|checkout|refund)(?!\s+[#\d])[\s'’]/i;
 const TAKES_A =
@@ -28,6 +29,7 @@ export function showsSentence(exhibit, caption, names = []) {
   if (isShouted(line)) return ended(`See ${exhibit}: ${line}`);
   if (names.some((name) => name && line.split(/[\s'’]/)[0] === name.split(' ')[0])) return shows(line);
   if (FOLLOWS_SHOWS.test(line)) return shows(lowered(line));
+  if (TAKES_THAT.test(line)) return shows(`that ${lowered(line)}`);
   if (TAKES_THE.test(line)) return shows(`the ${lowered(line)}`);
   if (TAKES_A.test(line)) return ended(`${exhibit} is a ${lowered(line)}`);
   if (PREAMBLE.test(typed)) return shows(line);

@@ -28,7 +28,7 @@ export function contentsOf(dossier, businessName, today) {
   const checklistRow = (item) => ({
     label: item.label + (item.required ? ' (required)' : ''),
     state: STATE_WORDS[item.state],
-    reason: item.unavailableReason,
+    reason: item.state === 'unavailable' ? item.unavailableReason : '',
     exhibits: citationOf(item.evidenceIds, exhibitIds),
   });
   return {

@@ -8,7 +8,7 @@ const ROW_PADDING = 4;
 const PARAGRAPH_GAP = 8;
 const NARROW_SIGN = 5.5;
 const WIDE_SIGN = 12;
-const HALF_LINE = 232;
+const HALF_LINE = 250;
 
 const widthOf = (text) =>
   text.length * NARROW_SIGN + text.replace(/[ -\u2e7f]/g, '').length * (WIDE_SIGN - NARROW_SIGN);

@@ -60,19 +60,17 @@ export function withDisputeInPlace(events, { disputeDate, stage }) {
   return [...sorted.filter(isEarlier), opened, ...sorted.filter((event) => !isEarlier(event))];
 }
 
-/** The files of the checklist items that such an event bears on, or every file where none is known. */
-function likelyEvidence({ starter }, { items, evidence }) {
-  const keys = starterOf(starter)?.cites;
-  const ids = keys && evidenceOfKeys(items, keys);
-  return ids ? evidence.filter(({ id }) => ids.includes(id)) : evidence;
-}
-
-/** The files that the merchant linked to an event or, until they do, those in which its date was read. */
-export const citedEvidence = (event, dossier) =>
-  event.evidenceIds ??
-  likelyEvidence(event, dossier)
-    .filter((file) => event.occurredAt && showsDay(file, dayOf(event.occurredAt)))
+/**
+ * The files that the merchant linked to an event or, until they do, those in which its date was read. Only files
+ * of the items that bear on it count, since a log may hold any day by chance.
+ */
+export function citedEvidence({ starter, occurredAt, evidenceIds }, { items, evidence }) {
+  if (evidenceIds) return evidenceIds;
+  const ids = evidenceOfKeys(items, starterOf(starter)?.cites ?? []);
+  return evidence
+    .filter((file) => occurredAt && ids.includes(file.id) && showsDay(file, dayOf(occurredAt)))
     .map(({ id }) => id);
+}
 
 const KIND_TYPES = { shipment: ['physical'], return: ['physical'] };
 
