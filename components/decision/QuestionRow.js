@@ -48,7 +48,7 @@ export default function QuestionRow({ entry, onAnswer }) {
 
 const styles = StyleSheet.create({
   answers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: { flexGrow: 1, flexBasis: 0, minWidth: 'auto', paddingVertical: space.xs },
+  target: { flexGrow: 1, flexBasis: 72, paddingVertical: space.xs },
   chip: {
     alignItems: 'center',
     padding: space.sm + 1,

@@ -36,7 +36,7 @@ export default function DecisionPane({ dossier, navigation, showPane }) {
 
   // The field stays in the card once it is there, since the first digit typed removes the obstacle.
   const [asksRateInCard, setAsksRateInCard] = useState(false);
-  if (isOpen && dispute.asksForRate && !asksRateInCard) setAsksRateInCard(true);
+  if (assessment.obstacle?.key === 'no_rate' && !asksRateInCard) setAsksRateInCard(true);
   const rateField = <RateField dispute={dispute} />;
 
   useEffect(() => {

@@ -87,7 +87,7 @@ export function progressOf(items) {
 
 /** Ticked items that will show the bank nothing, given the files that the packet holds. */
 export const ticksWithoutFile = (items, printedIds) =>
-  items.filter(
+  currentItems(items).filter(
     (item) =>
       item.state === 'done' &&
       !item.answer &&

@@ -87,9 +87,15 @@ function choicesOf(dispute) {
   ];
 }
 
+/** One of several parcels can be tracked as delivered, so a Yes leaves the defences that cover a part. */
+function rulesOut({ question, stated }, { key, isDefence, replaces, partial }) {
+  if (stated !== 'yes' || partial) return false;
+  return Boolean(isDefence ? replaces?.includes(question.key) : question.no.next?.includes(key));
+}
+
 /**
  * Where each choice is offered, once. A No is followed by what may explain it, until one is chosen; the rest
- * are `chosen` or among the `others`.
+ * are `chosen`, or among the `others` unless a Yes rules them out.
  */
 export function laidOut(dispute, answers) {
   const choices = choicesOf(dispute);
@@ -106,6 +112,6 @@ export function laidOut(dispute, answers) {
   return {
     asked,
     chosen: rest.filter(({ isChosen }) => isChosen),
-    others: rest.filter(({ isChosen }) => !isChosen),
+    others: rest.filter((choice) => !choice.isChosen && !answers.some((entry) => rulesOut(entry, choice))),
   };
 }

@@ -39,6 +39,14 @@ test('a No offers what may explain it, folds to the one chosen, and drops the qu
   ]);
 });
 
+test('a Yes takes the answers that it rules out off the list', () => {
+  const others = keysOf(layoutOf(withAnswer(dossier.dispute, 'tracked', 'yes')).others);
+  expect(['customs', 'lost', 'partly', 'late_kept'].filter((key) => others.includes(key))).toEqual([
+    'partly',
+    'late_kept',
+  ]);
+});
+
 test('a change of mind takes back the story that it contradicts', () => {
   const lost = withSituation(withAnswer(dossier.dispute, 'tracked', 'no'), 'lost', true);
   const delivered = withAnswer(withDefence(lost, 'customs', true), 'tracked', 'yes');

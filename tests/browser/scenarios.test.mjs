@@ -218,6 +218,6 @@ test('E: a long chat is cut down until the packet fits, in 80 taps', async (t) =
   const { index, truth } = indexAndTruth(pdf);
   assert.ok(pagesOf(pdf).length <= 19 && pdf.length <= 1_900_000);
   assert.match(pagesOf(pdf)[0], /We answered the complaint \(Exhibits B to [A-O]\)/);
-  assert.ok(Object.keys(index).length >= 18);
+  assert.equal(Object.keys(index).length, 20);
   assert.deepEqual(index, truth);
 });
