@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import ChoiceRow from '../../components/decision/ChoiceRow';
 import QuestionRow from '../../components/decision/QuestionRow';
-import { Button, Copy, Stack } from '../../components/ui';
+import { Button, Copy, Stack, useScrollToTop } from '../../components/ui';
 import { useActions, useSigns } from '../../context/WorkbenchContext';
 import { laidOut } from '../../services/decision/choices';
 
@@ -17,6 +17,7 @@ export default function Questions({ dossier, answers }) {
   const { dispute } = dossier;
   const { answerQuestion, chooseDefence, chooseSituation, setShare } = useActions();
   const signs = useSigns();
+  const scrollToTop = useScrollToTop();
   const [showsAll, setShowsAll] = useState(false);
   const { asked, chosen, others } = laidOut(dispute, answers);
 
@@ -27,6 +28,8 @@ export default function Questions({ dossier, answers }) {
       onShare={(minor) => setShare(dispute.id, choice.key, minor)}
       onChoose={(isChosen) => {
         (choice.isDefence ? chooseDefence : chooseSituation)(dispute.id, choice.key, isChosen);
+        // The page shortens, and what the choice did to the verdict is at its top.
+        if (showsAll) scrollToTop();
         setShowsAll(false);
       }}
     />

@@ -1,4 +1,5 @@
 import { dossierWith, TODAY } from '../../tests/support/cases';
+import { linked } from '../checklist/checklist';
 import { chosenDefences } from '../checklist/guidance';
 import { forNextCharge } from '../checklist/nextCharge';
 import { answersOf, arguedDefences } from './answers';
@@ -84,4 +85,12 @@ test('consent and terms hold for the next charge; its receipt, use and refund do
   );
   expect([answers, defences]).toEqual([{ consented: 'yes' }, []]);
   expect(items.map(({ templateKey }) => templateKey)).toEqual(['signup_consent', 'cancellation_policy']);
+});
+
+test('a usage log’s files come to the next charge without the claim that its period was used', () => {
+  const { dispute, items } = dossierWith({ reasonCategory: 'subscription_canceled', productType: 'digital' });
+  const logged = items.map((item) => (item.templateKey === 'access_log' ? linked(item, 'log') : item));
+  expect(forNextCharge({ dispute, items: logged }).items).toMatchObject([
+    { state: 'open', evidenceIds: ['log'] },
+  ]);
 });

@@ -59,10 +59,15 @@ const weighConcession = (situation) => ({
  * What was read in a file may clear a claim, but never costs it.
  */
 function deniedClaims(dossier, today) {
-  const deniedIn = (records) =>
-    pointConflicts(records, today).flatMap(({ points }) => (points.length === 1 ? points : []));
-  const entered = deniedIn({ ...dossier, evidence: [] });
-  const read = entered.length ? deniedIn(dossier) : [];
+  // A tick counts beside Not sure, so it is tested as the claim that it would be without one.
+  const sure = Object.entries(dossier.dispute.answers).filter(([, answer]) => answer !== 'unsure');
+  const dispute = { ...dossier.dispute, answers: Object.fromEntries(sure) };
+  const deniedIn = (evidence) =>
+    pointConflicts({ ...dossier, dispute, evidence }, today).flatMap(({ points }) =>
+      points.length === 1 ? points : [],
+    );
+  const entered = deniedIn([]);
+  const read = entered.length ? deniedIn(dossier.evidence) : [];
   return entered.filter((key) => read.includes(key));
 }
 
