@@ -48,7 +48,10 @@ export default function AmountFields({ field, currency, scene }) {
             key={name}
             quiet
             label={ASKED_HERE[name]}
-            hint={`In ${dispute.currency}: ${formatMoney(dispute[name], dispute.currency, signs)}`}
+            hint={
+              !field(name).error &&
+              `In ${dispute.currency}: ${formatMoney(dispute[name], dispute.currency, signs)}`
+            }
             {...money(name)}
           />
         ))}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import AskedMoney from '../../components/cases/AskedMoney';
-import { Banner, LiveField } from '../../components/ui';
+import { Banner, LiveField, Spread } from '../../components/ui';
 import { useActions, useSettings, useSigns } from '../../context/WorkbenchContext';
 import { rateFor } from '../../services/cases/rates';
 import { currencyName, readCurrency } from '../../utils/currencies';
@@ -23,28 +24,34 @@ export default function DefaultRate() {
 
   return (
     <>
-      <LiveField
-        label="Currency"
-        value={currency}
-        read={readCurrency}
-        onCommit={changeCurrency}
-        hint={currencyName(currency)}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        selectTextOnFocus
-      />
-      <AskedMoney
-        key={currency}
-        label="Labor rate"
-        suffix="per hour"
-        selectTextOnFocus
-        format={(minor) => formatTyped(minor ?? 0, currency, signs)}
-        hint="What an hour of your time is worth, for new cases."
-        currency={currency}
-        signs={signs}
-        value={rate}
-        onCommit={setDefaultRate}
-      />
+      <Spread style={{ alignItems: 'flex-start' }}>
+        <View style={{ flexGrow: 1, flexBasis: 88 }}>
+          <LiveField
+            label="Currency"
+            value={currency}
+            read={readCurrency}
+            onCommit={changeCurrency}
+            hint={currencyName(currency)}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            selectTextOnFocus
+          />
+        </View>
+        <View style={{ flexGrow: 9, flexBasis: 190 }}>
+          <AskedMoney
+            key={currency}
+            label="Labor rate"
+            suffix="per hour"
+            selectTextOnFocus
+            format={(minor) => formatTyped(minor ?? 0, currency, signs)}
+            hint="What an hour of your time is worth, for new cases."
+            currency={currency}
+            signs={signs}
+            value={rate}
+            onCommit={setDefaultRate}
+          />
+        </View>
+      </Spread>
       {leftBehind && rate === null && (
         <Banner
           alert

@@ -1,4 +1,4 @@
-import { readDay, toDate, toMoment } from '../../utils/dates';
+import { dayOf, readDay, toDate, toMoment } from '../../utils/dates';
 import { distinct, nearestCue, wordsAround } from './layout';
 
 const MONTH_NAME =
@@ -36,8 +36,13 @@ const BY =
 const ON =
   /(\b(on|is|of|from|dated|due|deadline|date|opened|filed|raised|received|disputed|at)|:| -)( the)? ?$/;
 
+const SENT = /^(date|sent): ?$|<[^\s@]+@[^\s>]+>,? (on )?$/;
+const EMAIL_HEADER = /^(from|subject): |<[^\s@]{1,64}@/im;
+const LATER_EMAIL = /\b(reminder|days? left|update|escalated)\b/i;
+
 function roleOf({ before: words, after }) {
   const before = words.replace(/\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? (the )?$/, '');
+  if (SENT.test(before)) return 'sent';
   if (BY.test(before)) {
     const role = nearestCue(before, BEFORE_BY);
     return role ?? (/^,? (to|please) (respond|reply|submit|answer)/.test(after) ? 'dueDate' : undefined);
@@ -95,7 +100,7 @@ export function datesIn(notice, { today, localMomentAt }) {
   // Loaded here, so that start-up does not pay for it.
   const { Chrono, configuration } = require('chrono-node/en');
   const text = respelled(notice);
-  const found = { dueDate: [], disputeDate: [], paymentDate: [] };
+  const found = { dueDate: [], disputeDate: [], paymentDate: [], sent: [] };
   const parserFor = (isDayFirst) => new Chrono(configuration.createConfiguration(true, isDayFirst));
   const forWords = [parserFor(false)];
   const forNumbers = ordersShownBy(text).map(parserFor);
@@ -109,8 +114,15 @@ export function datesIn(notice, { today, localMomentAt }) {
       }
     }
   }
+  const { sent, ...dates } = found;
+  // The email that announces a dispute is sent as it opens.
+  if (!dates.disputeDate.length && EMAIL_HEADER.test(text) && !LATER_EMAIL.test(text))
+    dates.disputeDate = sent
+      .flat()
+      .map(dayOf)
+      .filter((day) => day <= today);
   return Object.fromEntries(
-    Object.entries(found).map(([role, moments]) => [role, mostExact(distinct(moments.flat()))]),
+    Object.entries(dates).map(([role, moments]) => [role, mostExact(distinct(moments.flat()))]),
   );
 }
 

@@ -6,7 +6,7 @@ import { installer } from './harness.mjs';
 const install = installer();
 const typedIn = (app, ...names) => Promise.all(names.map((name) => app.field(name).inputValue()));
 
-test('a notice is shown for checking, its doubts are asked, and a second one replaces it', async (t) => {
+test('a notice is shown for checking, its doubts are asked, a second replaces it, and its deadline passes', async (t) => {
   const app = await install(t, { timezoneId: 'America/New_York' });
   await app.begin();
   await app.tap('New Case');
@@ -29,6 +29,8 @@ test('a notice is shown for checking, its doubts are asked, and a second one rep
   await app.choose('Mar 11, 2027');
   await app.tap('Save');
   await app.sees('Due Mar 11');
+  await app.page.clock.fastForward(4 * 24 * 3600 * 1000);
+  await app.sees('Overdue Mar 11');
 });
 
 test('typed by hand it is eight taps, a future dispute date is questioned, and the deadline is never cut off', async (t) => {

@@ -56,6 +56,7 @@ export const NOTICES = [
       ...usd('64.90', '15.00'),
       ...why('not_received', '13.1'),
       ...due('03-20', '02:59'),
+      ...opened('03-04'),
       orderRef: '2210',
       processorLabel: 'Shopify',
       customerName: 'Sample Customer',
@@ -135,6 +136,17 @@ export const NOTICES = [
     'An inquiry was opened. If it becomes a chargeback you will pay a $15.00 fee. Amount: $70.00',
     { ...usd('70.00'), stage: 'inquiry' },
   ],
+  [
+    'an email’s own date',
+    'Subject: New dispute for $12.00\nDate: Fri, 5 Mar 2027 09:12:44 -0500',
+    { ...usd('12.00'), ...opened('03-05') },
+  ],
+  [
+    'a reminder’s own date',
+    'Subject: Reminder: dispute for $12.00\nDate: Fri, 5 Mar 2027 09:12:44 -0500',
+    usd('12.00'),
+  ],
+  ['a dashboard’s unexplained date', 'Date: Feb 20, 2027\nDisputed amount: $12.00', usd('12.00')],
   [
     'a day-first date settles the others',
     'Chargeback date: 25/02/2027\nReply by: 11/03/2027\nChargeback amount: £72.00',
