@@ -2,7 +2,7 @@ import { sum } from '../../utils/lists';
 import { fitLevels, guessOverhead, hasEveryLevel, leastBytesOf } from './fit';
 import { guessFrontPages } from './frontLength';
 import { excessOf, sizeOf, withoutChecklist } from './plan';
-import { DENSITIES, packed, sheetsOf } from './sheets';
+import { fitsAtTightest, sheetsOf } from './sheets';
 
 export const guessUploadFront = ({ contents, paper }) => guessFrontPages(withoutChecklist(contents), paper);
 
@@ -38,9 +38,9 @@ export function fitTestOf(plan) {
   const measuredOverhead = made ? made.uploadByteSize - made.uploadPictureBytes : 0;
   return (exhibits, limit) => {
     const room = roomForSheets(limit, frontPages);
-    const roomy = packed(exhibits, DENSITIES[0], paper).length;
-    const sheets = roomy <= room ? roomy : packed(exhibits, DENSITIES.at(-1), paper).length;
-    const overhead = Math.max(guessOverhead(frontPages + Math.min(roomy, room)), measuredOverhead);
-    return sheets <= room && overhead + sum(exhibits, leastBytesOf) <= limit.bytes;
+    const tileCount = sum(exhibits, ({ tiles }) => tiles.length);
+    const overhead = Math.max(guessOverhead(frontPages + Math.min(tileCount, room)), measuredOverhead);
+    if (overhead + sum(exhibits, leastBytesOf) > limit.bytes) return false;
+    return tileCount <= room || fitsAtTightest([exhibits], paper, room);
   };
 }

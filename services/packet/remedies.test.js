@@ -60,8 +60,8 @@ test('the cuts that are named are enough', () => {
   fc.assert(fc.property(...anyCase, check), { seed: 1, numRuns: 40 });
 });
 
-test('as few files go as can, and the proof of a required item goes last', () => {
-  const measures = [measureWith([TILES.photo], 1_000_000), ...photos(24, 160_000)];
+test('the largest file goes first, unless it is the proof of a required item', () => {
+  const measures = [measureWith([TILES.photo], 1_000_000), ...photos(24, 156_000)];
   const letters = (change) => judged(measures, {}, change).cuts.map(({ letter }) => letter);
   expect(letters()).toEqual(['A', 'X', 'Y']);
   const link = ({ items }) => (items.find(({ required }) => required).evidenceIds = ['f0']);

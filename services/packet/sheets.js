@@ -16,7 +16,7 @@ const HALVINGS = 8;
  * How small a picture may print, from the roomiest way to the tightest: the size of its text, the least
  * share of the width that it was prepared for, and a photo's long edge. All are in points but the share.
  */
-export const DENSITIES = [
+const DENSITIES = [
   { text: READABLE_POINTS, share: 0.85, photo: 280 },
   { text: READABLE_POINTS, share: 0.65, photo: 240 },
   { text: 8, share: 0.55, photo: 240 },
@@ -58,27 +58,43 @@ function heightOf(rows, growth, inner) {
 
 const fits = (rows, growth, inner) => heightOf(rows, growth, inner) <= inner.height - SPARE + 0.01;
 
+/** Narrower columns make taller headings, which can leave a tall picture less than it needs. */
+const isSquashed = ({ cells, heading }, inner) =>
+  cells.some(({ least, tile }) => heading + least * tile.aspect > inner.height - SPARE);
+
 /** A picture goes beside the last, or else under it, or else on a new sheet. */
-export function packed(exhibits, density, { inner }) {
-  const sheets = [];
-  for (const exhibit of exhibits) {
-    exhibit.tiles.forEach((tile, index) => {
-      const cell = { exhibit, tile, index, ...widthsOf(tile, density), hasCaption: index === 0 };
-      const rows = sheets.at(-1);
-      const beside = rows && rowOf([...rows.at(-1).cells, cell], inner);
-      const isRoomy = ({ cells, heading }) =>
-        cells.every(({ least, tile: { aspect } }) => heading + least * aspect <= inner.height - SPARE);
-      if (beside && isRoomy(beside) && fits([...rows.slice(0, -1), beside], 0, inner)) {
-        rows[rows.length - 1] = beside;
-        return;
-      }
-      const under = rows && rowOf([cell], inner);
-      if (under && fits([...rows, under], 0, inner)) rows.push(under);
-      else sheets.push([rowOf([{ ...cell, hasCaption: true }], inner)]);
-    });
+function place(cell, sheets, inner) {
+  const rows = sheets.at(-1);
+  const beside = rows && rowOf([...rows.at(-1).cells, cell], inner);
+  if (beside && fits([...rows.slice(0, -1), beside], 0, inner) && !isSquashed(beside, inner)) {
+    rows[rows.length - 1] = beside;
+    return;
   }
-  return sheets;
+  const under = rows && rowOf([cell], inner);
+  if (under && fits([...rows, under], 0, inner)) rows.push(under);
+  else sheets.push([rowOf([{ ...cell, hasCaption: true }], inner)]);
 }
+
+/** Each group's sheets, or null as soon as they come to more than `mostSheets`. */
+function packed(groups, density, { inner }, mostSheets = Infinity) {
+  const layout = groups.map(() => []);
+  for (const [at, exhibits] of groups.entries()) {
+    for (const exhibit of exhibits) {
+      for (const [index, tile] of exhibit.tiles.entries()) {
+        place(
+          { exhibit, tile, index, ...widthsOf(tile, density), hasCaption: index === 0 },
+          layout[at],
+          inner,
+        );
+        if (sum(layout, ({ length }) => length) > mostSheets) return null;
+      }
+    }
+  }
+  return layout;
+}
+
+export const fitsAtTightest = (groups, paper, mostSheets) =>
+  mostSheets >= 0 && Boolean(packed(groups, DENSITIES.at(-1), paper, mostSheets));
 
 /** Lets a sheet's pictures grow together until it is full. */
 function filled(rows, inner) {
@@ -103,12 +119,12 @@ function filled(rows, inner) {
  * made smaller only if that brings all the groups within `mostSheets`.
  */
 export function sheetsOf(groups, paper, mostSheets = Infinity) {
-  const at = (density) => groups.map((exhibits) => packed(exhibits, density, paper));
-  const isWithin = (layout) => sum(layout, ({ length }) => length) <= mostSheets;
-  const roomy = at(DENSITIES[0]);
-  const tighter =
-    !isWithin(roomy) && isWithin(at(DENSITIES.at(-1))) && DENSITIES.find((way) => isWithin(at(way)));
-  return (tighter ? at(tighter) : roomy).map((sheets) => sheets.map((rows) => filled(rows, paper.inner)));
+  const within = DENSITIES.reduce(
+    (found, density) => found ?? packed(groups, density, paper, mostSheets),
+    null,
+  );
+  const layout = within ?? packed(groups, DENSITIES[0], paper);
+  return layout.map((sheets) => sheets.map((rows) => filled(rows, paper.inner)));
 }
 
 export const cellsOf = (sheet) => sheet.flatMap(({ cells }) => cells);

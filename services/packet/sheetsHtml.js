@@ -20,8 +20,11 @@ img { display: block; width: 100%; }
 const headingOf = (cell) =>
   markup`<b>Exhibit ${cell.exhibit.letter}</b>${detailOf(cell)}${cell.hasCaption && markup`<div><bdi>${cell.exhibit.caption}</bdi></div>`}`;
 
+// A data address is the app's own base64, and too long to search for signs to escape.
+const asItIs = (source) => markup([source]);
+
 const imageOf = ({ width, column, tile }, source) =>
-  markup`<div class="frame" style="width:${percent(width, column)}"><img alt="" src="${source}" style="aspect-ratio:${(1 / tile.aspect).toFixed(4)}"></div>`;
+  markup`<div class="frame" style="width:${percent(width, column)}"><img alt="" src="${asItIs(source)}" style="aspect-ratio:${(1 / tile.aspect).toFixed(4)}"></div>`;
 
 /** `sources` maps each cell to its picture's data address. A row's headings share a line, so its pictures align. */
 export function sheetsHtml(sheets, sources, { inner }) {

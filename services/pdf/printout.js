@@ -2,18 +2,27 @@
 import { arrayAsString, decodePDFRawStream, PDFArray, PDFDict, PDFName } from '@cantoo/pdf-lib';
 
 import { pdfImageOf } from '../../utils/pdfImage';
+import { PictureStream } from './PictureStream';
 
 const name = PDFName.of;
 const DRAWN_OBJECT = /\/([^\s/]+)\s+Do\b/g;
 const DRAWS_SOMETHING = /\b(Tj|TJ|Do)\b/;
+// A longer page is not worth inflating to find out.
+const MOST_BYTES_OF_A_BLANK = 1000;
 
 const textOf = (stream) => arrayAsString(decodePDFRawStream(stream).decode());
 
-function instructionsOf({ node }) {
+function streamsOf({ node }) {
   const contents = node.Contents() ?? [];
   const streams = contents instanceof PDFArray ? contents.asArray() : [contents].flat();
-  return streams.map((stream) => textOf(node.context.lookup(stream))).join('\n');
+  return streams.map((stream) => node.context.lookup(stream));
 }
+
+const instructionsOf = (page) => streamsOf(page).map(textOf).join('\n');
+
+const isBlank = (page) =>
+  streamsOf(page).every((stream) => stream.getContentsSize() < MOST_BYTES_OF_A_BLANK) &&
+  !DRAWS_SOMETHING.test(instructionsOf(page));
 
 /** In drawing order, and also from inside the groups that some printers wrap them in. */
 function imagesDrawnBy(instructions, resources) {
@@ -30,7 +39,7 @@ function imagesDrawnBy(instructions, resources) {
 /** The pages without the blank one that some WebViews add at the end. */
 export function pagesOf(printout, leastCount) {
   const pages = printout.getPages();
-  const endsBlank = pages.length > leastCount && !DRAWS_SOMETHING.test(instructionsOf(pages.at(-1)));
+  const endsBlank = pages.length > leastCount && isBlank(pages.at(-1));
   return endsBlank ? pages.slice(0, -1) : pages;
 }
 
@@ -61,5 +70,5 @@ export function holdersOf(page, pictures) {
 /** Printers store images in their own way, WebKit at twenty times the size. This puts the prepared bytes back. */
 export function putPicture({ context }, holder, bytes) {
   const { dictionary, stream } = pdfImageOf(bytes);
-  context.assign(holder, context.stream(stream, dictionary));
+  context.assign(holder, new PictureStream(context.obj(dictionary), stream));
 }

@@ -7,7 +7,7 @@ const tileOf = (shape) => ({ label: '', page: 1, ...shape });
 
 export const TILES = {
   phone: tileOf({ look: 'screenshot', printWidth: 240, textSize: 9.5, aspect: 2.16 }),
-  desktop: tileOf({ look: 'screenshot', printWidth: 499, textSize: 4.7, aspect: 0.6 }),
+  desktop: tileOf({ look: 'screenshot', printWidth: 499, textSize: 4.7, aspect: 9 / 16 }),
   page: tileOf({ look: 'page', printWidth: 420, textSize: 9, aspect: 1.41 }),
   receipt: tileOf({ look: 'page', printWidth: 300, textSize: 9, aspect: 1.41 }),
   photo: tileOf({ look: 'object', printWidth: 499, textSize: null, aspect: 0.75 }),
