@@ -44,8 +44,10 @@ export function createPress({ contents: { isSample }, paper }, device, job) {
     }
     const pages = await print(sheetsHtml(sheets, sources, paper), sheets.length);
     // Any surprise here would make the index wrong, or lose a picture.
-    if (pages.length !== sheets.length)
-      throw new Error(`the printer made ${plural(pages.length, 'page')} instead of ${sheets.length}`);
+    if (pages.length !== sheets.length) {
+      const error = new Error(`the printer made ${plural(pages.length, 'page')} instead of ${sheets.length}`);
+      throw Object.assign(error, { hasSpilled: pages.length > sheets.length });
+    }
     const printed = [];
     for (const [index, page] of pages.entries()) {
       const cells = cellsOf(sheets[index]);

@@ -6,12 +6,10 @@ import { EVERY_LEVEL, measureExhibits } from './measure';
 import { createPress } from './press';
 
 const REFIT_MARGIN_BYTES = 1000;
+// How much of a sheet is filled for a printer whose type is larger than was allowed for.
+const SHARE_AFTER_A_SPILL = 0.85;
 
-/**
- * Prints a plan's front pages, and a run of sheets for each group of exhibit ids. The last group follows the
- * front pages; `otherPlaces` tells the index where the rest are. `budget` is the bytes that all may take.
- */
-export async function printRun(plan, { device, copies, job }, { groups, otherPlaces = [], budget }) {
+async function printUsing(sheetShare, plan, { device, copies, job }, { groups, otherPlaces = [], budget }) {
   const { contents, paper, limit } = plan;
   const measure = (levels, label) =>
     job.unlessCancelled(
@@ -35,7 +33,8 @@ export async function printRun(plan, { device, copies, job }, { groups, otherPla
   job.report('Printing the first pages', 0.3);
   const press = createPress(plan, device, job);
   const grouped = groups.map((ids) => exhibits.filter(({ id }) => ids.includes(id)));
-  const layoutAt = (frontPages) => sheetsOf(grouped, paper, roomForSheets(limit, frontPages));
+  const inner = { ...paper.inner, height: paper.inner.height * sheetShare };
+  const layoutAt = (frontPages) => sheetsOf(grouped, { inner }, roomForSheets(limit, frontPages));
   const placesAt = (frontPages) =>
     new Map([...otherPlaces, ...placesOf(layoutAt(frontPages).at(-1), frontPages)]);
   const front = await press.printFront(withoutChecklist(contents), guessUploadFront(plan), placesAt);
@@ -59,3 +58,13 @@ export async function printRun(plan, { device, copies, job }, { groups, otherPla
 
   return { press, front, layout, runs, bindWithin };
 }
+
+/**
+ * Prints a plan's front pages, and a run of sheets for each group of exhibit ids. The last group follows the
+ * front pages; `otherPlaces` tells the index where the rest are. `budget` is the bytes that all may take.
+ */
+export const printRun = (...request) =>
+  printUsing(1, ...request).catch((error) => {
+    if (!error.hasSpilled) throw error;
+    return printUsing(SHARE_AFTER_A_SPILL, ...request);
+  });

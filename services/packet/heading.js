@@ -4,8 +4,9 @@ export const FRAME_PADDING = 2;
 
 // iOS prints CSS points about 7% large.
 const ALLOWANCE = 1.08;
-// A line also loses the end that its next word does not fit in.
-const RAGGED_EMS = 3;
+// A line also loses the end that its next word does not fit in. East Asian text breaks anywhere.
+const LONG_WORD = /[^\s\u2E80-\uFFFF]{8,}/g;
+const RAGGED = { ems: 3, emsALetter: 0.45 };
 const NARROW = /[ !',.:;\/fijlrtI-]/g;
 const USUAL = /[a-ln-vx-z0-9()?]/g;
 
@@ -22,7 +23,9 @@ function emsOf(text) {
 
 function linesOf(text, width) {
   const [ems, room] = [emsOf(text), width / (HEADING.size * ALLOWANCE)];
-  return ems <= room ? 1 : Math.ceil(ems / (room - RAGGED_EMS));
+  if (ems <= room) return 1;
+  const losses = (text.match(LONG_WORD) ?? []).map(({ length }) => length * RAGGED.emsALetter);
+  return Math.ceil(ems / Math.max(room / 2, room - Math.max(RAGGED.ems, ...losses)));
 }
 
 /** The room that a cell's heading and frame need, in a column of this width. */

@@ -28,13 +28,3 @@ export function paperFor(region) {
     inner: { width: width - margins.left - margins.right, height: height - margins.top - margins.bottom },
   };
 }
-
-// A little over 12 pt type, because iOS prints CSS points about 7% large.
-const EM = 13;
-export const LINE_HEIGHT = 17.5;
-
-/** A generous guess at the lines that text takes, made without a WebView to measure it. */
-export function linesIn(text, width) {
-  const ems = text.replace(/[ -LN-VX-ln-vx-~]/g, '').length * 0.45 + text.length * 0.6;
-  return Math.ceil((ems * EM) / width);
-}

@@ -48,13 +48,15 @@ test('the size does not depend on the printer, and a file over its limit is boun
   expect((await generated(store)).uploadByteSize).toBeGreaterThan(LIMIT);
 });
 
-test('a blank last page is dropped, and a picture that the printer lost stops the packet', async () => {
+test('a blank last page is dropped, a spilled sheet is printed again, and a lost picture stops the packet', async () => {
   const store = await storeWith([paper('Receipt')]);
   phone.printFaults = Array(3).fill('addsBlankPage');
   expect(await generated(store)).toMatchObject({ pageCount: 2, uploadPageCount: 2 });
+  phone.printFaults = ['spills', 'spills'];
+  expect(await generated(store)).toMatchObject({ pageCount: 2, uploadPageCount: 2 });
   phone.printFaults = Array(3).fill('dropsImages');
   await expect(generated(store)).rejects.toThrow('left a picture out');
-  expect(lastPacket(store).version).toBe(1);
+  expect(lastPacket(store).version).toBe(2);
 });
 
 test('a deleted version’s number is not used again', async () => {

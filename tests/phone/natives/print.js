@@ -28,6 +28,7 @@ const PRINTERS = {
         page.pushOperators(drawObject(page.node.newXObject('Image', pdf.context.register(image))));
       }
     }
+    if (fault === 'spills' && sheets.length) pdf.addPage([width, height]).drawText('Exhibit');
     if (fault === 'addsBlankPage') pdf.addPage([width, height]);
     if (!sheets.length) keep(pdf.getPage(0), html + ' '.repeat(phone.frontBytes));
     return pdf.save({ useObjectStreams: false });
