@@ -120,8 +120,13 @@ export function amountsIn(text, ownCurrency) {
   const feesIn = (currency) =>
     differing(withoutRepeats(feesAmong(sums, text)).flatMap((sum) => valued(sum, currency)));
   const positive = sums.flatMap((sum) => valued(sum, likely)).filter(({ minor }) => minor > 0);
-  const best = firstOf(withoutTotals(text, positive, feesIn(likely)[0]), ['disputed', 'paid', 'bare']);
-  const amounts = differing(withoutRepeats(best));
+  const parts = withoutTotals(text, positive, feesIn(likely)[0]);
+  const best = firstOf(parts, ['disputed', 'paid', 'bare']);
+  // More cannot be disputed than was paid, so a larger sum may hold a fee that the notice does not name.
+  const paid = parts.filter(({ role }) => role === 'paid');
+  const exceedsPaid = (sum) =>
+    paid.every(({ minor, currency }) => currency === sum.currency && minor < sum.minor);
+  const amounts = differing(withoutRepeats(best.some(exceedsPaid) ? [...paid, ...best] : best));
   const fees = feesIn(amounts[0]?.currency || likely);
   const money = ({ minor, currency }) => ({ minor, currency });
   return { amounts: amounts.map(money), fee: fees.length === 1 ? money(fees[0]) : undefined };

@@ -36,6 +36,7 @@ const BY =
 const ON =
   /(\b(on|is|of|from|dated|due|deadline|date|opened|filed|raised|received|disputed|at)|:| -)( the)? ?$/;
 
+const COUNTDOWN = /\b(due|respond|reply) (with)?in \d+ (hours?|days?) \($/;
 const SENT = /^(date|sent): ?$|<[^\s@]+@[^\s>]+>,? (on )?$/;
 const EMAIL_HEADER = /^(from|subject): |<[^\s@]{1,64}@/im;
 const LATER_EMAIL = /\b(reminder|days? left|update|escalated)\b/i;
@@ -43,6 +44,7 @@ const LATER_EMAIL = /\b(reminder|days? left|update|escalated)\b/i;
 function roleOf({ before: words, after }) {
   const before = words.replace(/\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? (the )?$/, '');
   if (SENT.test(before)) return 'sent';
+  if (COUNTDOWN.test(before)) return 'dueDate';
   if (BY.test(before)) {
     const role = nearestCue(before, BEFORE_BY);
     return role ?? (/^,? (to|please) (respond|reply|submit|answer)/.test(after) ? 'dueDate' : undefined);

@@ -18,7 +18,7 @@ const PATTERNS = {
   ],
   transactionId: [idAfter(`(?:transaction|payment|charge)${NUMBERED}`), /\b((?:ch|pi|py)_\w{6,})\b/g],
   customerName: [
-    /(?:^|[.;/] )(?:customer|buyer|card ?holder)(?:'s)?(?: name)?: ([^\n\d@<(,;:/]{2,80}?)(?=\.?$| ?[<(,;/]| \S+@)/gim,
+    /(?:^|[.;/] )(?:customer|buyer|card ?holder)(?:'s)?(?: name)?: ([^\n\d@<(,;:/]{2,80}?)(?=\.?$| ?[<(;/]| \S+@)/gim,
   ],
   customerEmail: [
     /\b(?:customer|buyer|card ?holder)(?:'s)?(?: name| e-?mail(?: address)?)?: (?:[^\n@:]{0,80}[ <(])?([\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+)/gi,

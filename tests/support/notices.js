@@ -148,6 +148,16 @@ export const NOTICES = [
   ],
   ['a dashboard’s unexplained date', 'Date: Feb 20, 2027\nDisputed amount: $12.00', usd('12.00')],
   [
+    'more than was paid, with no fee named',
+    'Order total $58.00\nThe customer opened a chargeback totaling $73.00.',
+    { asks: ['USD 58.00', 'USD 73.00'] },
+  ],
+  [
+    'a countdown with its date, and a name turned round',
+    'Dispute: $89.00\nCardholder: SAMPLE, PAT\nDue in 13 days (Mar 21, 2027)',
+    { ...usd('89.00'), ...due('03-21') },
+  ],
+  [
     'a day-first date settles the others',
     'Chargeback date: 25/02/2027\nReply by: 11/03/2027\nChargeback amount: £72.00',
     { ...sum('GBP', '72.00'), ...opened('02-25'), ...due('03-11') },
