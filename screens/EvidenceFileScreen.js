@@ -17,7 +17,7 @@ import WhatPrints from './evidenceFile/WhatPrints';
 import FileNotes from './markUp/FileNotes';
 
 function EvidenceFileScreen({ navigation, dossier, file }) {
-  const { dispute, evidence, items } = dossier;
+  const { evidence, items } = dossier;
   const { caseId, id } = file;
   const { updateEvidence, deleteEvidence } = useActions();
   const [attempt] = useAttempt();
@@ -69,7 +69,7 @@ function EvidenceFileScreen({ navigation, dossier, file }) {
         {remarks.length > 0 && <Banner tone="caution" title="Not all of it prints" text={remarks} />}
         {!privateItemOf(file, items) && (
           <Panel>
-            <WhatItShows dispute={dispute} file={file} item={itemsLinkedTo(items, id)[0]} />
+            <WhatItShows file={file} item={itemsLinkedTo(items, id)[0]} />
           </Panel>
         )}
         <FileNotes dossier={dossier} file={file} />

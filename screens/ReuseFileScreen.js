@@ -13,10 +13,7 @@ import withDossier from './common/withDossier';
 
 const SEARCH_FROM_FILES = 8;
 
-const detailOf = (file) =>
-  [file.marks.length && 'Marked up', extentOf(file), file.caption && file.fileName]
-    .filter(Boolean)
-    .join(' · ');
+const detailOf = (file) => [file.marks.length && 'Marked up', extentOf(file)].filter(Boolean).join(' · ');
 
 /** Answers a checklist item with a file that this case, or another, already holds. */
 function ReuseFileScreen({ navigation, params: { caseId, itemId }, dossier: { evidence, items } }) {
@@ -88,10 +85,11 @@ function ReuseFileScreen({ navigation, params: { caseId, itemId }, dossier: { ev
         renderItem={({ item: { file, source } }) => (
           <Panel rows style={styles.row}>
             <EvidenceRow
-              label={[file.fileName, file.caption, source]}
               thumbnail={<ExhibitThumbnail file={file} />}
-              place={source}
-              caption={file.caption || file.fileName}
+              place={file.fileName}
+              caption={file.caption || 'Not described yet'}
+              isUnwritten={!file.caption}
+              linkedLabels={source ? [source] : []}
               detail={detailOf(file)}
               icon="add"
               disabled={isBusy}

@@ -23,7 +23,6 @@ export function createEvidenceActions(core, jobs) {
 
   return {
     exhibitPage: copies.pageOf,
-    exhibitPages: copies.pagesOf,
     exhibitFacts: copies.factsOf,
     exhibitView: copies.viewOf,
     pastedTextOf: async (file) => new TextDecoder().decode(await device.files.read(file.textPath)),

@@ -11,16 +11,29 @@ const WAYS = [
   { way: 'text', label: 'Paste text', icon: 'content-paste' },
 ];
 
+// Where the four do not fit on a line, they wrap two and two.
+const PAIRS = [WAYS.slice(0, 2), WAYS.slice(2)];
+
 export default function AttachButtons({ onPick, disabled }) {
   return (
     <View style={styles.tiles}>
-      {WAYS.map(({ way, label, icon }) => (
-        <Touch key={way} label={label} disabled={disabled} onPress={() => onPick(way)} style={styles.tile}>
-          <Icon name={icon} size={24} color="inkLink" />
-          <Copy variant="badge" style={styles.label}>
-            {label}
-          </Copy>
-        </Touch>
+      {PAIRS.map((pair) => (
+        <View key={pair[0].way} style={[styles.tiles, styles.pair]}>
+          {pair.map(({ way, label, icon }) => (
+            <Touch
+              key={way}
+              label={label}
+              disabled={disabled}
+              onPress={() => onPick(way)}
+              style={styles.tile}
+            >
+              <Icon name={icon} size={24} color="inkLink" />
+              <Copy variant="badge" style={styles.label}>
+                {label}
+              </Copy>
+            </Touch>
+          ))}
+        </View>
       ))}
     </View>
   );
@@ -28,6 +41,7 @@ export default function AttachButtons({ onPick, disabled }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
+  pair: { flexGrow: 1, maxWidth: '100%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -18,7 +18,7 @@ export default function EvidenceRow({
 }) {
   return (
     <Touch
-      label={[place, caption, detail, ...linkedLabels, ...flags.map(({ label }) => label)]}
+      label={[place, detail, caption, ...linkedLabels, ...flags.map(({ label }) => label)]}
       style={styles.row}
       {...touch}
     >

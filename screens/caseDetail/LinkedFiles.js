@@ -10,7 +10,7 @@ import ExhibitThumbnail from '../common/ExhibitThumbnail';
 import WhatItShows from '../common/WhatItShows';
 
 /** A checklist item's files, each with the line that says what it shows. */
-export default function LinkedFiles({ dossier: { dispute, evidence }, item }) {
+export default function LinkedFiles({ dossier: { evidence }, item }) {
   const navigation = useNavigation();
   const { linkEvidence } = useActions();
   const { caseId } = item;
@@ -43,9 +43,7 @@ export default function LinkedFiles({ dossier: { dispute, evidence }, item }) {
             onPress={() => linkEvidence(caseId, item.id, file.id, false)}
           />
         </Line>
-        {isInPacket(file) && (
-          <WhatItShows dispute={dispute} file={file} item={item} isNamed={files.length > 1} />
-        )}
+        {isInPacket(file) && <WhatItShows file={file} item={item} isNamed={files.length > 1} />}
       </Stack>
     );
   });

@@ -6,16 +6,14 @@ import { exampleFor } from '../../services/letter/captions';
 const LABEL = 'What it shows';
 
 /** A file's one line for the bank, with an example that fits its item. `isNamed` tells several fields apart. */
-export default function WhatItShows({ dispute, file, item, isNamed = false }) {
+export default function WhatItShows({ file, item, isNamed = false }) {
   const { updateEvidence } = useActions();
   return (
     <LiveText
       label={LABEL}
       name={isNamed ? `${LABEL}, ${file.fileName}` : LABEL}
       hint={
-        file.caption
-          ? 'Printed above the exhibit, and in your letter.'
-          : `For example: ${exampleFor(item, dispute)}`
+        file.caption ? 'Printed above the exhibit, and in your letter.' : `For example: ${exampleFor(item)}`
       }
       limit={EVIDENCE_LIMITS.caption}
       value={file.caption}
