@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { Banner, Page, PageBody, Segments } from '../components/ui';
 import { useActions } from '../context/WorkbenchContext';
+import { useLoaded } from '../hooks/useLoaded';
 import { COPY_NAMES } from '../services/packet/copies';
 import { explain } from '../utils/problem';
 import withDossier from './common/withDossier';
@@ -9,17 +10,7 @@ import PageColumn from './packet/PageColumn';
 
 function Pages({ packet, copy, firstPage }) {
   const { packetPages } = useActions();
-  const [{ pages, error }, setOpened] = useState({});
-  useEffect(() => {
-    const controller = new AbortController();
-    const settle = (result) => !controller.signal.aborted && setOpened(result);
-    packetPages(packet, copy, controller.signal).then(
-      (sizes) => settle({ pages: sizes }),
-      (failure) => settle({ error: failure }),
-    );
-    return () => controller.abort();
-  }, [packetPages, packet, copy]);
-
+  const { value: pages, error } = useLoaded(packet.id + copy, (signal) => packetPages(packet, copy, signal));
   if (error) {
     return (
       <PageBody>

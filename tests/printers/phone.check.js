@@ -1,24 +1,37 @@
 // Run by scripts/checkPrinters.mjs, and not by `npm test`. Each platform prints with its WebView's nearest kin.
 import { Platform } from 'react-native';
 import { phone } from '../phone/phone';
-import { PhoneMerchant } from '../phone/PhoneMerchant';
-import { keep, makePacket, trialsWith } from './trials.mjs';
+import { addFiles, privateFile, storeWithCase } from '../store/openStore';
+import { BUSINESS, CUSTOMER, isLong, keep, trialsWith } from './trials.mjs';
 
 const printer = Platform.select({ ios: 'webkit', android: 'chromium' });
 
 test.each(trialsWith(process.env.TRIAL_FOLDER))(
   `${printer} prints the trial “%s”`,
   async (trial, makeFiles) => {
-    const app = await PhoneMerchant.install({ prepare: () => (phone.printer = printer) });
-    await makePacket(app, `${printer}-${trial}`, await makeFiles());
+    const store = await storeWithCase({ customerName: CUSTOMER });
+    const { actions, read } = store;
+    const files = await makeFiles();
+    phone.printer = printer;
+    actions.updateSettings({ businessName: BUSINESS });
+    await addFiles(store, files);
+    const { evidence } = read.dossier('a');
+    for (const { name } of files.filter(isLong))
+      actions.updateEvidence('a', evidence.find(({ fileName }) => fileName === name).id, {
+        chosenPages: [1, 2, 3],
+      });
+
+    await actions.generatePacket('a');
+    const [{ uploadPath, filePath }] = read.dossier('a').packets;
+    keep(`${printer}-${trial}-upload`, privateFile(uploadPath).bytesSync());
+    keep(`${printer}-${trial}-review`, privateFile(filePath).bytesSync());
     if (trial !== 'few') return;
 
-    const [{ id }] = app.store.read.cases();
-    const [first, ...others] = app.store.read.dossier(id).evidence.map((file) => file.id);
-    const files = await app.store.actions.makeSlotFiles(id, [
+    const [first, ...others] = evidence.map(({ id }) => id);
+    const slotFiles = await actions.makeSlotFiles('a', [
       { key: 'receipt', name: 'Receipt', evidenceIds: [first] },
       { key: 'other', name: 'Response', evidenceIds: others, hasFront: true },
     ]);
-    files.forEach(({ key, bytes }) => keep(`${printer}-slot-${key}`, bytes));
+    slotFiles.forEach(({ key, bytes }) => keep(`${printer}-slot-${key}`, bytes));
   },
 );
