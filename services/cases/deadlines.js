@@ -4,7 +4,7 @@ import { awaitsResponse } from './status';
 
 const URGENT_DAYS = 3;
 
-export const dueMoment = ({ dueDate, dueTime }) => toMoment(dueDate, dueTime);
+const dueMoment = ({ dueDate, dueTime }) => toMoment(dueDate, dueTime);
 
 export const dueWords = (dispute) => withTime(shortDay, dueMoment(dispute));
 
