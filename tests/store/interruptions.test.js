@@ -88,7 +88,7 @@ const SCRIPTS = {
 const WRITES_NO_RECORD = [
   'open', 'loadCase', 'loadOutcomes', 'checkRoomForCase', 'checkPacketAllowed', 'newId', 'uriOf',
   'copyText', 'openSystemSettings', 'cancelJob', 'retrySave', 'dismissNotAdded', 'getPlans', 'sharePacket',
-  'exhibitPage', 'exhibitPages', 'exhibitFacts', 'exhibitView', 'pastedTextOf', 'filesOfOtherCases',
+  'exhibitPage', 'exhibitFacts', 'exhibitView', 'pastedTextOf', 'filesOfOtherCases',
   'readAlong', 'readPage', 'readForSearch', 'readNoticeFile', 'refreshOdds', 'measurePacket', 'packetPages',
   'drawPacketPage', 'makeSlotFiles', 'makePicturePages', 'shareFormFile',
 ];
