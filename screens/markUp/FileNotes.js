@@ -2,6 +2,7 @@ import NoteRow from '../../components/markUp/NoteRow';
 import { Copy, Panel, Stack } from '../../components/ui';
 import { useActions } from '../../context/WorkbenchContext';
 import { quotationsOf } from '../../services/marks/quotations';
+import { boxesFor } from '../../services/reading/pageText';
 import { factsToOutline, groupsOfDetails, nameFacts } from '../../services/reading/report';
 import { CHECK_YOURSELF, namePages } from '../../services/reading/unread';
 import { plural } from '../../utils/words';
@@ -29,7 +30,7 @@ export default function FileNotes({ dossier, file }) {
     addMarks(
       caseId,
       id,
-      finds.flatMap(({ page, boxes }) => boxes.map((box) => ({ page, kind, box }))),
+      finds.flatMap((find) => boxesFor(kind, find).map((box) => ({ page: find.page, kind, box }))),
     );
 
   const notes = [

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, Copy, Grow, IconButton, Line } from '../../components/ui';
-import { frameOfWriting } from '../../services/marks/editing';
+import { frameOfWriting, reshaped } from '../../services/marks/editing';
 import { offeredQuotation, quotationsOf } from '../../services/marks/quotations';
 import { factsToOutline, groupsOfDetails, nameFacts } from '../../services/reading/report';
 import { targets } from '../../theme/spacing';
@@ -29,7 +29,10 @@ function forSelection({ file, selected }, { reading }, onQuote) {
       action: ['Edit', () => onQuote(selected), 'Edit quotation'],
     };
   const offered = reading && offeredQuotation(file, selected, reading);
-  if (!offered) return { text: 'Drag it or its handles to adjust it.' };
+  if (!offered) {
+    const text = 'No words were read here. If it holds some, you can type them.';
+    return { text, action: ['Quote', () => onQuote({ ...reshaped(selected, selected.box), quote: '' })] };
+  }
   return { text: `“${offered.quote}”`, action: ['Quote', () => onQuote({ ...selected, ...offered })] };
 }
 

@@ -25,8 +25,10 @@ export default function QuoteForm({ offered, onDone, onCancel }) {
       >
         <Panel>
           <Copy color="inkSoft">
-            The letter will quote these words and cite this exhibit. Mend anything that was misread, and trim
-            it to the part that matters.
+            The letter will quote these words and cite this exhibit.{' '}
+            {offered
+              ? 'Mend anything that was misread, and trim it to the part that matters.'
+              : 'Type them exactly as the outline shows them.'}
           </Copy>
           <Field label="Quotation" multiline limit={QUOTE_LIMIT} value={typed} onChange={setTyped} />
           <Button look="link" label="Keep the outline without quoting" onPress={() => onDone()} />

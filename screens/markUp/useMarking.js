@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useActions } from '../../context/WorkbenchContext';
 import { canUndo, differs, marksOfDraft, newDraft, undone, withStep } from '../../services/marks/draft';
 import { cropOf, marksHolding, withLine, withMark } from '../../services/marks/editing';
+import { boxesFor } from '../../services/reading/pageText';
 
 /** The unsaved marks of a file, with the tool and the selection, and the edits to one page of it. */
 export function useMarking(stored, page) {
@@ -21,7 +22,7 @@ export function useMarking(stored, page) {
   }
 
   function markPassages(passages) {
-    const boxes = passages.flatMap((passage) => passage.boxes);
+    const boxes = passages.flatMap((passage) => boxesFor(tool, passage));
     const next = boxes.reduce((list, box) => withLine(list, blank(), box, file.rotation), marks);
     commit(next, passages.length === 1 && next.at(-1));
   }

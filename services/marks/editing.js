@@ -39,7 +39,7 @@ function withMargin(box) {
 function adjoins(outline, box, rotation) {
   const [a, b] = [outline, box].map((each) => turnBox(each, rotation));
   const gap = Math.max(a.y - bottomOf(b), b.y - bottomOf(a));
-  return gap < b.height * 0.6 && a.x < rightOf(b) && b.x < rightOf(a);
+  return gap < b.height * 1.4 && a.x < rightOf(b) && b.x < rightOf(a);
 }
 
 /** The marks of a kind that hold a passage. Covers must hide every word of it between them. */
@@ -82,11 +82,11 @@ export function frameOfWriting(pageText) {
 }
 
 /** A stroke, given as shown, widened to the words that it runs through. */
-export function boxOfStroke(stroke, pageText) {
+export function boxOfStroke(kind, stroke, pageText) {
   const middle = stroke.y + stroke.height / 2;
   const words = pageText.words.filter(
     ({ box }) =>
       box.y <= middle && middle <= bottomOf(box) && intersection(box, stroke)?.width > box.width / 4,
   );
-  return union([unturnBox(stroke, pageText.rotation), ...boxesAround(pageText, words)]);
+  return union([unturnBox(stroke, pageText.rotation), ...boxesAround(pageText, words, kind)]);
 }

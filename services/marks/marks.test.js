@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { fileWith } from '../../tests/support/evidence';
 import { boxOfLetters, readingOf } from '../../tests/support/readings';
 import { bottomOf, rightOf, turnBox, WHOLE } from '../../utils/boxes';
-import { linesOf, pageTextOf } from '../reading/pageText';
+import { boxesFor, linesOf, pageTextOf } from '../reading/pageText';
 import { differs, marksOfDraft, newDraft, undone, withStep } from './draft';
 import { planDrag } from './dragging';
 import { boxOfStroke, frameOfWriting, marksHolding, withLine, withMark } from './editing';
@@ -66,7 +66,7 @@ describe('a drag', () => {
 
   test('along a line covers the whole height of the words that it crosses', () => {
     const pageText = pageTextOf(readingOf('Ellie was ill\nSee you'));
-    const box = boxOfStroke({ x: 0.03, y: 0.05, width: 0.03, height: 0.004 }, pageText);
+    const box = boxOfStroke('cover', { x: 0.03, y: 0.05, width: 0.03, height: 0.004 }, pageText);
     const { isHidden, isWhole } = sightOf(fileWith({ marks: [mark('cover', box)] }), 1);
     expect([
       isHidden(boxOfLetters(0, 0, 5)),
@@ -85,7 +85,8 @@ describe('tapping lines', () => {
       const lines = linesOf(pageTextOf(readingOf(TEXT, { rotation })));
       const tap = (kind, tapped) =>
         tapped.reduce(
-          (marks, line, id) => withLine(marks, { id, page: 1, kind }, line.boxes[0], rotation),
+          (marks, line, id) =>
+            withLine(marks, { id: `${id}`, page: 1, kind }, boxesFor(kind, line)[0], rotation),
           [],
         );
       const covers = tap('cover', [lines[1]]);
@@ -145,6 +146,7 @@ describe('a quotation', () => {
   test.each([
     ['We love them!! & 14:22', 'We love them!!'],
     ['It came at 2:14 PM', 'It came at 2:14 PM'],
+    ['> > It came today.', 'It came today.'],
     ['The box came Monday, thanks. The green is darker than\nin the photo.', 'The box came Monday, thanks.'],
     ['the period. Fees are not refunded. We may\nchange them.', 'Fees are not refunded.'],
     ['fees paid to Dr. Lee are not\nrefunded.', '… fees paid to Dr. Lee are not …'],
@@ -161,6 +163,14 @@ describe('a quotation', () => {
     reading.lines.forEach(({ words }) => words.forEach(({ box }) => (box.y += box.x * 0.3)));
     const [box] = linesOf(pageTextOf(reading))[1].boxes;
     expect(offeredQuotation(fileWith(), mark('outline', box), reading).quote).toBe('Five six seven eight');
+  });
+
+  test('does not begin with the end of a sentence from the line above', () => {
+    const reading = readingOf(
+      'Your plan renews monthly until you cancel it under\nSettings. Fees are not refunded.',
+    );
+    const { quote } = offeredQuotation(fileWith(), mark('outline', boxOfLetters(1, 0, 90)), reading);
+    expect(quote).toBe('Fees are not refunded.');
   });
 
   test('shows a gap for covered words, and outlasts a cover on the next line', () => {

@@ -15,6 +15,9 @@ export const quotationsOf = (file) =>
     .filter(({ page, box, quoted = [box] }) => quoted.every(sightOf(file, page).isWhole))
     .map(({ id, page, quote }) => ({ id, page, text: quote }));
 
+const withoutReplyMarks = (line) =>
+  line.filter((_, index) => !line.slice(0, index + 1).every(({ text }) => /^>+$/.test(text)));
+
 /** The words inside an outline. A slanted line that only dips into it is left out. */
 function wordsInside(box, pageText) {
   const shown = turnBox(box, pageText.rotation);
@@ -22,7 +25,7 @@ function wordsInside(box, pageText) {
   const inColumn = pageText.words.filter((word) => isMostlyIn(word.box, column));
   return [...groupBy(inColumn, ({ lineIndex }) => lineIndex).values()]
     .filter((line) => line.every((word) => isMostlyIn(heartOf(pageText, word), box)))
-    .flat();
+    .flatMap(withoutReplyMarks);
 }
 
 /** What an outline offers as `{ quote, quoted }`: its words that print, and where they are. Null if none. */
@@ -31,9 +34,7 @@ export function offeredQuotation(file, { page, box }, reading) {
   const { isWhole } = sightOf(file, page);
   const inside = wordsInside(box, pageText);
   if (!inside.length) return null;
-  const said = withoutChatTime(inside);
-  const following = pageText.words[pageText.words.indexOf(said.at(-1)) + 1];
-  const { words, isCutBefore, isCutAfter } = wholeSentences(said, following);
+  const { words, isCutBefore, isCutAfter } = wholeSentences(withoutChatTime(inside), pageText.words);
 
   const pieces = isCutBefore ? [GAP] : [];
   const markGap = () => pieces.at(-1) !== GAP && pieces.push(GAP);

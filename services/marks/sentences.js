@@ -1,6 +1,7 @@
 // An outline follows lines, and a quotation should follow sentences. Each rule takes a list of words.
 
 const LEAST_WORDS = 3;
+const FULL_LINE_WORDS = 9;
 const ABBREVIATION = /^(\d+|[A-Z]|Mrs?|Ms|Dr|St|No|incl|etc|(\w\.)+\w)\.$/;
 const BEFORE_A_TIME = /^(at|by|until|till|from|to|and|before|after|around|is|was)$|\d\W*$/i;
 
@@ -15,9 +16,12 @@ export function withoutChatTime(words) {
   return said.length && !BEFORE_A_TIME.test(said.at(-1).text) ? said : words;
 }
 
-/** The whole sentences among some words, or else all of them, with the ends at which they are cut. */
-export function wholeSentences(words, following) {
-  const isCutBefore = runsOn(words[0]);
+/** The whole sentences among some of a page's words, or else those words, with the ends at which they are cut. */
+export function wholeSentences(words, all) {
+  const [preceding, following] = [all[all.indexOf(words[0]) - 1], all[all.indexOf(words.at(-1)) + 1]];
+  const isInParagraph =
+    all.filter(({ lineIndex }) => lineIndex === preceding?.lineIndex).length >= FULL_LINE_WORDS;
+  const isCutBefore = runsOn(words[0]) || (isInParagraph && /^[a-z]+,?$/.test(preceding.text));
   const isCutAfter = !endsSentence(words.at(-1)) && (runsOn(following) || words.at(-1).text.endsWith(','));
   const ends = words.flatMap((word, index) => (endsSentence(word) ? [index + 1] : []));
   const whole = words.slice(

@@ -14,7 +14,9 @@ import { plainDigits } from '../../utils/numbers';
 // A reading is { rotation, lines: [{ words: [{ text, box, confidence }] }] }. Here its words become one
 // text to search, and a span of that text, { start, end }, leads back to places on the page.
 
-const ABOVE_AND_BELOW = 0.16;
+// Room above and below, in line heights. A PDF's own words come with some, and recognised ones with none.
+// An outline is drawn outside its box, and must not strike through the next line.
+const ROOM = { cover: { stated: 0.08, guessed: 0.16 }, outline: { stated: -0.14, guessed: -0.04 } };
 const BESIDE = 0.35;
 // In letters.
 const WIDE_LINE = 70;
@@ -63,21 +65,23 @@ const byLine = (words) => [...groupBy(words, ({ lineIndex }) => lineIndex).value
 
 const letterWidthOf = (words) => sum(words, ({ box }) => box.width) / sum(words, ({ text }) => text.length);
 
-function surround(words, rotation, right) {
+function surround(words, rotation, purpose, right) {
+  const room = ROOM[purpose][words[0].confidence < 1 ? 'guessed' : 'stated'];
   const box = union(words.map((word) => word.box));
   const height = Math.max(...words.map((word) => word.box.height));
   const letter = letterWidthOf(words);
   const padded = boxBetween(
     box.x - letter * BESIDE,
-    box.y - height * ABOVE_AND_BELOW,
+    box.y - height * room,
     right ?? rightOf(box) + letter * BESIDE,
-    bottomOf(box) + height * ABOVE_AND_BELOW,
+    bottomOf(box) + height * room,
   );
   return unturnBox(intersection(padded, WHOLE) ?? box, rotation);
 }
 
 /** One box a line around some words, with room for the edges of their letters. */
-export const boxesAround = ({ rotation }, words) => byLine(words).map((line) => surround(line, rotation));
+export const boxesAround = ({ rotation }, words, purpose = 'cover') =>
+  byLine(words).map((line) => surround(line, rotation, purpose));
 
 /** The same for a span that may stop inside a word, where the place is judged from the letters' widths. */
 export function boxesUpTo(pageText, span) {
@@ -87,7 +91,9 @@ export function boxesUpTo(pageText, span) {
     sum([...pageText.text.slice(start, end)], (sign) => (NARROW_SIGNS.test(sign) ? 0.7 : 1));
   const share = widthOf(last.start, span.end) / widthOf(last.start, last.end);
   const right = share < 1 ? last.box.x + last.box.width * share : undefined;
-  return lines.map((line) => surround(line, pageText.rotation, line.includes(last) ? right : undefined));
+  return lines.map((line) =>
+    surround(line, pageText.rotation, 'cover', line.includes(last) ? right : undefined),
+  );
 }
 
 /** The strip through the middle of a word. A mark on the line above or below does not reach it. */
@@ -98,8 +104,11 @@ export const heartOf = ({ rotation }, { box }) =>
 export const passageOf = (pageText, words) => ({
   text: words.map(({ text }) => text).join(' '),
   boxes: boxesAround(pageText, words),
+  outlines: boxesAround(pageText, words, 'outline'),
   hearts: words.map((word) => heartOf(pageText, word)),
 });
+
+export const boxesFor = (kind, { boxes, outlines }) => (kind === 'outline' ? outlines : boxes);
 
 export const passageAt = (pageText, span) => passageOf(pageText, wordsIn(pageText, span));
 

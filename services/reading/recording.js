@@ -21,11 +21,11 @@ const mended = ({ text, confidence }, next) =>
 export const readingFrom = ({ lines }, rotation) => ({
   rotation,
   lines: lines
-    .map(({ words }) => ({
+    .map(({ words }, row) => ({
       words: words
         .filter(({ text, box }) => text.trim() && box.width > 0 && box.height > 0)
         .map((word, index, line) => ({
-          text: mended(word, line[index + 1]),
+          text: mended(word, line[index + 1] ?? lines[row + 1]?.words[0]),
           box: rounded(word.box),
           confidence: word.confidence,
         })),
