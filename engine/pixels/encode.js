@@ -5,8 +5,11 @@ import { colourShareOf, paletteFor } from '../measure/tones';
 import { pixelsOf } from './canvas';
 import { greyPng } from './greyPng';
 
-// At its best a picture keeps any colour but a speck. To save room, a logo or a coloured heading may turn grey.
-const COLOUR_THAT_MAY_GO = [0.001, 0.03, 0.08];
+// Shares of a picture, by level. A logo, a link or a coloured heading may turn grey.
+const COLOUR_THAT_MAY_GO = [0.02, 0.03, 0.08];
+const SPECK = 0.001;
+// At its best, a picture gives up its colour only to save this much.
+const WORTH_OF_COLOUR_BYTES = 150_000;
 
 export async function asJpeg(canvas, quality) {
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 });
@@ -18,8 +21,10 @@ export async function asJpeg(canvas, quality) {
 export async function asSmallest(canvas, quality, level) {
   const jpeg = await asJpeg(canvas, quality);
   const pixels = pixelsOf(canvas);
-  if (colourShareOf(pixels) > COLOUR_THAT_MAY_GO[level]) return jpeg;
+  const colour = colourShareOf(pixels);
+  const toBeat = jpeg.bytes.length - (level === 0 && colour > SPECK ? WORTH_OF_COLOUR_BYTES : 0);
+  if (colour > COLOUR_THAT_MAY_GO[level] || toBeat <= 0) return jpeg;
   const grey = greyOf(pixels);
   const bytes = await greyPng(grey, paletteFor(grey, level === LEVELS - 1));
-  return bytes.length < jpeg.bytes.length ? { ...jpeg, type: 'png', bytes } : jpeg;
+  return bytes.length < toBeat ? { ...jpeg, type: 'png', bytes } : jpeg;
 }

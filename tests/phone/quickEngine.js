@@ -1,6 +1,7 @@
 // The real engine, made quick enough for every test to use. It remembers its answers for the length of a test file,
 // and it has a host of its own, so that it outlives the screens and also serves tests that have none.
 import { createHash } from 'node:crypto';
+import { File } from 'expo-file-system';
 import { create } from 'react-test-renderer';
 
 import { cancelled } from '../../engine/problems';
@@ -22,7 +23,8 @@ const copyOf = (value) => {
   return Object.fromEntries(Object.entries(value).map(([name, inner]) => [name, copyOf(inner)]));
 };
 
-const bytesOf = async ({ path, incoming }) => (path ? files.read(path) : files.incoming.read(incoming));
+const bytesOf = async ({ path, incoming }) =>
+  new File(await (path ? files.uriOf(path) : files.incoming.uriOf(incoming))).bytes();
 
 async function remembered(name, source, request, options) {
   const ask = () =>
