@@ -30,7 +30,9 @@ function codeOf([, before, after, code]) {
 }
 
 /** The reason and its code. Where the code and the words disagree, the merchant chooses. */
-export function reasonIn(text) {
+export function reasonIn(notice) {
+  // A PDF's table leaves only a space after the label.
+  const text = notice.replace(/^(Reason) (?!Code|CODE)(?=[A-Z\d][^:\n]*$)/gm, '$1: ');
   const stated = [...text.matchAll(STATED_REASON)].map(([, labelled, quoted]) => (labelled ?? quoted).trim());
   const code = onlyOne(
     [

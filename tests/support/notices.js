@@ -158,6 +158,11 @@ export const NOTICES = [
     { ...usd('89.00'), ...due('03-21') },
   ],
   [
+    'a PDF’s table',
+    'Disputed amount $64.00\nReason Duplicate\nRespond by March 18, 2027',
+    { ...usd('64.00'), ...why('duplicate', 'Duplicate'), ...due('03-18') },
+  ],
+  [
     'a day-first date settles the others',
     'Chargeback date: 25/02/2027\nReply by: 11/03/2027\nChargeback amount: £72.00',
     { ...sum('GBP', '72.00'), ...opened('02-25'), ...due('03-11') },
