@@ -21,16 +21,6 @@ const entriesOf = (folder) => (folder.exists ? folder.list() : []);
 
 export const outgoingFile = (name) => withParent(new File(Paths.cache, OUTGOING, name));
 
-/** Reads a library's temporary file and removes it. */
-export async function takeBytes(uri) {
-  const file = new File(uri);
-  try {
-    return await file.bytes();
-  } finally {
-    removeIfThere(file);
-  }
-}
-
 /** The private folder, by relative path. A file is written whole before any record names it. */
 export const files = {
   uriOf: async (path) => fileAt(path).uri,

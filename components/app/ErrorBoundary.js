@@ -11,7 +11,7 @@ export default class ErrorBoundary extends Component {
   }
 
   componentDidCatch(error) {
-    this.props.onError?.(error);
+    this.props.onError(error);
   }
 
   render() {

@@ -2,7 +2,9 @@
 import { device } from '../../device';
 import { readTextFile } from '../../pipeline/text/readTextFile';
 import { TOO_LONG } from '../../services/text/pastedText';
+import { TEXT_PAPER, textHtml } from '../../services/text/textHtml';
 import { allFiles, phone, resetPhone } from '../phone/phone';
+import { pagesOf } from '../support/pdfReading.mjs';
 
 async function textIn(name, content) {
   phone.picked = [{ name, buffer: Buffer.from(content) }];
@@ -85,4 +87,17 @@ test('a file far past the limit is refused unread', async () => {
   const textOf = jest.spyOn(device.engine, 'textOf');
   await expect(textIn('log.csv', Buffer.alloc(800_001, 'a'))).rejects.toThrow(TOO_LONG);
   expect(textOf).not.toHaveBeenCalled();
+});
+
+test('a WebView prints a table whose cells wrap with its header on every page, and every row once', async () => {
+  phone.printer = 'chromium';
+  const rows = Array.from(
+    { length: 60 },
+    (_, index) => `row${index}\t${'WIDE words, and narrow ones. '.repeat(index % 9)}`,
+  );
+  const text = ['Access log', 'entry\tremark', ...rows].join('\n');
+  const pages = pagesOf(Buffer.from(await device.print(textHtml(text), TEXT_PAPER)));
+  expect(pages.length).toBeGreaterThan(2);
+  expect(pages.filter((page) => !/entry\s+remark/.test(page))).toEqual([]);
+  expect(pages.join().match(/row\d+/g)).toEqual(rows.map((row) => row.split('\t')[0]));
 });
