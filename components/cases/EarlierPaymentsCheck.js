@@ -16,7 +16,8 @@ export default function EarlierPaymentsCheck({ payments, check, onChange }) {
     <Panel rows>
       <Fold title="Has this card paid you before?" summary="Check Visa’s earlier-payments rule">
         <Copy variant="detail" color="inkSoft">
-          Count only payments on the same card that were never disputed or reported as fraud.
+          Count only payments on the same card that were never disputed or reported as fraud. Payments to
+          other sellers at your processor are reported to count too: ask it.
         </Copy>
         <DateField label="First earlier payment" {...day('first')} />
         <DateField label="Second earlier payment" {...day('second')} />

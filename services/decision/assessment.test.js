@@ -204,6 +204,20 @@ test('the card names the weightiest reasons, and counts the rest', () => {
   );
 });
 
+test('digital fraud with only a receipt keeps low odds, and still needs identity and usage', () => {
+  const { percent, required } = seen({ reasonCategory: 'fraud', productType: 'digital', done: ['receipt'] });
+  expect(percent).toBe(15);
+  expect(required).toEqual(expect.arrayContaining(['buyer_identity', 'access_log']));
+});
+
+test('a service argues its contract, the approval and the refused offer, each with its own item', () => {
+  const answers = { signed_contract: 'yes', as_agreed: 'yes', approved: 'yes', offer_refused: 'yes' };
+  const { percent, required } = seen({ reasonCategory: 'not_as_described', productType: 'service', answers });
+  expect(percent).toBe(45);
+  expect(required).toEqual(expect.arrayContaining(['service_agreement', 'client_approval', 'remedy_offer']));
+  expect(required).not.toContain('listing');
+});
+
 test('with no rate, $19 is not green, and the rate below which fighting pays is named', () => {
   const noRate = { amountMinor: 1900, laborRateMinor: 0, asksForRate: true };
   expect(seen({}, noRate)).toMatchObject({

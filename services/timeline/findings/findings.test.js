@@ -65,7 +65,7 @@ const OTHER_BOUNDARIES = [
   ...[
     [
       'delivered_late',
-      { dates: { promised: '2027-02-15', delivered: '2027-02-16' } },
+      { dates: { promised: '2027-02-15', performed: '2027-02-16' } },
       { productType: 'service' },
       {},
     ],

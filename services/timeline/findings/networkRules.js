@@ -1,3 +1,4 @@
+import { REASON_KEYS } from '../../../records/case';
 import { daysBetween } from '../../../utils/dates';
 import { checkEarlierPayments } from '../earlierPayments';
 import { helps, mayBe } from './rule';
@@ -50,15 +51,7 @@ export const NETWORK_RULES = [
   }),
   pointToRaise({
     key: 'visa_out_of_time',
-    reasons: [
-      'fraud',
-      'not_received',
-      'not_as_described',
-      'duplicate',
-      'subscription_canceled',
-      'credit_not_processed',
-      'other',
-    ],
+    reasons: REASON_KEYS,
     source: 'Visa’s time limit for each condition',
     title: 'Possibly filed too late',
     detail: (facts) => {
