@@ -1,23 +1,23 @@
 import { StyleSheet } from 'react-native';
 
+import { space } from '../../theme/spacing';
 import { formatMoney } from '../../utils/money';
 import { formatDecimal } from '../../utils/numbers';
-import { Copy, Line } from '../ui';
+import { Copy, Spread } from '../ui';
 
 function SumLine({ label, working, value, testID }) {
   return (
-    <Line accessible style={styles.line}>
-      <Copy variant="label" style={styles.words}>
-        {label}{' '}
+    <Spread accessible style={styles.line}>
+      <Spread style={styles.words}>
+        <Copy variant="label">{label}</Copy>
         <Copy variant="caption" color="inkSoft">
-          {' '}
           {working}
         </Copy>
-      </Copy>
+      </Spread>
       <Copy variant="action" testID={testID} style={styles.figure}>
         {value}
       </Copy>
-    </Line>
+    </Spread>
   );
 }
 
@@ -57,7 +57,15 @@ export default function SumLines({ dispute, figures, signs }) {
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'baseline' },
-  words: { flex: 1 },
-  figure: { fontVariant: ['tabular-nums'], maxWidth: '60%', flexShrink: 0 },
+  line: { alignItems: 'baseline', columnGap: space.sm, rowGap: 0 },
+  words: {
+    flexGrow: 1,
+    flexBasis: 170,
+    justifyContent: 'flex-start',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+    rowGap: 0,
+    maxWidth: '100%',
+  },
+  figure: { fontVariant: ['tabular-nums'], marginLeft: 'auto' },
 });
