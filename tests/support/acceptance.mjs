@@ -91,10 +91,7 @@ export const CHECKS = {
     for (const item of ['Order receipt', 'Proof of shipment', 'Shipping address on the order'])
       await app.tick(item);
     await app.tap('Preview packet');
-    assert.match(
-      await app.value('warning-open'),
-      /Required items are still open\s*Proof of delivery\W*Go to/,
-    );
+    assert.match(await app.value('warning-open'), /Required items are still open\s*Proof of delivery\W*$/);
     await app.tapEach('Generate PDF', 'Generate anyway');
     await app.sees('Version 1');
   },
