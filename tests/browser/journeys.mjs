@@ -16,15 +16,15 @@ async function pasteToItem(app, item, text) {
   await app.tap('Save');
 }
 
-/** Draws a crop frame, given as fractions of the picture. */
-async function crop(app, { left, top, right, bottom }) {
+/** Draws a crop frame between two points, as fractions of the picture. The first must be clear of the handles. */
+async function crop(app, [from, to]) {
   await app.choose('Crop');
   const { x, y, width, height } = await app.page.getByTestId('markup-picture').boundingBox();
   const { mouse } = app.page;
   app.taps += 1;
-  await mouse.move(x + left * width, y + top * height);
+  await mouse.move(x + from.x * width, y + from.y * height);
   await mouse.down();
-  await mouse.move(x + right * width, y + bottom * height, { steps: 4 });
+  await mouse.move(x + to.x * width, y + to.y * height, { steps: 4 });
   await mouse.up();
 }
 

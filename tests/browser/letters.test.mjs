@@ -94,7 +94,7 @@ test('a parcel that came: page 1 leads with the customer’s words, and nothing 
       ),
     },
     sold: 'Glazed serving bowls',
-    orderFrame: { left: 0.02, top: 0.03, right: 0.9, bottom: 0.45 },
+    orderFrame: [{ x: 0.8, y: 0.45 }, { x: 0.01, y: 0.01 }],
     address: '52 Example Road, Sampleton',
     doorShows: 'Parcel on the porch of number 52',
     admission: [/They came on Monday/],
