@@ -1,52 +1,32 @@
-import { useEffect, useState } from 'react';
-
 import { useActions } from '../context/WorkbenchContext';
 import { printedPagesOf } from '../services/evidence/choices';
 import { copyStem, factsPath } from '../services/evidence/paths';
+import { useLoaded } from './useLoaded';
 
 const LEFT_OUT_PIXELS = 1200;
 
-/**
- * Loads a working copy whenever `key` changes, and stops when the screen lets go of it.
- * While the next one is being made, `previous` holds the last.
- */
-function useCopy(key, load) {
-  const [settled, setSettled] = useState({});
-  useEffect(() => {
-    const controller = new AbortController();
-    const settle = (result) => !controller.signal.aborted && setSettled({ key, ...result });
-    load(controller.signal).then(
-      (value) => settle({ value }),
-      (error) => error.code !== 'cancelled' && settle({ error }),
-    );
-    return () => controller.abort();
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for all that `load` reads
-  }, [key]);
-  return settled.key === key ? settled : { previous: settled.value };
-}
-
 export function useExhibitPage(file, page) {
   const { exhibitPage } = useActions();
-  return useCopy(copyStem(file, page, 'printed'), (signal) => exhibitPage(file, page, { signal }));
+  return useLoaded(copyStem(file, page, 'printed'), (signal) => exhibitPage(file, page, { signal }));
 }
 
 export function useExhibitFacts(file) {
   const { exhibitFacts } = useActions();
-  return useCopy(factsPath(file), (signal) => exhibitFacts(file, { signal }));
+  return useLoaded(factsPath(file), (signal) => exhibitFacts(file, { signal }));
 }
 
 /** The value is an address that an Image can load. */
 export function useExhibitView(file, page, options) {
   const { exhibitView, uriOf } = useActions();
   const key = copyStem(file, page, options.plain ? 'plain' : 'marked') + JSON.stringify(options);
-  return useCopy(key, (signal) => exhibitView(file, page, { ...options, signal }).then(uriOf));
+  return useLoaded(key, (signal) => exhibitView(file, page, { ...options, signal }).then(uriOf));
 }
 
 /** The address of a small picture of the first thing that the file prints. */
 export function useExhibitThumbnail(file) {
   const { exhibitPage, uriOf } = useActions();
   const [page = 1] = printedPagesOf(file);
-  return useCopy(copyStem(file, page, 'printed'), async (signal) => {
+  return useLoaded(copyStem(file, page, 'printed'), async (signal) => {
     const { parts } = await exhibitPage(file, page, { signal });
     return uriOf((parts.find(({ isLeftOut }) => !isLeftOut) ?? parts[0]).thumbnail);
   });
@@ -55,7 +35,7 @@ export function useExhibitThumbnail(file) {
 /** One part of a page as `{ uri, aspect }`: the very picture that prints or, if it is left out, what it would show. */
 export function useExhibitPicture(file, page, index) {
   const { exhibitPage, exhibitView, uriOf } = useActions();
-  return useCopy(`${copyStem(file, page, 'printed')} ${index}`, async (signal) => {
+  return useLoaded(`${copyStem(file, page, 'printed')} ${index}`, async (signal) => {
     const { parts } = await exhibitPage(file, page, { signal });
     const { isLeftOut, box, aspect, pictures } = parts[index] ?? parts[0];
     const path = isLeftOut
