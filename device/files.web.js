@@ -73,7 +73,6 @@ export const files = {
 
   incoming: {
     sizeOf: async ({ file }) => file.size,
-    read: ({ file }) => bytesOf(file),
     readStart: ({ file }, length) => bytesOf(file.slice(0, length)),
     // A picked file is only a pointer to the disk, where it may change or go.
     copyTo: async ({ file }, path) => keep(path, [await file.arrayBuffer()]),

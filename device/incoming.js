@@ -35,7 +35,6 @@ export const incoming = {
     return size === 0 ? (await localFile(uri)).size : size;
   },
 
-  read: ({ uri }) => nearestFile(uri).bytes(),
   readStart: async ({ uri }, length) => readAt(await localFile(uri), 0, length),
   copyTo: ({ uri }, path) => copyOut(nearestFile(uri), fileAt(path)),
 

@@ -6,11 +6,11 @@ import Copy from './Copy';
 import Labelled from './Labelled';
 import Touch from './Touch';
 
-/** One of a few options, as chips. `options` maps each value to its label. */
-export default function Choice({ label, options, value, onChange, error, hint }) {
+/** One of a few options, as chips. `options` maps each value to its label. `even` chips share their row. */
+export default function Choice({ label, name = label, even = false, options, value, onChange, error, hint }) {
   return (
     <Labelled label={label} error={error} hint={hint}>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
+      <View role="radiogroup" aria-label={name} style={styles.chips}>
         {Object.entries(options).map(([option, text]) => {
           const isChosen = option === value;
           return (
@@ -18,11 +18,12 @@ export default function Choice({ label, options, value, onChange, error, hint })
               key={option}
               role="radio"
               label={text}
+              accessibilityHint={label ? undefined : name}
               aria-checked={isChosen}
               onPress={() => onChange(option)}
-              style={styles.target}
+              style={[styles.target, even && styles.evenTarget]}
             >
-              <View style={[styles.chip, isChosen && styles.chosen]}>
+              <View style={[styles.chip, even && styles.evenChip, isChosen && styles.chosen]}>
                 <Copy variant="label" color={isChosen ? 'inkInverse' : 'ink'}>
                   {text}
                 </Copy>
@@ -46,5 +47,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.page,
   },
+  evenTarget: { flexGrow: 1, flexBasis: 72 },
+  evenChip: { alignItems: 'center', paddingHorizontal: space.sm },
   chosen: { borderColor: colors.selected, backgroundColor: colors.selected },
 });
