@@ -1,11 +1,14 @@
-import { Page } from '../components/ui';
-import withDossier from './common/withDossier';
+import { useEffect } from 'react';
+
+import withFile from './common/withFile';
 import Editor from './markUp/Editor';
 
-function MarkUpScreen({ navigation, params, dossier }) {
-  const stored = dossier.evidence.find(({ id }) => id === params.evidenceId);
-  if (!stored) return <Page title="Mark up" onBack={navigation.goBack} />;
-  return <Editor key={stored.relativePath} {...{ dossier, stored, params }} onLeave={navigation.goBack} />;
+function MarkUpScreen({ navigation, params, dossier, file }) {
+  // A drag from the page's left edge must draw, and not go back.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  return (
+    <Editor key={file.relativePath} stored={file} {...{ dossier, params }} onLeave={navigation.goBack} />
+  );
 }
 
-export default withDossier(MarkUpScreen);
+export default withFile(MarkUpScreen);

@@ -1,6 +1,6 @@
 import { allPagesOf, sourceOf } from '../../services/evidence/choices';
 import { checkSize } from '../../services/evidence/fileTypes';
-import { readingFrom } from '../../services/reading/recording';
+import { searchablePage } from '../../services/reading/search';
 import { inTurns } from '../../utils/inTurns';
 import { Problem } from '../../utils/problem';
 import { AT_ONCE } from '../evidence/workingCopies';
@@ -9,7 +9,7 @@ const MOST_NOTICE_PAGES = 3;
 // A scanned page may still carry a stamp or a page number as text.
 const LEAST_LINES = 3;
 
-/** Hands `onPage` the reading of every page for a search, or null. Scans are slow to read, so they come last. */
+/** Hands `onPage` the text of every page for a search. Scans are slow to read, so they come last. */
 export async function readForSearch(engine, file, { signal, onPage }) {
   const { rotation } = file;
   const readPages = (pages, ocr) =>
@@ -18,7 +18,7 @@ export async function readForSearch(engine, file, { signal, onPage }) {
       const found = await engine.read(sourceOf(file), { page, rotation, ocr }, { signal }).catch(() => null);
       if (signal.aborted) return [];
       if (!ocr && !(found?.lines.length >= LEAST_LINES)) return [page];
-      onPage(page, found && readingFrom(found, rotation));
+      onPage(page, searchablePage(found ?? { lines: [] }));
       return [];
     });
   const scans = await readPages(allPagesOf(file), false);

@@ -2,16 +2,16 @@ import { useMemo, useState } from 'react';
 
 import { CheckRow, Copy, Field, Stack } from '../../components/ui';
 import { useActions } from '../../context/WorkbenchContext';
-import { excerptOf, LEAST_QUERY, searchPages } from '../../services/reading/search';
+import { LEAST_QUERY, searchPages } from '../../services/reading/search';
 import { plural } from '../../utils/words';
 import { useSearchablePages } from './useSearchablePages';
 
 const MOST_RESULTS = 8;
 
-function summaryOf(file, readings, results) {
-  const all = Object.values(readings);
+function summaryOf(file, pages, results) {
+  const all = Object.values(pages);
   if (all.length < file.pageCount) return `Searching page ${all.length + 1} of ${file.pageCount}…`;
-  const unread = all.filter((reading) => !reading?.lines.length).length;
+  const unread = all.filter(({ text }) => !text).length;
   return [
     results.length ? `Found on ${plural(results.length, 'page')}.` : 'Not found. Try one word of it.',
     results.length > MOST_RESULTS && `These are the first ${MOST_RESULTS}; add a word to narrow it.`,
@@ -27,8 +27,8 @@ export default function PageSearch({ file }) {
   const { updateEvidence, choosePage } = useActions();
   const [typed, setTyped] = useState('');
   const [hasSearched, setHasSearched] = useState(false);
-  const readings = useSearchablePages(file, hasSearched);
-  const results = useMemo(() => searchPages(readings, typed), [readings, typed]);
+  const pages = useSearchablePages(file, hasSearched);
+  const results = useMemo(() => searchPages(pages, typed), [pages, typed]);
   const { caseId, id, chosenPages } = file;
 
   function type(text) {
@@ -54,23 +54,19 @@ export default function PageSearch({ file }) {
       />
       {typed.trim().length >= LEAST_QUERY && (
         <Copy variant="caption" color="inkSoft">
-          {summaryOf(file, readings, results)}
+          {summaryOf(file, pages, results)}
         </Copy>
       )}
-      {results.slice(0, MOST_RESULTS).map((result) => {
-        const { page } = result;
-        const excerpt = excerptOf(file, result, readings[page]);
-        return (
-          <CheckRow
-            key={page}
-            label={`Found on page ${page}`}
-            name={[`Found on page ${page}`, excerpt]}
-            detail={excerpt}
-            checked={Boolean(chosenPages?.includes(page))}
-            onChange={(isWanted) => choose(page, isWanted)}
-          />
-        );
-      })}
+      {results.slice(0, MOST_RESULTS).map(({ page, excerpt }) => (
+        <CheckRow
+          key={page}
+          label={`Found on page ${page}`}
+          name={[`Found on page ${page}`, excerpt]}
+          detail={excerpt}
+          checked={Boolean(chosenPages?.includes(page))}
+          onChange={(isWanted) => choose(page, isWanted)}
+        />
+      ))}
     </Stack>
   );
 }

@@ -4,10 +4,10 @@ import { useActions } from '../../context/WorkbenchContext';
 
 const SHOW_EVERY_MS = 250;
 
-/** Every page's reading by its number, filling in once `isWanted`. They last only as long as the screen. */
+/** Every page's text by its number, filling in once `isWanted`. They last only as long as the screen. */
 export function useSearchablePages({ relativePath, mimeType, pageCount, rotation }, isWanted) {
   const { readForSearch } = useActions();
-  const [readings, setReadings] = useState({});
+  const [pages, setPages] = useState({});
   useEffect(() => {
     if (!isWanted) return undefined;
     const controller = new AbortController();
@@ -15,10 +15,10 @@ export function useSearchablePages({ relativePath, mimeType, pageCount, rotation
     let timer = null;
     function show() {
       timer = null;
-      setReadings({ ...found });
+      setPages({ ...found });
     }
-    function onPage(page, reading) {
-      found[page] = reading;
+    function onPage(page, text) {
+      found[page] = text;
       timer ??= setTimeout(show, SHOW_EVERY_MS);
     }
     const file = { relativePath, mimeType, pageCount, rotation };
@@ -28,5 +28,5 @@ export function useSearchablePages({ relativePath, mimeType, pageCount, rotation
       clearTimeout(timer);
     };
   }, [isWanted, readForSearch, relativePath, mimeType, pageCount, rotation]);
-  return readings;
+  return pages;
 }

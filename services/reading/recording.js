@@ -26,7 +26,7 @@ export const readingFrom = ({ lines }, rotation) => ({
         .filter(({ text, box }) => text.trim() && box.width > 0 && box.height > 0)
         .map((word, index, line) => ({
           text: mended(word, line[index + 1] ?? lines[row + 1]?.words[0]),
-          box: rounded(word.box),
+          box: word.box,
           confidence: word.confidence,
         })),
     }))

@@ -1,49 +1,43 @@
-import { sightOf } from '../marks/printed';
-import { heartOf, pageTextOf, wordsIn } from './pageText';
-
 export const LEAST_QUERY = 3;
-const BEFORE = 35;
+const BEFORE = 45;
 const AFTER = 110;
 
-const known = new WeakMap();
-
-/** Lower case, without accents or line ends, and as long as the text, so that places carry over. */
+/** Lower case, without accents or curled quotes, and as long as the text, so that places carry over. */
 const fold = (text) =>
-  text.replace(/[^a-z\d ]/g, (sign) => (/\s/.test(sign) ? ' ' : sign.toLowerCase().normalize('NFD')[0]));
+  text.replace(/[^ -@[-~]/g, (sign) => (/[’‘]/.test(sign) ? "'" : sign.toLowerCase().normalize('NFD')[0]));
 
-function foldedText(reading) {
-  if (!known.has(reading)) known.set(reading, fold(pageTextOf(reading).text));
-  return known.get(reading);
+/** All that a search keeps of a page, since a file may have hundreds. */
+export function searchablePage({ lines }) {
+  const text = lines
+    .map((line) => line.text)
+    .join(' ')
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ');
+  return { text, folded: fold(text) };
 }
 
 /** The phrase, or else the rarest of the words if the page has them all. */
-function placeOf(text, words) {
-  const start = text.indexOf(words.join(' '));
+function placeOf(folded, words) {
+  const start = folded.indexOf(words.join(' '));
   if (start >= 0) return { start, isPhrase: true };
-  if (!words.every((word) => text.includes(word))) return null;
-  const [rarest] = [...words].sort((a, b) => text.split(a).length - text.split(b).length);
-  return { start: text.indexOf(rarest), isPhrase: false };
+  if (!words.every((word) => folded.includes(word))) return null;
+  const [rarest] = [...words].sort((a, b) => folded.split(a).length - folded.split(b).length);
+  return { start: folded.indexOf(rarest), isPhrase: false };
 }
 
-/** The pages that hold what was typed, as `{ page, start }`, whole phrases first. */
-export function searchPages(readings, typed) {
-  const words = fold(typed.normalize('NFKC').replace(/[’‘]/g, "'")).split(' ').filter(Boolean);
+function excerptAt(text, start) {
+  const from = start > BEFORE ? text.lastIndexOf(' ', start - BEFORE) + 1 : 0;
+  const to = text.indexOf(' ', start + AFTER);
+  return `${from ? '… ' : ''}${to < 0 ? text.slice(from) : `${text.slice(from, to)} …`}`;
+}
+
+/** The pages that hold what was typed, as `{ page, excerpt }`, whole phrases first. */
+export function searchPages(pages, typed) {
+  const words = fold(typed.normalize('NFKC')).split(/\s+/).filter(Boolean);
   if (words.join('').length < LEAST_QUERY) return [];
-  const found = Object.entries(readings).flatMap(([page, reading]) => {
-    const place = reading && placeOf(foldedText(reading), words);
-    return place ? [{ page: Number(page), ...place }] : [];
-  });
-  return found
+  return Object.entries(pages)
+    .map(([page, found]) => ({ page: Number(page), ...found, ...placeOf(found.folded, words) }))
+    .filter((found) => 'start' in found)
     .sort((a, b) => b.isPhrase - a.isPhrase || a.page - b.page)
-    .map(({ page, start }) => ({ page, start }));
-}
-
-/** The words around a result. What the merchant covered stays covered. */
-export function excerptOf(file, { page, start }, reading) {
-  const pageText = pageTextOf(reading);
-  const covers = file.marks.filter(({ kind }) => kind === 'cover');
-  const { isWhole } = sightOf({ ...file, marks: covers, leftOut: [], chosenPages: null }, page);
-  return wordsIn(pageText, { start: start - BEFORE, end: start + AFTER })
-    .map((word) => (isWhole(heartOf(pageText, word)) ? word.text : '…'))
-    .join(' ');
+    .map(({ page, text, start }) => ({ page, excerpt: excerptAt(text, start) }));
 }
