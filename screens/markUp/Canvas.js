@@ -38,7 +38,7 @@ export default function Canvas({ stored, page, aspect, marking, finds, bar, focu
         setLive(null);
         if (changed) marking.replace(markAt(box));
         else if (tool !== 'crop' && finds.pageText && isStroke(box, size))
-          marking.add(boxOfStroke(tool, box, finds.pageText));
+          marking.add(boxOfStroke(tool, markAt(box).box, finds.pageText));
         else marking.add(markAt(box).box);
       },
     };

@@ -39,7 +39,7 @@ export default function Editor({ dossier, stored, params, onLeave }) {
   const withdraw = useUnsaved(marking.isChanged, 'Discard your marks?');
   const showsLines = prefersLines ?? hasScreenReader;
 
-  const subtitle = stored.pageCount > 1 ? `Page ${page} of ${stored.pageCount}` : stored.fileName;
+  const subtitle = stored.pageCount > 1 && `Page ${page} of ${stored.pageCount}`;
   const pages = chosenPagesOf(stored);
   const turner = pages.some((other) => other !== page) && (
     <PageTurner {...{ pages, page }} onTurn={setPage} />

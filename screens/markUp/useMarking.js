@@ -22,8 +22,9 @@ export function useMarking(stored, page) {
   }
 
   function markPassages(passages) {
-    const boxes = passages.flatMap((passage) => boxesFor(tool, passage));
-    const next = boxes.reduce((list, box) => withLine(list, blank(), box, file.rotation), marks);
+    const next = passages
+      .flatMap((passage) => boxesFor(tool, passage).map((box) => [box, passage.turn]))
+      .reduce((list, line) => withLine(list, blank(), ...line), marks);
     commit(next, passages.length === 1 && next.at(-1));
   }
 

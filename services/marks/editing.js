@@ -6,7 +6,6 @@ import {
   rightOf,
   turnBox,
   union,
-  unturnBox,
   WHOLE,
 } from '../../utils/boxes';
 import { remainderOf } from '../evidence/regions';
@@ -36,8 +35,8 @@ function withMargin(box) {
 }
 
 /** Whether `box` is the line just above or below `outline`, in the same column. */
-function adjoins(outline, box, rotation) {
-  const [a, b] = [outline, box].map((each) => turnBox(each, rotation));
+function adjoins(outline, box, turn) {
+  const [a, b] = [outline, box].map((each) => turnBox(each, turn));
   const gap = Math.max(a.y - bottomOf(b), b.y - bottomOf(a));
   return gap < b.height * 1.4 && a.x < rightOf(b) && b.x < rightOf(a);
 }
@@ -54,12 +53,10 @@ export function marksHolding(marks, kind, { hearts }) {
 }
 
 /** Marks a box of writing. A crop grows to take it in, and so does an outline on the next line. */
-export function withLine(marks, blank, box, rotation) {
+export function withLine(marks, blank, box, turn) {
   if (blank.kind === 'cover') return [...marks, { ...blank, box }];
   const isCrop = blank.kind === 'crop';
-  const joined = marks.filter(
-    (mark) => mark.kind === blank.kind && (isCrop || adjoins(mark.box, box, rotation)),
-  );
+  const joined = marks.filter((mark) => mark.kind === blank.kind && (isCrop || adjoins(mark.box, box, turn)));
   return withMark(
     marks.filter((mark) => !joined.includes(mark)),
     { ...blank, box: union([box, ...joined.map((mark) => mark.box)]) },
@@ -72,7 +69,7 @@ export function frameOfWriting(pageText) {
     ({ text, confidence }) => confidence >= SURE && /[\p{L}\p{N}]{2}/u.test(text),
   );
   if (words.length < 3) return null;
-  const sure = union(boxesAround(pageText, words));
+  const sure = union(boxesAround(words));
   // A signature or an unsure word that touches the rest stays in.
   const near = linesOf(pageText).flatMap(({ boxes }) =>
     boxes.filter((box) => intersection(box, withMargin(sure))),
@@ -81,12 +78,12 @@ export function frameOfWriting(pageText) {
   return areaOf(frame) < 0.8 ? frame : null;
 }
 
-/** A stroke, given as shown, widened to the words that it runs through. */
+/** A stroke, widened to the words that it runs through. */
 export function boxOfStroke(kind, stroke, pageText) {
-  const middle = stroke.y + stroke.height / 2;
-  const words = pageText.words.filter(
-    ({ box }) =>
-      box.y <= middle && middle <= bottomOf(box) && intersection(box, stroke)?.width > box.width / 4,
-  );
-  return union([unturnBox(stroke, pageText.rotation), ...boxesAround(pageText, words, kind)]);
+  const words = pageText.words.filter(({ box, turn }) => {
+    const level = turnBox(stroke, turn);
+    const middle = level.y + level.height / 2;
+    return box.y <= middle && middle <= bottomOf(box) && intersection(box, level)?.width > box.width / 4;
+  });
+  return union([stroke, ...boxesAround(words, kind)]);
 }

@@ -173,6 +173,15 @@ describe('a quotation', () => {
     expect(quote).toBe('Fees are not refunded.');
   });
 
+  test('goes when a single letter of a long line is covered', () => {
+    const reading = readingOf(
+      'We agreed that the second table would be sent on without any charge at all by day 9 of June.',
+    );
+    const marks = [{ ...outline, ...offeredQuotation(fileWith(), outline, reading) }];
+    expect(quotationsOf(fileWith({ marks }))).toHaveLength(1);
+    expect(quotationsOf(fileWith({ marks: [...marks, mark('cover', boxOfLetters(0, 82, 1))] }))).toEqual([]);
+  });
+
   test('shows a gap for covered words, and outlasts a cover on the next line', () => {
     const reading = readingOf(WORDS.join('\n'));
     const firstLine = mark('outline', linesOf(pageTextOf(reading))[0].boxes[0]);

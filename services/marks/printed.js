@@ -3,7 +3,9 @@ import { sum } from '../../utils/lists';
 import { marksOn, printedBoxesOf } from '../evidence/choices';
 import { remainderOf } from '../evidence/regions';
 
-const NEARLY_ALL = 0.98;
+// One covered letter in a long line must count.
+const WHOLE_FROM = 0.999;
+const HIDDEN_BELOW = 0.02;
 
 const shareOutside = (box, frames) => sum(remainderOf(box, frames), areaOf) / areaOf(box);
 
@@ -16,7 +18,7 @@ export const isMostlyIn = (box, frame) => shareOutside(box, [frame]) < 0.5;
 export function sightOf(file, page) {
   const gone = [...remainderOf(WHOLE, printedBoxesOf(file, page)), ...marksOn(file, page).blackOuts];
   return {
-    isWhole: (box) => shareOutside(box, gone) > NEARLY_ALL,
-    isHidden: (box) => shareOutside(box, gone) < 1 - NEARLY_ALL,
+    isWhole: (box) => shareOutside(box, gone) > WHOLE_FROM,
+    isHidden: (box) => shareOutside(box, gone) < HIDDEN_BELOW,
   };
 }

@@ -20,11 +20,11 @@ const withoutReplyMarks = (line) =>
 
 /** The words inside an outline. A slanted line that only dips into it is left out. */
 function wordsInside(box, pageText) {
-  const shown = turnBox(box, pageText.rotation);
-  const column = { ...shown, y: 0, height: 1 };
-  const inColumn = pageText.words.filter((word) => isMostlyIn(word.box, column));
+  const inColumn = pageText.words.filter((word) =>
+    isMostlyIn(word.box, { ...turnBox(box, word.turn), y: 0, height: 1 }),
+  );
   return [...groupBy(inColumn, ({ lineIndex }) => lineIndex).values()]
-    .filter((line) => line.every((word) => isMostlyIn(heartOf(pageText, word), box)))
+    .filter((line) => line.every((word) => isMostlyIn(heartOf(word), box)))
     .flatMap(withoutReplyMarks);
 }
 
@@ -40,7 +40,7 @@ export function offeredQuotation(file, { page, box }, reading) {
   const markGap = () => pieces.at(-1) !== GAP && pieces.push(GAP);
   const taken = [];
   for (const word of words) {
-    const heart = heartOf(pageText, word);
+    const heart = heartOf(word);
     if (lengthOf([...pieces, word.text, GAP].join(' ')) > QUOTE_LIMIT) {
       markGap();
       break;

@@ -87,14 +87,27 @@ test('no long postal tracking number is covered, whatever its digits', () => {
   );
 });
 
-test.each([0, 90, 180, 270])(
-  'the cover hides twelve digits and shows four on a page turned by %i',
-  (rotation) => {
-    for (const number of ['4242424242424242', '4242 4242 4242 4242', '4242-4242-4242-4242']) {
-      const { isHidden, isWhole } = sightOf(read(fileWith({ rotation }), number, { rotation }), 1);
-      const digits = [...number.matchAll(/\d/g)].map(({ index }) => boxOfLetters(0, index, 1, rotation));
-      expect(digits.slice(0, 12).every(isHidden)).toBe(true);
-      expect(digits.slice(12).every(isWhole)).toBe(true);
+const TURNS = [0, 90, 180, 270];
+
+test.each(TURNS)(
+  'the cover hides twelve digits of writing turned by %i, however its page is shown',
+  (turn) => {
+    for (const rotation of TURNS) {
+      for (const number of ['4242424242424242', '4242 4242 4242 4242', '4242-4242-4242-4242']) {
+        const sightFor = (text) => {
+          const reading = { ...readingOf(text, { rotation: turn }), rotation };
+          return sightOf(
+            withReading(fileWith({ rotation }), 1, reading, disputeWith(), () => 'mark'),
+            1,
+          );
+        };
+        const digits = [...number.matchAll(/\d/g)].map(({ index }) => boxOfLetters(0, index, 1, turn));
+        const { isHidden, isWhole } = sightFor(`${number}\nThank you`);
+        expect(digits.slice(0, 12).every(isHidden)).toBe(true);
+        expect(digits.slice(12).every(isWhole)).toBe(true);
+        // Alone on its page and on its side, it does not show which way it runs.
+        if (turn % 180) expect(digits.slice(0, 12).every(sightFor(number).isHidden)).toBe(true);
+      }
     }
   },
 );

@@ -31,7 +31,7 @@ function detailAt(pageText, span) {
   // Only a word's start is sure to be under a cover that stops short of the last four digits.
   const hearts = wordsIn(pageText, span).map((word) => {
     const share = word.end > span.end ? (0.8 * (span.end - word.start)) / (word.end - word.start) : 1;
-    return heartOf(pageText, { box: { ...word.box, width: word.box.width * share } });
+    return heartOf({ ...word, box: { ...word.box, width: word.box.width * share } });
   });
   return { kind: 'card', text: '', boxes: boxesUpTo(pageText, span), hearts };
 }

@@ -10,6 +10,7 @@ import {
 } from '../../utils/boxes';
 import { groupBy, sum } from '../../utils/lists';
 import { plainDigits } from '../../utils/numbers';
+import { turnsOf } from './direction';
 
 // A reading is { rotation, lines: [{ words: [{ text, box, confidence }] }] }. Here its words become one
 // text to search, and a span of that text, { start, end }, leads back to places on the page.
@@ -25,20 +26,29 @@ const NARROW_SIGNS = /[.,:;'|()[\]-]/;
 
 const known = new WeakMap();
 
-/** The words carry their place in the text, and their box as the page is shown. */
+/** The words carry their place in the text, and their box once the page is turned by their `turn`. */
 export function pageTextOf(reading) {
   if (known.has(reading)) return known.get(reading);
   let text = '';
+  const turns = turnsOf(reading);
   const words = reading.lines.flatMap((line, lineIndex) =>
     line.words.map((word, index) => {
       const start = text.length;
       const plain = /^[!-~]+$/.test(word.text) ? word.text : plainDigits(word.text);
       text += plain + (index === line.words.length - 1 ? '\n' : ' ');
-      const box = turnBox(word.box, reading.rotation);
-      return { ...word, box, start, end: start + plain.length, lineIndex };
+      const { turn, isSure } = turns[lineIndex];
+      return {
+        ...word,
+        box: turnBox(word.box, turn),
+        turn,
+        isTurnSure: isSure,
+        start,
+        end: start + plain.length,
+        lineIndex,
+      };
     }),
   );
-  const pageText = { text, words, rotation: reading.rotation };
+  const pageText = { text, words };
   known.set(reading, pageText);
   return pageText;
 }
@@ -65,7 +75,7 @@ const byLine = (words) => [...groupBy(words, ({ lineIndex }) => lineIndex).value
 
 const letterWidthOf = (words) => sum(words, ({ box }) => box.width) / sum(words, ({ text }) => text.length);
 
-function surround(words, rotation, purpose, right) {
+function surround(words, purpose, right) {
   const room = ROOM[purpose][words[0].confidence < 1 ? 'guessed' : 'stated'];
   const box = union(words.map((word) => word.box));
   const height = Math.max(...words.map((word) => word.box.height));
@@ -76,41 +86,42 @@ function surround(words, rotation, purpose, right) {
     right ?? rightOf(box) + letter * BESIDE,
     bottomOf(box) + height * room,
   );
-  return unturnBox(intersection(padded, WHOLE) ?? box, rotation);
+  return unturnBox(intersection(padded, WHOLE) ?? box, words[0].turn);
 }
 
 /** One box a line around some words, with room for the edges of their letters. */
-export const boxesAround = ({ rotation }, words, purpose = 'cover') =>
-  byLine(words).map((line) => surround(line, rotation, purpose));
+export const boxesAround = (words, purpose = 'cover') => byLine(words).map((line) => surround(line, purpose));
 
-/** The same for a span that may stop inside a word, where the place is judged from the letters' widths. */
+/**
+ * The same for a span that may stop inside a word, where the place is judged from the letters' widths.
+ * A word that may run the other way is taken whole.
+ */
 export function boxesUpTo(pageText, span) {
   const lines = byLine(wordsIn(pageText, span));
   const last = lines.at(-1).at(-1);
   const widthOf = (start, end) =>
     sum([...pageText.text.slice(start, end)], (sign) => (NARROW_SIGNS.test(sign) ? 0.7 : 1));
   const share = widthOf(last.start, span.end) / widthOf(last.start, last.end);
-  const right = share < 1 ? last.box.x + last.box.width * share : undefined;
-  return lines.map((line) =>
-    surround(line, pageText.rotation, 'cover', line.includes(last) ? right : undefined),
-  );
+  const right = share < 1 && last.isTurnSure ? last.box.x + last.box.width * share : undefined;
+  return lines.map((line) => surround(line, 'cover', line.includes(last) ? right : undefined));
 }
 
 /** The strip through the middle of a word. A mark on the line above or below does not reach it. */
-export const heartOf = ({ rotation }, { box }) =>
-  unturnBox({ ...box, y: box.y + box.height * 0.4, height: box.height * 0.2 }, rotation);
+export const heartOf = ({ box, turn }) =>
+  unturnBox({ ...box, y: box.y + box.height * 0.4, height: box.height * 0.2 }, turn);
 
 /** Some words with what a mark and a list need of them. */
-export const passageOf = (pageText, words) => ({
+const passageOf = (words) => ({
+  turn: words[0].turn,
   text: words.map(({ text }) => text).join(' '),
-  boxes: boxesAround(pageText, words),
-  outlines: boxesAround(pageText, words, 'outline'),
-  hearts: words.map((word) => heartOf(pageText, word)),
+  boxes: boxesAround(words),
+  outlines: boxesAround(words, 'outline'),
+  hearts: words.map(heartOf),
 });
 
 export const boxesFor = (kind, { boxes, outlines }) => (kind === 'outline' ? outlines : boxes);
 
-export const passageAt = (pageText, span) => passageOf(pageText, wordsIn(pageText, span));
+export const passageAt = (pageText, span) => passageOf(wordsIn(pageText, span));
 
 /** A line that was recognised across a wide page may run through columns that have nothing in common. */
 function columnsOf(line) {
@@ -127,7 +138,6 @@ function columnsOf(line) {
 
 export const lineHolding = (pageText, word) =>
   passageOf(
-    pageText,
     columnsOf(pageText.words.filter(({ lineIndex }) => lineIndex === word.lineIndex)).find((line) =>
       line.includes(word),
     ),
@@ -137,5 +147,5 @@ export const lineHolding = (pageText, word) =>
 export const linesOf = (pageText) =>
   byLine(pageText.words)
     .flatMap(columnsOf)
-    .map((words) => passageOf(pageText, words))
+    .map((words) => passageOf(words))
     .filter(({ text }) => /[\p{L}\p{N}]/u.test(text));

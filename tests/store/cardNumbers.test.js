@@ -1,6 +1,11 @@
+import { degrees } from '@cantoo/pdf-lib';
+import sharp from 'sharp';
+
+import { unturnBox } from '../../utils/boxes';
 import { range } from '../../utils/lists';
 import { phone } from '../phone/phone';
 import { cardPage } from '../support/cardPages.mjs';
+import { named, paper } from '../support/makeFiles.mjs';
 import { addFiles, storeWithCase } from './openStore';
 
 const PAGES = 42;
@@ -27,4 +32,28 @@ test('on generated pages, card numbers are covered and tracking numbers are not'
   );
   expect(overdone).toEqual([]);
   expect(missed.length).toBeLessThanOrEqual(PAGES * 0.05);
+});
+
+test('a number with no spaces is covered just as well on a page that lies on its side', async () => {
+  const store = await storeWithCase();
+  phone.reader = 'ocr';
+  const picture = await cardPage(2);
+  const statement = (turn) =>
+    paper(`Statement ${turn}`, 1, (pdf) => {
+      pdf.getPage(0).drawText('Card 4242424242424242', { x: 60, y: 600, size: 16 });
+      pdf.getPage(0).setRotation(degrees(turn));
+    });
+  await addFiles(store, [
+    named('sideways.png', await sharp(picture.buffer).rotate(90).toBuffer()),
+    ...(await Promise.all([0, 90, 180].map(statement))),
+  ]);
+  const files = () => store.read.dossier('a').evidence;
+  await Promise.all(files().map((file) => store.actions.readPage(file, 1)));
+
+  const [sideways, upright, ...turned] = [90, 0, 90, 180].map((turn, index) =>
+    unturnBox(files()[index].marks[0].box, turn),
+  );
+  expect(await picture.shareUnder('secret', [sideways])).toBeGreaterThan(0.99);
+  expect(await picture.shareUnder('end', [sideways])).toBe(0);
+  for (const box of turned) for (const side of Object.keys(box)) expect(box[side]).toBeCloseTo(upright[side]);
 });
