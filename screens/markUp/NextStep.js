@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Button, Copy, Grow, IconButton, Line } from '../../components/ui';
 import { frameOfWriting, reshaped } from '../../services/marks/editing';
 import { offeredQuotation, quotationsOf } from '../../services/marks/quotations';
-import { factsToOutline, groupsOfDetails, nameFacts } from '../../services/reading/report';
+import { factsToOutline, nameDetails, nameFacts } from '../../services/reading/report';
 import { targets } from '../../theme/spacing';
-import { listOf } from '../../utils/words';
 
 function forCrop({ selected, add, remove }, { pageText }) {
   if (selected)
@@ -39,7 +38,7 @@ function forSelection({ file, selected }, { reading }, onQuote) {
 function forTool({ tool, markPassages }, { reading, lines, details, facts }) {
   const toOutline = factsToOutline(facts);
   if (tool === 'cover' && details.length) {
-    const text = `In red: ${listOf(groupsOfDetails(details).map(({ name }) => name))}.`;
+    const text = `In red: ${nameDetails(details)}.`;
     return { text, action: ['Cover', () => markPassages(details)] };
   }
   if (tool === 'outline' && toOutline.length)

@@ -5,7 +5,7 @@ import { findDates } from './dates';
 import { pageTextOf } from './pageText';
 import { readingPath } from './paths';
 import { withFailure, withReading } from './recording';
-import { reportOn } from './report';
+import { privateWarnings, reportOn } from './report';
 import { searchablePage, searchPages } from './search';
 import { datesShownIn, showsDay } from './shown';
 import { unreadNotes } from './unread';
@@ -46,6 +46,18 @@ describe('private details', () => {
       'note Staff note: be careful',
     ]);
     expect(details('Account ****9310\nYour account 2026-12-07\nAccount 120.50')).toEqual([]);
+  });
+
+  test('a packet is warned of the exhibits that would print them', () => {
+    const evidence = [fileWith({ id: 'out', included: false }), fileWith()];
+    const reading = readingOf('tom@example.com tom@example.com\nAccount 004417729310');
+    const readings = Object.fromEntries(evidence.map((file) => [readingPath(file, 1), reading]));
+    const warnings = privateWarnings({
+      dossier: { ...dossierWith(SALE), evidence },
+      readings,
+      businessName: '',
+    });
+    expect(warnings).toMatchObject([{ lines: ['Exhibit A: 1 email address and 1 account number.'] }]);
   });
 
   test('a detail is named until all of it is covered or cropped away', () => {

@@ -2,7 +2,7 @@ import { groupBy } from '../../utils/lists';
 import { listOf, plural } from '../../utils/words';
 import { guidanceFor } from '../checklist/guidance';
 import { printedPagesOf } from '../evidence/choices';
-import { isInPacket } from '../evidence/ordering';
+import { isInPacket, lettersOf } from '../evidence/ordering';
 import { sightOf } from '../marks/printed';
 import { findsOn } from './finds';
 import { readingPath } from './paths';
@@ -33,6 +33,8 @@ export const factsToOutline = (facts) =>
   [...groupBy(facts, ({ name }) => name).values()]
     .filter((places) => !places.some(({ isOutlined }) => isOutlined))
     .map(([first]) => first);
+
+export const nameDetails = (details) => listOf(groupsOfDetails(details).map(({ name }) => name));
 
 export const nameFacts = (facts) => listOf(facts.map(({ name }) => name));
 
@@ -83,4 +85,20 @@ export function reportOn(file, context) {
     offeredTracking: wantsTracking ? trackingNumbers[0] : undefined,
     itemLackingTracking: itemLackingTracking(file, context),
   };
+}
+
+/** For Packet preview: the exhibits that would print private details, as one warning or none. */
+export function privateWarnings(context) {
+  const { evidence } = context.dossier;
+  const letters = lettersOf(evidence);
+  const exposed = evidence
+    .filter(isInPacket)
+    .map((file) => ({ file, details: gather(file, context).details }))
+    .filter(({ details }) => details.length);
+  if (!exposed.length) return [];
+  const lines = exposed.map(
+    ({ file, details }) => `Exhibit ${letters.get(file.id)}: ${nameDetails(details)}.`,
+  );
+  const fix = { to: 'evidenceFile', evidenceId: exposed[0].file.id };
+  return [{ key: 'private', title: 'Details that may be private will print', lines, fix }];
 }
