@@ -8,7 +8,9 @@ export default function HoursField({ signs, value, hint, ...props }) {
   return (
     <Field
       suffix={hours === 1 ? 'hour' : 'hours'}
-      inputMode="decimal"
+      keyboardType="numbers-and-punctuation"
+      autoCapitalize="none"
+      autoCorrect={false}
       selectTextOnFocus
       value={value}
       hint={isEchoed ? `Reads as ${formatHours(hours, signs)}` : hint}

@@ -4,18 +4,22 @@ import { currencyOf, minorOf, sumsIn } from './sums';
 
 const DISPUTE = '(dispute|charge ?back|inquiry|claim|retrieval( request)?|reversal)';
 const OTHER_FEE = String.raw`(processing|transaction|payment|service|shipping|application|monthly|late|cancell?ation|restocking|conversion|arbitration|network|additional|counter(ed|ing)?|response|compliance)`;
-const NOT_DISPUTED = String.raw`payouts?|balance|refund(ed)?|credited|up to|over|under|than|least|cover(age)?|net|shipping|tax|vat|subtotal|discount|limit|save|deposit|reserve|price|(this|last) (month|year)|to date|so far`;
+const NOT_DISPUTED = String.raw`payouts?|balance|refund(ed)?|credited|up to|over|under|than|least|cover(age)?|net|shipping|tax|vat|subtotal|discount|limit|save|deposit|reserve|price|(this|last) (month|year)|to date|so far|start(s|ing)? (at|from)|as (low|little) as`;
 const cue = (source) => new RegExp(String.raw`\b(${source})\b`, 'g');
 
 const CUES_BEFORE = {
   ignored: cue(`(${NOT_DISPUTED})( amount| total)?|${OTHER_FEE} fees?( amount)?`),
-  fee: cue(`(${DISPUTE}|received|admin(istration)?) fees?( amount)?`),
+  fee: cue(`(${DISPUTE}|received|admin(istration)?) (fees?|charge|costs?)( amount)?`),
   someFee: cue('fees?( amount)?'),
   total: cue(
     'total (amount )?(debited|deducted|withdrawn|withheld|held)|(debited|deducted|withdrawn) (amount|total)|a total of',
   ),
   disputed: cue(
-    String.raw`(disputed?|charge ?back|claim|inquiry) (amount|total|value)|amount (disputed|in dispute|charged back|of the ${DISPUTE})|disput(ed|ing)(?=:? ?$)|${DISPUTE}(?=: ?$)|${DISPUTE}( (?!fee)[\w#]+){0,5}? (for|of|totall?ing|amount of)(?=:? ?$)`,
+    String.raw`(disputed?|charge ?back|claim|inquiry) (amount|total|value)|amount (disputed|in dispute|charged back|of the ${DISPUTE})|disput(ed|ing)( (their|an?|the|your))?(?=:? ?$)|${DISPUTE}(?=: ?$)|${DISPUTE}( (?!fee)[\w#]+){0,5}? (for|of|totall?ing|amount of)( (the )?(remaining|remainder of|other|full|whole|only))?(?=:? ?$)`,
+  ),
+  // What the customer asks back may be less than they paid.
+  claimed: cue(
+    '(ask(s|ing|ed)? for|request(s|ing|ed)?|seek(s|ing)|wants)( an?)?( partial| full)? refund of|claim(s|ing)(?= ?$)',
   ),
   paid: cue('amount|total|(payment|charge|transaction|purchase|order) (of|for)(?=:? ?$)'),
 };
@@ -109,10 +113,12 @@ function withoutTotals(text, sums, fee) {
 }
 
 const MOST_SUMS = 60;
+const STATED_CURRENCY =
+  /\b(?:currency: |amount \((?=\w{3}\))|(?:amounts|figures|prices|values) (?:are |shown |stated |quoted )*in )([a-z]{3})\b/i;
 
 /** The sums that may be the disputed amount, and the fee if there is just one. Each is { minor, currency }. */
 export function amountsIn(text, ownCurrency) {
-  const stated = /\b(?:currency: |amount \((?=\w{3}\)))([a-z]{3})\b/i.exec(text)?.[1].toUpperCase();
+  const stated = STATED_CURRENCY.exec(text)?.[1].toUpperCase();
   const likely = isCurrency(stated) ? stated : ownCurrency;
   const sums = sumsIn(text)
     .slice(0, MOST_SUMS)
@@ -121,7 +127,7 @@ export function amountsIn(text, ownCurrency) {
     differing(withoutRepeats(feesAmong(sums, text)).flatMap((sum) => valued(sum, currency)));
   const positive = sums.flatMap((sum) => valued(sum, likely)).filter(({ minor }) => minor > 0);
   const parts = withoutTotals(text, positive, feesIn(likely)[0]);
-  const best = firstOf(parts, ['disputed', 'paid', 'bare']);
+  const best = firstOf(parts, ['disputed', 'claimed', 'paid', 'bare']);
   // More cannot be disputed than was paid, so a larger sum may hold a fee that the notice does not name.
   const paid = parts.filter(({ role }) => role === 'paid');
   const exceedsPaid = (sum) =>

@@ -14,12 +14,12 @@ const BEFORE_BY = {
     `${ELSE}|(bank|issuer|buyer|customer|cardholder|they|we) (will|must|has until|have until|should)( \\w+)?`,
   ),
   dueDate: cue(
-    'respond|response|reply|answer|submit\\w*|evidence|due|act|action|you have|challenge|contest|defend|counter|upload|provide|send|hear from you|let us know|documents?|documentation',
+    'respond|response|reply|answer|submit\\w*|evidence|due|act|action|you have|challenge|contest|defend|counter|upload|provide|send|hear from you|let us know|documents?|documentation|confirm|give us|tell us( \\w+){0,3}|information|settle|resolve (this|it)( \\w+){0,3}',
   ),
 };
 const BEFORE_ON = {
   other: cue(
-    `${ELSE}|(payment|invoice|delivery|payout|decision|amount|balance) (is )?due( date)?|(card|offer) expires`,
+    `${ELSE}|(payment|invoice|delivery|payout|decision|amount|balance) (is )?due( date)?|(card|offer) expires|(original|first) (dispute|charge ?back) date`,
   ),
   dueDate: cue(
     'due( date)?|deadline( date)?( (for|to) \\w+( \\w+)?)?|(response|reply|respond by|reply by) date|last day to \\w+|(defen[cs]e period|response window) (ends|closes)',
@@ -28,13 +28,13 @@ const BEFORE_ON = {
     '(transaction|payment|purchase|charge) (date|time|created)|date of (the )?(transaction|payment|purchase|charge)|paid|charged(?! back)|purchased|(payment|charge|transaction|purchase)( of \\S+( \\w{3})?)? (made|from|dated|processed)',
   ),
   disputeDate: cue(
-    '(dispute|charge ?back|inquiry|claim|case) (date|created|received)|date (of (the )?(dispute|charge ?back|claim)|received|reported)|disputed|opened|filed|initiated|raised|charged back',
+    '(dispute|charge ?back|inquiry|claim|case) (date|created|received)|date (of (the )?(dispute|charge ?back|claim)|received|reported)|(received|rfi|retrieval|request|notification) date|(dispute|charge ?back|inquiry|claim)( \\S+){0,4} (was|has been) (created|posted|received)|we( have)? received an? (dispute|charge ?back|inquiry)|disputed|opened|filed|initiated|raised|charged back',
   ),
 };
 const BY =
-  /\b(by|before|until|later than)( the)?( end of( the)? day| eod| midnight| noon| close of business)?( on)?( date)?:? ?$/;
+  /\b(by|before|until|later than)( the)?( end of( the)? day| eod| midnight| noon| close of business| cob)?( on)?( date)?:? ?$/;
 const ON =
-  /(\b(on|is|of|from|dated|due|deadline|date|opened|filed|raised|received|disputed|at)|:| -)( the)? ?$/;
+  /(\b(on|is|of|from|dated|due( today,| tomorrow,)?|deadline|date|opened|filed|raised|received|disputed|at|ends|closes|was)|:| -)( the)? ?$/;
 
 const COUNTDOWN = /\b(due|respond|reply) (with)?in \d+ (hours?|days?) \($/;
 const SENT = /^(date|sent): ?$|<[^\s@]+@[^\s>]+>,? (on )?$/;
@@ -112,7 +112,9 @@ export function datesIn(notice, { today, localMomentAt }) {
       for (const result of parser.parse(line, reference).filter(isWrittenOut)) {
         const lead = /^(on|at|by|from) /i.exec(result.text)?.[0].length ?? 0;
         const role = roleOf(wordsAround(line, result.index + lead, result.index + result.text.length));
-        found[role]?.push(momentOf(result, line, localMomentAt));
+        // A zone such as ET takes its offset from the reference day when the time stands before the date.
+        const [onItsDay = result] = parser.parse(result.text, result.start.date());
+        found[role]?.push(momentOf({ ...result, start: onItsDay.start }, line, localMomentAt));
       }
     }
   }

@@ -9,14 +9,23 @@ const isLabel = (line) =>
   line.split(' ').length <= 4 && !/[\d@]|:./.test(line) && LABEL_WORD.test(line.replace(/ ?:$/, ''));
 const labelled = (label, value) => `${label.replace(/ ?:$/, '')}: ${value}`;
 
+/** Takes out a mail program's *bold*, and the spaces that OCR puts before a colon or inside a sum. */
+const mended = (cell) =>
+  cell
+    .replace(/(?<![*\w])\*([A-Za-z][^*]{1,40})\*(?!\*)/g, '$1')
+    .replace(/ :(?= |$)/g, ':')
+    .replace(/(\d) ([.,]\d\d)\b/g, '$1$2');
+
 const cellsOf = (line) =>
   line
     .replace(/^[>\s]+/, '')
     .replace(/\b\w+:\/\/([^\s/]*)\S*/g, '$1')
     .split(CELL_BREAK)
     .map((cell) =>
-      plainDigits(
-        cell.replace(/[“”„]/g, '"').replace(/^[-•*] |\*\*(?=[A-Za-z$€£])|(?<=[^*\s])\*\*(?!\*)/g, ''),
+      mended(
+        plainDigits(
+          cell.replace(/[“”„]/g, '"').replace(/^[-•*] |\*\*(?=[A-Za-z$€£])|(?<=[^*\s])\*\*(?!\*)/g, ''),
+        ),
       ),
     )
     .filter((cell) => /[^\s:|=_-]/.test(cell));

@@ -67,17 +67,21 @@ export function reasonIn(notice) {
 }
 
 const INQUIRY =
-  /(?<!\b(?:any|your|general|further|an earlier|not an) )\b(inquiry|enquiry|retrieval request|request for information|early fraud warning|warning_needs_response)\b/i;
+  /(?<!\b(?:any|your|general|further|an earlier|not an) )\b(inquiry|enquiry|retrieval|request for information|early fraud warning|warning_needs_response)\b/i;
 const CHARGEBACK = /\bcharge ?back\b(?! (fee|protection))/i;
 const ESCALATED =
   /\b(has been|was|has|have) escalated|\b(has become|became|turned into|is now) a (formal |full )?(chargeback|dispute)/i;
-const STATED_STAGE = /^(?:[\w ]*(?:type|stage|status)): (.*)$/gim;
+const STATED_STAGE = /^(?:[\w ]*(?:type|kind|stage|status)): (.*)$/gim;
+// PayPal calls its inquiry a dispute.
+const BEFORE_A_CLAIM =
+  /\b(before it(?: is|'s)? escalate[sd]|(can|may|could) escalate \w+( \w+)?) to a claim/i;
 const OPENING = 300;
 
 /** A notice says what it is at its start. Later on, each kind speaks of the other. */
 export function stageIn(text) {
   if (ESCALATED.test(text)) return 'chargeback';
   if ([...text.matchAll(STATED_STAGE)].some(([, value]) => INQUIRY.test(value))) return 'inquiry';
+  if (BEFORE_A_CLAIM.test(text)) return 'inquiry';
   const [inquiry, chargeback] = [text.search(INQUIRY), text.search(CHARGEBACK)];
   if (inquiry >= 0 && inquiry < OPENING && (chargeback < 0 || inquiry < chargeback)) return 'inquiry';
   return chargeback >= 0 ? 'chargeback' : undefined;

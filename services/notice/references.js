@@ -9,7 +9,7 @@ const idAfter = (label) => new RegExp(String.raw`\b(?:${label}) ?[:-]? ?${ID}`, 
 
 const PATTERNS = {
   orderRef: [
-    idAfter(`order(?:${NUMBERED}|(?=:| [\\w-]{3}))`),
+    idAfter(`order(?:${NUMBERED}| code|(?=:| [\\w-]{3}))`),
     idAfter(`invoice${NUMBERED}|merchant reference`),
   ],
   disputeId: [

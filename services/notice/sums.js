@@ -7,6 +7,7 @@ const CONTINENTAL_SIGNS = { decimal: ',', grouping: '.' };
 const SIGNS = {
   ...{ '€': 'EUR', '£': 'GBP', '₹': 'INR', '₩': 'KRW', '₪': 'ILS', '₺': 'TRY', '₱': 'PHP', '฿': 'THB' },
   ...{ US$: 'USD', CA$: 'CAD', C$: 'CAD', AU$: 'AUD', A$: 'AUD', NZ$: 'NZD', SG$: 'SGD', S$: 'SGD' },
+  ...{ Euro: 'EUR', euros: 'EUR' },
   ...{ HK$: 'HKD', MX$: 'MXN', R$: 'BRL', 円: 'JPY', zł: 'PLN', Kč: 'CZK', Ft: 'HUF', Rp: 'IDR', RM: 'MYR' },
 };
 // Signs that several currencies share, and what each means where the merchant's own does not use it.
@@ -21,7 +22,7 @@ const CODE = '[A-Z]{3}|usd|eur|gbp|cad|aud';
 const NUMBER = String.raw`\d{1,3}(?: \d{3}){1,3}(?:[.,]\d\d\b|(?= ?(?:${SIGN}|${CODE})))|\d+(?:[.,']\d+)*`;
 const BEFORE = new RegExp(`(?:(?<![A-Za-z])(${CODE}) ?)?-?(?:(?<![A-Za-z])(${SIGN})\\.? ?)?-?$`);
 const AFTER = new RegExp(`^(?: ?(${SIGN})(?![A-Za-z\\d]))?(?: ?\\(?(${CODE})\\b(?! ?-?[$€£]?\\d))?`);
-const NOT_A_SUM = /^( ?%|[A-Za-z\d]|[/:-]\d| (million|billion)\b)/;
+const NOT_A_SUM = /^( ?%|[A-Za-z\d]|[/:-]\d|\/(mo|yr|month|year)\b| (million|billion)\b)/;
 
 /** A notice is written by a machine, so three digits after a separator are thousands unless the currency has three. */
 export function minorOf(digits, currency) {

@@ -16,6 +16,48 @@ const LABELLED_FORM = {
 };
 
 export const NOTICES = [
+  [
+    'an advertised price',
+    'A subscriber has disputed their $24 payment.\nPlans start at $9/mo.',
+    usd('24.00'),
+  ],
+  [
+    'what remains after a refund',
+    'The total was $100.00. They opened a chargeback for the remaining $80.00.',
+    usd('80.00'),
+  ],
+  ['a last reminder', 'Your response to the dispute is due tomorrow, March 9', due('03-09')],
+  [
+    'a claim for part of the payment',
+    'Claim. The buyer is asking for a refund of $267.30 USD. The transaction total was $445.50 USD.',
+    usd('267.30'),
+  ],
+  [
+    'a currency named in a footnote',
+    'Chargeback amount: $780.00\nAll amounts are in AUD.',
+    sum('AUD', '780.00'),
+  ],
+  [
+    'a retrieval',
+    'Kind: Retrieval\nAmount: $430.00\nIt could become a chargeback.',
+    { ...usd('430.00'), stage: 'inquiry' },
+  ],
+  [
+    'a zoned time before its date, after the clocks change',
+    'Chargeback due by 5:00 PM ET on March 16, 2027.',
+    due('03-16', '17:00'),
+  ],
+  [
+    'the spaces of OCR',
+    'Dispute Amount : $ 389 .90\nRespond By : 03/19/2027',
+    { ...usd('389.90'), ...due('03-19') },
+  ],
+  [
+    'a mail program’s bold',
+    '*Response due:* March 21, 2027\n*Order:* #1630',
+    { ...due('03-21'), orderRef: '1630' },
+  ],
+  ['a second round', 'Original chargeback date: 01/21/2027\nDispute amount: $50.00', usd('50.00')],
   ['labels beside their values', LABELLED, LABELLED_FORM],
   ['labels above their values', LABELLED.replace(/: /g, '\n'), LABELLED_FORM],
   ['labels with colons above their values', LABELLED.replace(/: /g, ':\n'), LABELLED_FORM],
