@@ -1,8 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors } from '../../theme/colors';
-import { corners, space } from '../../theme/spacing';
-import { Copy, Touch } from '../ui';
+import { Choice, Copy } from '../ui';
 
 const ANSWERS = { yes: 'Yes', no: 'No', unsure: 'Not sure' };
 
@@ -23,39 +21,7 @@ export default function QuestionRow({ entry, onAnswer }) {
           {note}
         </Copy>
       )}
-      <View role="radiogroup" aria-label={question.text} style={styles.answers}>
-        {Object.entries(ANSWERS).map(([key, label]) => (
-          <Touch
-            key={key}
-            role="radio"
-            label={label}
-            accessibilityHint={question.text}
-            aria-checked={key === answer}
-            onPress={() => onAnswer(key)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, key === answer && styles.chosen]}>
-              <Copy variant="label" color={key === answer ? 'inkInverse' : 'ink'}>
-                {label}
-              </Copy>
-            </View>
-          </Touch>
-        ))}
-      </View>
+      <Choice even name={question.text} options={ANSWERS} value={answer} onChange={onAnswer} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: { flexGrow: 1, flexBasis: 72, paddingVertical: space.xs },
-  chip: {
-    alignItems: 'center',
-    padding: space.sm + 1,
-    borderWidth: 1,
-    borderRadius: corners.pill,
-    borderColor: colors.outline,
-    backgroundColor: colors.page,
-  },
-  chosen: { borderColor: colors.selected, backgroundColor: colors.selected },
-});
