@@ -10,6 +10,7 @@ const SEPARATOR_NOTE = /^"?sep=."?\n/;
 
 const isFilled = (cell) => cell.trim() !== '';
 const filledIn = ({ cells }) => cells.filter(isFilled);
+const isSpaced = ({ cells }) => cells.slice(1).some((cell) => cell.startsWith(' '));
 const isHeading = (cell) => cell.length <= LONGEST_HEADING && !/^\W*\d|@|\w{2}[.?!]$/.test(cell.trim());
 
 function usualWidth(rows) {
@@ -21,11 +22,21 @@ function usualWidth(rows) {
 function readsAsProse([first, ...rest]) {
   const { cells } = first;
   if (cells.slice(1).every((cell, index) => /\d$/.test(cells[index]) && /^\d/.test(cell))) return true;
-  const isSpaced = (row) => row.cells.slice(1).some((cell) => cell.startsWith(' '));
   if (!isSpaced(first)) return false;
   const isDataColumn = (_, column) => rest.every((row) => /[\d@]/.test(row.cells[column]));
   const isLabel = (cell) => isHeading(cell) && !/\d/.test(cell) && cell.trim().split(' ').length <= 3;
   return !(cells.length >= 3 && rest.length >= 2 && cells.every(isLabel) && cells.some(isDataColumn));
+}
+
+/** Titles may have the table's width too: a spreadsheet pads them, and a typed one may have as many commas. */
+function withoutTitles(rows, columnCount) {
+  const isTight = rows.filter(isSpaced).length < rows.length / 2;
+  const mayLead = (row) => !(isTight && isSpaced(row));
+  const complete = rows.find((row) => mayLead(row) && filledIn(row).length === columnCount);
+  const first = complete?.cells.every(isHeading)
+    ? complete
+    : rows.find((row) => mayLead(row) && filledIn(row).length > columnCount / 2);
+  return first ? rows.slice(rows.indexOf(first)) : [];
 }
 
 function tableWith(text, separator) {
@@ -37,10 +48,8 @@ function tableWith(text, separator) {
   const columns = range(width).filter((column) =>
     all.some(({ cells }) => cells.length === width && isFilled(cells[column])),
   );
-  // A spreadsheet pads its title rows to the table's width.
-  const first = fitting.findIndex((row) => filledIn(row).length > columns.length / 2);
-  const full = fitting.slice(first);
-  if (first < 0 || full.length < 2 || (';,'.includes(separator) && readsAsProse(full))) return null;
+  const full = withoutTitles(fitting, columns.length);
+  if (full.length < 2 || (';,'.includes(separator) && readsAsProse(full))) return null;
 
   const [start, end] = [all.indexOf(full[0]), all.indexOf(full.at(-1)) + 1];
   const inside = all.slice(start, end).filter((row) => filledIn(row).length > 0);

@@ -26,6 +26,16 @@ describe.each([',', ';', '\t', '|'])('separated by %j', (delimiter) => {
     ['with empty rows', `\n${written([HEADER, [], ROWS[0], blank, ...ROWS.slice(1), blank])}\n\n`, ''],
     ['with an empty last column', written([HEADER, ...ROWS].map((row) => [...row, ''])), ''],
     ['with Excel’s note of the separator', `sep=${delimiter}\n${plain}`, ''],
+    [
+      'under a title with as many commas',
+      `Log, Oak Shop, October, 2026\n${plain}`,
+      'Log, Oak Shop, October, 2026',
+    ],
+    [
+      'under a title in several cells',
+      written([['Log', 'Oak Shop', 'October', ''], HEADER, ...ROWS]),
+      'Log Oak Shop October',
+    ],
     ['under a title', `Access log, October\n\n${plain}`, 'Access log, October'],
     [
       'under a padded title',

@@ -1,8 +1,10 @@
-import { REASON_KEYS } from '../../records/case';
+import { PRODUCT_TYPE_KEYS, REASON_KEYS } from '../../records/case';
 import { dossierWith, TODAY } from '../../tests/support/cases';
 import { fileWith } from '../../tests/support/evidence';
 import { linked } from '../checklist/checklist';
+import { ALL_DEFENCES } from '../checklist/guidance';
 import { planPacket } from '../packet/plan';
+import KINDS from './evidenceKinds.json';
 import { formOf } from './forms';
 import { holdUpOf } from './readiness';
 import { slotsOf } from './slots';
@@ -73,6 +75,18 @@ test('an exhibit goes to the slot of its required item, or with the letter where
   expect(dealt({ processorLabel: 'Shopify' })).toEqual({ ...shared, packet: ['invoice', 'loose'] });
   expect(dealt({ processorLabel: 'Stripe' }, { loose: [] })).toEqual({});
   expect(dealt({ processorLabel: 'PayPal' })).toEqual({});
+});
+
+test('every item that a slot takes is on some checklist', () => {
+  const defences = ALL_DEFENCES.map(({ key }) => key);
+  const known = REASON_KEYS.flatMap((reasonCategory) =>
+    PRODUCT_TYPE_KEYS.flatMap((productType) => dossierWith({ reasonCategory, productType, defences }).items),
+  ).map(({ templateKey }) => templateKey);
+  expect(
+    Object.values(KINDS)
+      .flat()
+      .filter((key) => !known.includes(key)),
+  ).toEqual([]);
 });
 
 test('every form takes the packet, and shows no box twice', () => {
