@@ -13,7 +13,8 @@ import withDossier from './common/withDossier';
 
 const SEARCH_FROM_FILES = 8;
 
-const detailOf = (file) => [file.marks.length && 'Marked up', extentOf(file)].filter(Boolean).join(' · ');
+const noteOf = (file, source) =>
+  [source, file.marks.length && 'Marked up', extentOf(file)].filter(Boolean).join(' · ');
 
 /** Answers a checklist item with a file that this case, or another, already holds. */
 function ReuseFileScreen({ navigation, params: { caseId, itemId }, dossier: { evidence, items } }) {
@@ -86,11 +87,9 @@ function ReuseFileScreen({ navigation, params: { caseId, itemId }, dossier: { ev
           <Panel rows style={styles.row}>
             <EvidenceRow
               thumbnail={<ExhibitThumbnail file={file} />}
-              place={file.fileName}
-              caption={file.caption || 'Not described yet'}
-              isUnwritten={!file.caption}
-              linkedLabels={source ? [source] : []}
-              detail={detailOf(file)}
+              place={file.caption && file.fileName}
+              caption={file.caption || file.fileName}
+              note={noteOf(file, source)}
               icon="add"
               disabled={isBusy}
               onPress={() => attempt(() => take(file))}

@@ -11,6 +11,7 @@ export default function EvidenceRow({
   caption,
   isUnwritten = false,
   detail,
+  note,
   linkedLabels = [],
   flags = [],
   icon = 'chevron-right',
@@ -18,21 +19,28 @@ export default function EvidenceRow({
 }) {
   return (
     <Touch
-      label={[place, detail, caption, ...linkedLabels, ...flags.map(({ label }) => label)]}
+      label={[place, detail, caption, note, ...linkedLabels, ...flags.map(({ label }) => label)]}
       style={styles.row}
       {...touch}
     >
       {thumbnail}
       <Grow>
-        <Copy variant="caption" color="inkSoft" numberOfLines={1}>
-          <Copy variant="badge" color={isPrinted ? 'inkLink' : 'noteInk'}>
-            {place}
+        {Boolean(place) && (
+          <Copy variant="caption" color="inkSoft" numberOfLines={1}>
+            <Copy variant="badge" color={isPrinted ? 'inkLink' : 'noteInk'}>
+              {place}
+            </Copy>
+            {detail && ` · ${detail}`}
           </Copy>
-          {place && detail ? ` · ${detail}` : detail}
-        </Copy>
+        )}
         <Copy variant="item" color={isUnwritten ? 'inkSoft' : 'ink'} numberOfLines={2}>
           {caption}
         </Copy>
+        {Boolean(note) && (
+          <Copy variant="caption" color="inkSoft" numberOfLines={2}>
+            {note}
+          </Copy>
+        )}
         {linkedLabels.length > 0 && (
           <Line gap="xs">
             <Icon name="link" size={15} color="goodInk" />
