@@ -70,25 +70,24 @@ function bound(text, previous, current) {
 }
 
 function entryOf(block, source, draft, current) {
-  const text =
-    source && !source.number && source.role === 'further' && source.text.startsWith(block.whole.slice(0, 3))
-      ? block.whole
-      : block.text;
-  const isNumbered = text !== block.whole;
+  // A paragraph that starts with a number of its own is not thereby one of the points.
+  const hasOwnNumber = source && !source.number && NUMBER.test(source.text);
+  const text = hasOwnNumber ? block.whole : block.text;
+  const { entry, isReworded } = source ?? {};
   const drafted = draft.find(({ key }) => key === source?.key);
   const basis = drafted ? basisOf(drafted) : '';
-  if (drafted && text === drafted.text)
-    return source.entry.mode === 'edited' && !('redrafted' in source) ? source.entry : following(drafted);
-  if (source && text === source.text)
-    return { ...source.entry, basis: source.entry.mode === 'edited' ? basis : '' };
-  if (drafted && text.startsWith(drafted.text) && /^\s/.test(text.slice(drafted.text.length)))
-    return { ...following(drafted), ...bound(text.slice(drafted.text.length), source.entry, current) };
+
+  if (text === source?.text) return isReworded ? { ...entry, basis } : entry;
+  const added = drafted && text.startsWith(drafted.text) ? text.slice(drafted.text.length) : null;
+  if (added === '') return following(drafted);
+  if (added && /^\s/.test(added)) return { ...following(drafted), ...bound(added, entry, current) };
+
   const plainRole = !source || source.role === 'point' ? 'further' : source.role;
   return {
     key: source?.key ?? '',
     mode: 'edited',
-    role: isNumbered ? 'point' : plainRole,
-    ...bound(text, source?.entry, current),
+    role: text === block.whole ? plainRole : 'point',
+    ...bound(text, entry, current),
     rests: drafted?.rests ?? '',
     basis,
   };

@@ -45,6 +45,7 @@ function paragraphOf(entry, draft, evidence) {
     lead: entry.role === 'point' && (drafted?.lead || !drafted) ? first : '',
     brief: '',
     entry,
+    isReworded: true,
     /** The draft, where the case has changed it since the merchant edited this paragraph. */
     redrafted: drafted && basisOf(drafted) !== entry.basis ? drafted.text : '',
   };
@@ -63,7 +64,7 @@ export function letterOf(dossier, context) {
     .map((paragraph) => ({ ...paragraph, number: paragraph.role === 'point' ? (count += 1) : 0 }));
   const isShown = (entry) =>
     paragraphs.some(
-      (paragraph) => paragraph.entry === entry && (entry.mode === 'follows' || 'redrafted' in paragraph),
+      (paragraph) => paragraph.entry === entry && (entry.mode === 'follows' || paragraph.isReworded),
     );
   const withheld = entries
     .filter((entry) => entry.text && !isShown(entry))

@@ -6,7 +6,7 @@ import { citationOf } from './citations';
 
 const RELATION = /^(\w+)(<=?)(\w+)$/;
 
-export const spelledMoment = (moment) => [spelledDay(moment), timeOf(moment)].filter(Boolean).join(' at ');
+const spelledMoment = (moment) => [spelledDay(moment), timeOf(moment)].filter(Boolean).join(' at ');
 
 function gapBetween(from, to) {
   const days = daysBetween(from, to);

@@ -3,10 +3,13 @@ import { ended, gistOf, oneLine } from './prose';
 
 const PREAMBLE = /^(?:(?:this|it|the exhibit|exhibit [A-Z]{1,2})\s+)?(?:shows|showing|proves|confirms):?\s+/i;
 const FOLLOWS_SHOWS =
-  /^(the|a|an|our|their|his|her|its|both|all|each|every|two|three|four|that|how|what|when|where|who)\s/i;
-const TAKES_THAT = /^(we|they|he|she|it)\s/i;
+  /^(the|a|an|our|their|his|her|its|both|all|each|every|two|three|four|that|how|what|when|where|who|we|they|he|she|it)\s/i;
+const COUNTS = /^\d+ [a-z]/;
+// A subject of up to three words, then a verb that cannot be mistaken for part of a phrase.
+const IS_CLAUSE =
+  /^((we|they|he|she|it) |(?!.*\b(that|which|who|how|what|when|where|i|we|they|he|she)\b)([^\s,]+ ){1,3}(is|are|was|were|has|have|had|says|said|wrote|did|came)\b)/i;
 const TAKES_THE =
-  /^(customer|client|cardholder|buyer|carrier|courier|parcel|package|box|order|receipt|invoice|listing|contract|agreement|policy|signed|final|tracking|shipping|delivery|checkout|refund)(?!\s+[#\d])[\s'’]/i;
+  /^(customer|client|cardholder|buyer|carrier|courier|parcel|package|box|order|receipt|invoice|listing|contract|agreement|policy|signed|final|tracking|shipping|delivery|checkout|refund|account|subscription|item|product|address|label)(?!\s+[#\d])[\s'’]/i;
 const TAKES_A =
   /^(photo|photograph|picture|screenshot|copy|list|log|record|message|chat|text) (of|from|to|with)\s/i;
 const PLAIN_START =
@@ -18,6 +21,9 @@ const OWN_ACT =
 const lowered = (text) => (/^[A-Z]([a-z]|\s)/.test(text) ? text[0].toLowerCase() + text.slice(1) : text);
 const isShouted = (text) => /[A-Z]{2,} [A-Z]{2,} [A-Z]{2,}/.test(text) && !/[a-z]/.test(text);
 
+const pointerTo = (exhibit, line) =>
+  line.includes(': ') ? `See ${exhibit} (${line.replace(/\.$/, '')}).` : ended(`See ${exhibit}: ${line}`);
+
 /** A line of "What it shows" as a sentence about its exhibit, whether it was typed as a phrase, a sentence or a label. */
 export function showsSentence(exhibit, caption, names = []) {
   const typed = oneLine(caption);
@@ -25,15 +31,15 @@ export function showsSentence(exhibit, caption, names = []) {
     .replace(PREAMBLE, '')
     .replace(OWN_ACT, 'we ')
     .replace(/^my (?=\w)/i, 'our ');
-  const shows = (rest) => ended(`${exhibit} shows ${rest}`);
-  if (isShouted(line)) return ended(`See ${exhibit}: ${line}`);
-  if (names.some((name) => name && line.split(/[\s'’]/)[0] === name.split(' ')[0])) return shows(line);
+  const shows = (rest) => ended(`${exhibit} shows ${IS_CLAUSE.test(rest) ? 'that ' : ''}${rest}`);
+  const isNamed = names.some((name) => name && line.split(/[\s'’]/)[0] === name.split(' ')[0]);
+  if (isShouted(line)) return pointerTo(exhibit, line);
+  if (isNamed || COUNTS.test(line)) return shows(line);
   if (FOLLOWS_SHOWS.test(line)) return shows(lowered(line));
-  if (TAKES_THAT.test(line)) return shows(`that ${lowered(line)}`);
   if (TAKES_THE.test(line)) return shows(`the ${lowered(line)}`);
   if (TAKES_A.test(line)) return ended(`${exhibit} is a ${lowered(line)}`);
   if (PREAMBLE.test(typed)) return shows(line);
-  return ended(`See ${exhibit}: ${PLAIN_START.test(line) ? lowered(line) : line}`);
+  return pointerTo(exhibit, PLAIN_START.test(line) ? lowered(line) : line);
 }
 
 const quoted = (text) =>

@@ -1,9 +1,10 @@
 import { isWide } from './frontLength';
 import { htmlDocument, markup, row } from './markup';
 
-// Up to this many rows, the timeline and the index move to a new page together. Past it, their last few do.
-const MOST_ROWS_TOGETHER = 24;
-const FEWEST_ROWS_ALONE = 7;
+// In rows: what fills a page, what is too little to stand on one, and what is too little even with both headings.
+const PAGE_OF_ROWS = 32;
+const FEW_ROWS = 12;
+const FEWEST_ROWS = 7;
 const CLOSING_PARAGRAPHS = 3;
 
 const section = (title, rows) => (rows.length > 0 ? [markup`<h2>${title}</h2>`, ...rows] : []);
@@ -23,14 +24,19 @@ function paragraphHtml({ role, number, lead, text }) {
     : markup`<p dir="${direction}">${words}</p>`;
 }
 
+const together = (blocks) => markup`<div class="together">${blocks}</div>`;
+
 /** The blocks with their end held together, so that no page is left with only a few rows. */
-function withEndHeld(paragraphs, rows) {
-  const blocks = [...paragraphs, ...rows];
-  const held =
-    rows.length > MOST_ROWS_TOGETHER
-      ? FEWEST_ROWS_ALONE
-      : rows.length + (rows.length < FEWEST_ROWS_ALONE ? CLOSING_PARAGRAPHS : 0);
-  return [blocks.slice(0, -held), markup`<div class="together">${blocks.slice(-held)}</div>`];
+function withEndHeld(paragraphs, timeline, index) {
+  const blocks = [...paragraphs, ...timeline, ...index];
+  const rows = index.length > FEW_ROWS ? index.length : timeline.length + index.length;
+  const wanted = rows < FEWEST_ROWS ? rows + CLOSING_PARAGRAPHS : rows;
+  const held = blocks.slice(-(wanted > PAGE_OF_ROWS ? FEW_ROWS : wanted));
+  // Long rows may make even this taller than a page, and then its own end is held.
+  return [
+    blocks.slice(0, -held.length),
+    together([held.slice(0, -FEW_ROWS), together(held.slice(-FEW_ROWS))]),
+  ];
 }
 
 /** The pages before the exhibits. `places` says where each exhibit is. Only the review draft is given a checklist. */
@@ -46,10 +52,11 @@ export function frontHtml(
   return htmlDocument([
     markup`<header><h1>${title}</h1><div class="strong"><bdi>${businessName}</bdi></div></header>`,
     markup`<div class="summary">${cells.map(summaryCell)}</div>`,
-    withEndHeld(letter.map(paragraphHtml), [
-      ...section('Timeline', events),
-      ...section('Exhibits', hasIndex ? index : []),
-    ]),
+    withEndHeld(
+      letter.map(paragraphHtml),
+      section('Timeline', events),
+      section('Exhibits', hasIndex ? index : []),
+    ),
     section(
       'Checklist (for your review; not in the upload copy)',
       checklist.map(({ state, label, reason, exhibits }) =>
