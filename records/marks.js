@@ -1,6 +1,6 @@
 import { decimal, flag, id, list, lookup, oneOf, shape, text, whole } from './fields';
 
-export const MARK_KINDS = ['crop', 'cover', 'outline'];
+const MARK_KINDS = ['crop', 'cover', 'outline'];
 export const QUOTE_LIMIT = 300;
 
 const optional = ({ accepts }) => ({ accepts: (value) => value === undefined || accepts(value) });

@@ -21,7 +21,7 @@ export function gripsOf(box, size) {
 }
 
 /** How far a point is outside a box, in dp. */
-export const distanceTo = (box, { x, y }, size) =>
+const distanceTo = (box, { x, y }, size) =>
   Math.hypot(
     (x - clamp(x, box.x, rightOf(box))) * size.width,
     (y - clamp(y, box.y, bottomOf(box))) * size.height,

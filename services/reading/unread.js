@@ -4,7 +4,7 @@ import { printedPagesOf } from '../evidence/choices';
 import { isInPacket, lettersOf } from '../evidence/ordering';
 
 // More than any packet holds. The rest of a long file waits until it is cut down, or a packet is made of it.
-export const MOST_PAGES_AHEAD = 20;
+const MOST_PAGES_AHEAD = 20;
 
 /** The pages that are read without being asked for. A case that was already sent is left as it was. */
 export const pagesToReadAhead = (file, dispute) =>
@@ -16,8 +16,7 @@ export const isChecked = (file, page) =>
 /** The pages that print and have not been checked for card numbers as they are turned. */
 export const pagesToCheck = (file) => printedPagesOf(file).filter((page) => !isChecked(file, page));
 
-export const failedPagesOf = (file) =>
-  printedPagesOf(file).filter((page) => file.readPages[page]?.isRead === false);
+const failedPagesOf = (file) => printedPagesOf(file).filter((page) => file.readPages[page]?.isRead === false);
 
 export const namePages = (pages) => `${pages.length > 1 ? 'Pages' : 'Page'} ${listOf(pages.map(String))}`;
 
