@@ -6,6 +6,8 @@ import { hasCovers, isExcerpt, printedPagesOf } from '../evidence/choices';
 // A whole page of text, which stands in for those of a long file until they are drawn.
 const USUAL_PAGE = { look: 'page', printWidth: 445, textSize: 9, aspect: 1.41 };
 const USUAL_PAGE_BYTES = [60_000, 45_000, 35_000];
+// A small photo blown up to fill a sheet only looks blurred.
+const MOST_POINTS_A_PIXEL = 2;
 const MOST_PAGES_TO_PREVIEW = 50;
 
 const numbered = (noun, number, count) => (count > 1 ? `${noun} ${number} of ${count}` : []);
@@ -27,7 +29,8 @@ export function measureOf(file, pages, levels) {
     parts.flatMap(({ isLeftOut, aspect, thumbnail, pictures }, index) => {
       if (isLeftOut) return [];
       const label = [numbered('page', page, file.pageCount), numbered('part', index + 1, parts.length)];
-      const shape = { look, printWidth, textSize, aspect, isBlank };
+      const sharpWidth = look === 'object' ? pictures[0].width * MOST_POINTS_A_PIXEL : Infinity;
+      const shape = { look, printWidth: Math.min(printWidth, sharpWidth), textSize, aspect, isBlank };
       return { ...shape, page, label: label.flat().join(', '), thumbnail, pictures };
     }),
   );

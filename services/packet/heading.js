@@ -1,6 +1,8 @@
 export const HEADING = { size: 11, lineHeight: 14, gap: 3 };
 /** Keeps a picture's frame off the lines between which it was sliced. */
-export const FRAME_PADDING = 2;
+export const FRAME_PADDING = 1.5;
+/** What the frame adds to a picture's width and height. */
+export const FRAME = 2 * (FRAME_PADDING + 0.75);
 
 // iOS prints CSS points about 7% large.
 const ALLOWANCE = 1.08;
@@ -34,5 +36,5 @@ export function headingHeight(cell, width) {
   const lines =
     linesOf(`Exhibit ${exhibit.letter}${detailOf(cell)}`, width) +
     (hasCaption ? linesOf(exhibit.caption, width) : 0);
-  return (lines * HEADING.lineHeight + HEADING.gap + 2 * (FRAME_PADDING + 1)) * ALLOWANCE;
+  return (lines * HEADING.lineHeight + HEADING.gap + FRAME) * ALLOWANCE;
 }

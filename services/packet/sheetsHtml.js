@@ -1,4 +1,4 @@
-import { detailOf, FRAME_PADDING, HEADING } from './heading';
+import { detailOf, FRAME, FRAME_PADDING, HEADING } from './heading';
 import { markup } from './markup';
 import { GAP } from './sheets';
 
@@ -13,7 +13,7 @@ body { font: ${HEADING.size}pt/${HEADING.lineHeight}pt Helvetica, Arial, "Libera
 .headings, .pictures { display: flex; justify-content: space-between; }
 .headings { padding-bottom: ${HEADING.gap}pt; }
 .pictures + .headings { padding-top: ${GAP - 1}pt; }
-.frame { padding: ${FRAME_PADDING}pt 0; border: 1px solid gray; }
+.frame { padding: ${FRAME_PADDING}pt; border: 1px solid gray; }
 img { display: block; width: 100%; }
 `;
 
@@ -24,7 +24,7 @@ const headingOf = (cell) =>
 const asItIs = (source) => markup([source]);
 
 const imageOf = ({ width, column, tile }, source) =>
-  markup`<div class="frame" style="width:${percent(width, column)}"><img alt="" src="${asItIs(source)}" style="aspect-ratio:${(1 / tile.aspect).toFixed(4)}"></div>`;
+  markup`<div class="frame" style="width:${percent(Math.min(width + FRAME, column), column)}"><img alt="" src="${asItIs(source)}" style="aspect-ratio:${(1 / tile.aspect).toFixed(4)}"></div>`;
 
 /** `sources` maps each cell to its picture's data address. A row's headings share a line, so its pictures align. */
 export function sheetsHtml(sheets, sources, { inner }) {
