@@ -25,6 +25,7 @@ import { excessTitle } from '../services/packet/remedies';
 import { warningsOf } from '../services/packet/warnings';
 import { plural } from '../utils/words';
 import withDossier from './common/withDossier';
+import { usePrivateWarnings } from './markUp/useReadings';
 import ContentsFold from './packet/ContentsFold';
 import { goToFix } from './packet/destinations';
 import FirstPage from './packet/FirstPage';
@@ -46,7 +47,8 @@ function PacketScreen({ navigation, params: { caseId }, dossier }) {
   const dialog = useDialog();
   const plan = usePacketPlan(dossier);
   const { forecast, error } = useForecast(plan);
-  const warnings = useMemo(() => warningsOf(dossier, plan, forecast, now), [dossier, plan, forecast, now]);
+  const others = useMemo(() => warningsOf(dossier, plan, forecast, now), [dossier, plan, forecast, now]);
+  const warnings = [...usePrivateWarnings(dossier), ...others];
   const [latest, ...earlier] = [...packets].reverse();
   const onFix = (fix) => goToFix(navigation, caseId, fix);
   useAnnouncement(latest && `Version ${latest.version} is made`, { atFirst: false });

@@ -19,7 +19,8 @@ if (veraPdf(['--version']).status !== 0) {
 // The drivers read their patience as they load.
 process.env.PATIENCE = PATIENCE;
 const { launch } = await import('../tests/browser/harness.mjs');
-const { BUSINESS, CUSTOMER, isLong, keep, OUTPUT, trialsWith } = await import('../tests/printers/trials.mjs');
+const { BUSINESS, CUSTOMER, generateFiles, isLong, keep, OUTPUT, trialsWith } =
+  await import('../tests/printers/trials.mjs');
 const { indexAndTruth, pagesOf } = await import('../tests/support/pdfReading.mjs');
 
 async function makePacket(app, name, files) {
@@ -42,6 +43,7 @@ async function makePacket(app, name, files) {
 const folder = process.argv[2] ? path.resolve(process.argv[2]) : '';
 rmSync(OUTPUT, { recursive: true, force: true });
 mkdirSync(OUTPUT, { recursive: true });
+await generateFiles();
 
 const onlyTheCheck = ['--testMatch', '**/tests/printers/*.check.js'];
 run('npx', ['jest', '--runInBand', '--testTimeout', PATIENCE, ...onlyTheCheck], { TRIAL_FOLDER: folder });
@@ -49,9 +51,9 @@ run('npx', ['jest', '--runInBand', '--testTimeout', PATIENCE, ...onlyTheCheck], 
 buildWeb();
 const lab = await launch();
 try {
-  for (const [trial, makeFiles] of trialsWith(folder)) {
+  for (const [trial, readFiles] of trialsWith(folder)) {
     const app = await lab.install();
-    await makePacket(app, `preview-${trial}`, await makeFiles());
+    await makePacket(app, `preview-${trial}`, readFiles());
     await app.page.context().close();
   }
 } finally {

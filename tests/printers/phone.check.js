@@ -8,10 +8,10 @@ const printer = Platform.select({ ios: 'webkit', android: 'chromium' });
 
 test.each(trialsWith(process.env.TRIAL_FOLDER))(
   `${printer} prints the trial “%s”`,
-  async (trial, makeFiles) => {
+  async (trial, readFiles) => {
     const store = await storeWithCase({ customerName: CUSTOMER });
     const { actions, read } = store;
-    const files = await makeFiles();
+    const files = readFiles();
     phone.printer = printer;
     actions.updateSettings({ businessName: BUSINESS });
     await addFiles(store, files);
