@@ -1,12 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '../../theme/colors';
 import { corners, space } from '../../theme/spacing';
-import { Button, CheckRow, Copy, Grow, Line, Touch, useAnnouncement } from '../ui';
+import { Button, CheckRow, Copy, Line, Touch, useAnnouncement } from '../ui';
 
 // A text up to this long is shown whole, under its label.
 const SHORT_TEXT = 80;
+// With less room than this for the label, the button goes under it.
+const LABEL_WIDTH = 156;
 
 function TextPreview({ label, text }) {
   const [isOpen, setOpen] = useState(false);
@@ -29,11 +31,12 @@ export default function StepRow({ step, isDone, isCopied, onTick, onHandOut }) {
   const { text, file, note, detail } = step;
   const isLong = text?.length > SHORT_TEXT;
   const verb = file ? 'Share' : isCopied ? 'Copied' : 'Copy';
+  const flexBasis = LABEL_WIDTH * useWindowDimensions().fontScale;
   useAnnouncement(isCopied && 'Copied');
   return (
     <View testID="upload-step" style={styles.row}>
-      <Line>
-        <Grow>
+      <Line style={styles.line}>
+        <View style={[styles.label, { flexBasis }]}>
           <CheckRow
             label={step.isVerified ? step.label : `${step.label}*`}
             name={[step.label, !step.isVerified && 'label unconfirmed']}
@@ -43,7 +46,7 @@ export default function StepRow({ step, isDone, isCopied, onTick, onHandOut }) {
             checked={isDone}
             onChange={onTick}
           />
-        </Grow>
+        </View>
         {Boolean(text || file) && (
           <Button
             look="small"
@@ -61,6 +64,8 @@ export default function StepRow({ step, isDone, isCopied, onTick, onHandOut }) {
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
+  line: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  label: { flexGrow: 1, flexShrink: 1 },
   preview: {
     marginBottom: space.xs,
     padding: space.sm,
