@@ -3,6 +3,8 @@ import { boxBetween } from '../../utils/boxes';
 // Under this, a difference is compression. Pale grey text is well over it.
 const TOLERANCE = 10;
 const NOISE_ALLOWED = 6;
+const PANEL_EDGE = 4;
+const PALE = 220;
 
 /** How many lines from one edge only repeat the outermost. Lines start `stride` apart, and pixels `step`. */
 function repeatedLines(data, { start, stride, count, step, length }) {
@@ -17,6 +19,17 @@ function repeatedLines(data, { start, stride, count, step, length }) {
   return count;
 }
 
+/** The height of an empty pale panel that ends at a row, such as the unfilled end of a web page, or else 0. */
+function emptyPanelAbove({ width, data }, bottom) {
+  const row = bottom - PANEL_EDGE;
+  if (row < 1) return 0;
+  const greys = data.subarray(row * width, (row + 1) * width);
+  const tinted = greys.filter((value) => Math.abs(value - data.at(-1)) > TOLERANCE);
+  if (tinted.length < width / 2 || greys.some((value) => value < PALE)) return 0;
+  const rows = repeatedLines(data, { start: row * width, stride: -width, count: row, step: 1, length: width });
+  return rows > width / 4 && rows < row ? rows + PANEL_EDGE - 1 : 0;
+}
+
 /**
  * What is left without blank margins, in pixels, or null for a blank picture. A bar that runs to the edge repeats
  * it, so it does not hold a margin open.
@@ -25,7 +38,8 @@ export function contentOf({ width, height, data }) {
   const rows = { count: height, step: 1, length: width };
   const columns = { count: width, step: width, length: height };
   const top = repeatedLines(data, { ...rows, start: 0, stride: width });
-  const bottom = height - repeatedLines(data, { ...rows, start: (height - 1) * width, stride: -width });
+  const foot = height - repeatedLines(data, { ...rows, start: (height - 1) * width, stride: -width });
+  const bottom = foot - emptyPanelAbove({ width, data }, foot);
   const left = repeatedLines(data, { ...columns, start: 0, stride: 1 });
   const right = width - repeatedLines(data, { ...columns, start: width - 1, stride: -1 });
   if (top === height && left === width) return null;

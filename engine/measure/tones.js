@@ -5,6 +5,8 @@ const VIVID = 40;
 const PATCH = 8;
 const DARKEST_PAPER = 200;
 const FAINTEST_MARK = 18;
+// A scanner's noise, in greys. Marks must stand out from it.
+const MOST_GRAIN = 8;
 const DARKEST_TINT = 80;
 
 /** The share of pixels that are clearly coloured. */
@@ -40,10 +42,13 @@ function hasTints({ width, height, data }, white) {
  */
 export function paletteFor(grey, isLean) {
   const counts = histogramOf(grey, 3);
-  const paper = greyAt(counts, 0.5);
-  const grain = greyAt(counts, 0.85) - paper;
-  const white = paper - Math.max(FAINTEST_MARK, grain * 4);
-  if (paper < DARKEST_PAPER || hasTints(grey, white))
+  const paper = counts.indexOf(Math.max(...counts));
+  let grain = 0;
+  while (grain < MOST_GRAIN && counts[paper - grain - 1] > counts[paper] * 0.6) grain += 1;
+  const faintest = Math.max(FAINTEST_MARK, grain * 4);
+  const white = paper - faintest;
+  const hasLighterMarks = greyAt(counts, 0.999) > paper + faintest;
+  if (paper < DARKEST_PAPER || hasLighterMarks || hasTints(grey, white))
     return { bits: 4, table: Uint8Array.from(counts, (_, value) => Math.round(value / 17)) };
   // Rounded towards black, so that grey type survives a fax.
   const shadeOf = (value) => (value < paper * 0.38 ? 0 : value < paper * 0.72 ? 1 : 2);
