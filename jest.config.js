@@ -13,6 +13,7 @@ function projectFor(platform) {
     testMatch: ['<rootDir>/**/*.test.js'],
     testPathIgnorePatterns: ['/node_modules/', ...(platform === 'ios' ? [] : IOS_ONLY)],
     setupFiles: ['./tests/phone/fakeNatives.js'],
+    setupFilesAfterEnv: ['./tests/phone/closeEngine.js'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(image-dimensions|@cantoo|culori|fflate|postal-mime|'),

@@ -26,7 +26,13 @@ function emptyPanelAbove({ width, data }, bottom) {
   const greys = data.subarray(row * width, (row + 1) * width);
   const tinted = greys.filter((value) => Math.abs(value - data.at(-1)) > TOLERANCE);
   if (tinted.length < width / 2 || greys.some((value) => value < PALE)) return 0;
-  const rows = repeatedLines(data, { start: row * width, stride: -width, count: row, step: 1, length: width });
+  const rows = repeatedLines(data, {
+    start: row * width,
+    stride: -width,
+    count: row,
+    step: 1,
+    length: width,
+  });
   return rows > width / 4 && rows < row ? rows + PANEL_EDGE - 1 : 0;
 }
 

@@ -17,7 +17,11 @@ test.each([
   ['a mark on a dark ground', picture(20, [50, 100, 60, 20, 240]), [50, 100, 60, 20]],
   ['a mark under a bar that runs to the edges', picture(255, [0, 0, 200, 30, 40], MARK), [50, 30, 60, 90]],
   ['a pale mark far below', picture(255, MARK, [50, 380, 60, 2, 230]), [50, 100, 60, 282]],
-  ['a mark in a panel that is empty below it', picture(255, [20, 80, 160, 300, 238], MARK), [20, 80, 160, 40]],
+  [
+    'a mark in a panel that is empty below it',
+    picture(255, [20, 80, 160, 300, 238], MARK),
+    [20, 80, 160, 40],
+  ],
   ['a dark panel, which may be a picture', picture(255, [20, 80, 160, 300, 90]), [20, 80, 160, 300]],
 ])('the content of %s', (name, grey, expected) => {
   const content = contentOf(grey);

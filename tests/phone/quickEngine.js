@@ -15,6 +15,14 @@ globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 const real = jest.requireActual('../../device/engine').engine;
 const answers = new Map();
 let host;
+let isClosed = false;
+
+/** The app may still be drawing or reading when a file's last test ends. */
+globalThis.closeEngine = () => {
+  isClosed = true;
+  real.reset();
+  host?.unmount();
+};
 
 const copyOf = (value) => {
   if (value instanceof Uint8Array) return value.slice();
@@ -30,6 +38,8 @@ async function remembered(name, source, request, options) {
   const ask = () =>
     name === 'inspect' ? real.inspect(source, options) : real[name](source, request, options);
   const bytes = await bytesOf(source).catch(() => null);
+  // Never answered, so that nothing runs on after the tests' environment has gone.
+  if (isClosed) return new Promise(() => {});
   if (!bytes) return ask();
   const key = `${name} ${JSON.stringify(request)} ${createHash('sha1').update(bytes).digest('hex')}`;
   if (!answers.has(key)) {

@@ -15,7 +15,12 @@ export default async function startSharedChromium() {
   let launching;
 
   async function open(platform, socket) {
-    launching ??= chromium.launch({ executablePath: findChromium() });
+    // Playwright would otherwise swallow the signal that is meant to end Jest. Chromium ends when its pipe closes.
+    launching ??= chromium.launch({
+      executablePath: findChromium(),
+      handleSIGTERM: false,
+      handleSIGHUP: false,
+    });
     const onText = (text) => socket.write(`${text}\n`);
     return openInChromium(await launching, file, { platform, onText, onCrash: () => socket.destroy() });
   }
