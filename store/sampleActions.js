@@ -15,7 +15,7 @@ export function createSampleActions(
     await job.unlessCancelled(readPage(file, 1));
     const reading = read.session().readings[readingPath(file, 1)];
     const line = reading && linesOf(pageTextOf(reading)).find(({ text }) => text === quote);
-    if (line) addMarks(file.caseId, file.id, [{ page: 1, kind: 'outline', box: line.boxes[0], quote }]);
+    if (line) addMarks(file.caseId, file.id, [{ page: 1, kind: 'outline', box: line.outlines[0], quote }]);
   }
 
   async function addPapers(job, caseId, papers) {
