@@ -52,7 +52,7 @@ export default function OverLimit({ dossier, plan, forecast, onFix }) {
             ))}
           </View>
           <Button
-            look="small"
+            look={plan.made ? 'main' : 'small'}
             icon="content-cut"
             label={cuts.length > 1 ? `Leave out these ${cuts.length}` : `Leave out Exhibit ${cuts[0].letter}`}
             onPress={() => cuts.forEach(({ id }) => updateEvidence(caseId, id, { included: false }))}
