@@ -254,3 +254,10 @@ test('no exhibit prints as “Image”, as its file’s name or under a private 
     /Scammer|confirms having|\.png/,
   );
 });
+
+test('a sentence that opens with a fact has its capital', () => {
+  const text = printedText(
+    caseWith({ refundedMinor: 2000, defences: ['delivered'], dates: { delivered: '2027-02-15' } }),
+  );
+  expect(text).toMatch(/returned to us\. The customer keeps the refund/);
+});

@@ -5,10 +5,12 @@
 const PART = /\[([^\]]*)\]|([^[]+)/g;
 const SLOT = /\{([?!]?)([^}]+)\}/g;
 
+const asOpening = (text) => text.replace(/^(the|we) /, (word) => word[0].toUpperCase() + word.slice(1));
+
 function fillPart(part, slots) {
   const said = [];
   let isWhole = true;
-  const text = part.replace(SLOT, (_, sign, name) => {
+  const text = part.replace(SLOT, (_, sign, name, at) => {
     if (sign) {
       isWhole &&= slots.holds(name) === (sign === '?');
       return '';
@@ -16,7 +18,7 @@ function fillPart(part, slots) {
     const value = slots.valueOf(name);
     isWhole &&= Boolean(value);
     said.push(name);
-    return value;
+    return value && part.endsWith('. ', at) ? asOpening(value) : value;
   });
   return isWhole ? { text, said } : null;
 }
@@ -35,10 +37,7 @@ function fillOne(template, slots) {
 export function fill(templates = [], slots) {
   for (const template of [templates].flat()) {
     const text = fillOne(template, slots);
-    if (text)
-      return text
-        .replace(/^(the|we) /, (word) => word[0].toUpperCase() + word.slice(1))
-        .replace(/([^.])\.\.$/, '$1.');
+    if (text) return asOpening(text).replace(/([^.])\.\.$/, '$1.');
   }
   return '';
 }

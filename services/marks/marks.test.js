@@ -148,6 +148,7 @@ describe('a quotation', () => {
     ['It came at 2:14 PM', 'It came at 2:14 PM'],
     ['> > It came today.', 'It came today.'],
     ['The box came Monday, thanks. The green is darker than\nin the photo.', 'The box came Monday, thanks.'],
+    ['The box came Monday, thanks. The green is darker than\nI thought.', 'The box came Monday, thanks.'],
     ['the period. Fees are not refunded. We may\nchange them.', 'Fees are not refunded.'],
     ['fees paid to Dr. Lee are not\nrefunded.', '… fees paid to Dr. Lee are not …'],
     ['Left at Front Door\nDelivered To', 'Left at Front Door'],

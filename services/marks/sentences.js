@@ -19,10 +19,14 @@ export function withoutChatTime(words) {
 /** The whole sentences among some of a page's words, or else those words, with the ends at which they are cut. */
 export function wholeSentences(words, all) {
   const [preceding, following] = [all[all.indexOf(words[0]) - 1], all[all.indexOf(words.at(-1)) + 1]];
-  const isInParagraph =
-    all.filter(({ lineIndex }) => lineIndex === preceding?.lineIndex).length >= FULL_LINE_WORDS;
-  const isCutBefore = runsOn(words[0]) || (isInParagraph && /^[a-z]+,?$/.test(preceding.text));
-  const isCutAfter = !endsSentence(words.at(-1)) && (runsOn(following) || words.at(-1).text.endsWith(','));
+  const breaksOff = (word) =>
+    all.filter(({ lineIndex }) => lineIndex === word?.lineIndex).length >= FULL_LINE_WORDS &&
+    /^[a-z]+,?$/.test(word.text);
+  const last = words.at(-1);
+  const isCutBefore = runsOn(words[0]) || breaksOff(preceding);
+  const isCutAfter =
+    !endsSentence(last) &&
+    (runsOn(following) || last.text.endsWith(',') || Boolean(following && breaksOff(last)));
   const ends = words.flatMap((word, index) => (endsSentence(word) ? [index + 1] : []));
   const whole = words.slice(
     isCutBefore ? (ends[0] ?? words.length) : 0,
