@@ -1,6 +1,6 @@
 import { declareRecord } from './declare';
 import {
-  decimal,
+  box,
   flag,
   id,
   instant,
@@ -17,8 +17,6 @@ import { markFields } from './marks';
 
 export const MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic'];
 export const LOOK_KEYS = ['screenshot', 'page', 'object'];
-
-const box = shape({ x: decimal(), y: decimal(), width: decimal(), height: decimal() });
 
 /** A file and what the merchant chose for it. Its pictures are a cache, which no field names. */
 export const evidenceItem = declareRecord('file', {

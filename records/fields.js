@@ -39,3 +39,6 @@ export const shape = (fields, fallback) =>
     (value) => isObject(value) && Object.entries(fields).every(([name, { accepts }]) => accepts(value[name])),
     fallback,
   );
+
+/** Fractions of the upright page, before the merchant's own rotation. */
+export const box = shape({ x: decimal(), y: decimal(), width: decimal(), height: decimal() });

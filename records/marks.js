@@ -1,12 +1,9 @@
-import { decimal, flag, id, list, lookup, oneOf, shape, text, whole } from './fields';
+import { box, flag, id, list, lookup, oneOf, shape, text, whole } from './fields';
 
 const MARK_KINDS = ['crop', 'cover', 'outline'];
 export const QUOTE_LIMIT = 300;
 
 const optional = ({ accepts }) => ({ accepts: (value) => value === undefined || accepts(value) });
-
-/** Fractions of the upright page, before the merchant's own rotation. */
-const box = shape({ x: decimal(), y: decimal(), width: decimal(), height: decimal() });
 
 const mark = shape({
   id: id(),

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import {
   EVENT_KINDS,
@@ -68,4 +69,20 @@ test('whatever JSON is stored, reading gives a record that can be saved again, o
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test('the manual lists exactly the fields of each record', () => {
+  const rows = readFileSync('docs/records.md', 'utf8').split(/^\| `/m).slice(1);
+  const listed = rows.map((row) => [
+    /^\w+/.exec(row)[0],
+    row
+      .split('\n\n')[0]
+      .match(/(?<= `)\w+(?=`)/g)
+      .sort(),
+  ]);
+  const declared = Object.entries(RECORD_TYPES).map(([type, { fields }]) => [
+    type,
+    Object.keys(fields).sort(),
+  ]);
+  expect(Object.fromEntries(listed)).toEqual(Object.fromEntries(declared));
 });

@@ -1,6 +1,6 @@
+import { itemsLinkedTo } from '../checklist/checklist';
 import { guidanceFor } from '../checklist/guidance';
 import { forNextCharge } from '../checklist/nextCharge';
-import { itemsLinkedTo } from '../checklist/checklist';
 import { startingGuess } from '../decision/odds';
 
 // Most of the gathering and marking is already done.
@@ -8,7 +8,7 @@ const SHARE_OF_HOURS = 1 / 3;
 const QUARTERS = 4;
 
 const SUBSCRIPTION_HISTORY = ['order', 'access', 'cancellation', 'contact', 'policy'];
-const OF_ONE_CHARGE = ['reminded', 'window_closed'];
+const OF_ONE_CHARGE = ['reminded', 'window_closed', 'listing_edited', 'period_ended'];
 
 /** A subscription's history holds for each of its charges. Another order shares only the shop's policies. */
 const isShared = ({ kind, starter }, { reasonCategory }) =>
