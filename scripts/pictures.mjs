@@ -9,7 +9,7 @@ import { tour } from '../tests/browser/tour.mjs';
 import { renderPage } from '../tests/support/pdfReading.mjs';
 import { ROOT, SCRATCH } from './tools.mjs';
 
-const SHOWN = ['cases', 'decision', 'checklist', 'packet-ready'];
+const SHOWN = ['decision', 'checklist', 'mark-up', 'packet-ready'];
 const [WIDTH, HEIGHT, GAP] = [390, 844, 20];
 
 const folder = path.join(SCRATCH, 'screens');
