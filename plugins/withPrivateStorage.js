@@ -28,7 +28,7 @@ ${EXCLUDE_EVERYTHING}
 </data-extraction-rules>
 `;
 
-// The folder's name is the one that device/files.js writes to.
+// The folder's name is the one that device/fileEntries.js writes to.
 const EXCLUDE_FROM_ICLOUD = `    var privateFolder = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
       .appendingPathComponent("private", isDirectory: true)
     var noBackup = URLResourceValues()

@@ -31,8 +31,8 @@ export const REASON_KEYS = [
 ];
 export const PRODUCT_TYPE_KEYS = ['physical', 'digital', 'service'];
 export const STATUS_KEYS = ['draft', 'evaluating', 'fighting', 'submitted', 'closed', 'accepted'];
-export const STAGE_KEYS = ['chargeback', 'inquiry'];
-export const ANSWER_KEYS = ['yes', 'no', 'unsure'];
+const STAGE_KEYS = ['chargeback', 'inquiry'];
+const ANSWER_KEYS = ['yes', 'no', 'unsure'];
 export const SECTION_KEYS = ['statement', 'timeline', 'index', 'checklist'];
 
 const FROM_THE_NOTICE = {

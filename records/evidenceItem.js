@@ -15,8 +15,8 @@ import {
 } from './fields';
 import { markFields } from './marks';
 
-export const MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic'];
-export const LOOK_KEYS = ['screenshot', 'page', 'object'];
+const MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic'];
+const LOOK_KEYS = ['screenshot', 'page', 'object'];
 
 /** A file and what the merchant chose for it. Its pictures are a cache, which no field names. */
 export const evidenceItem = declareRecord('file', {

@@ -1,6 +1,6 @@
 import { id, list, oneOf, orNull, shape, text } from './fields';
 
-export const PARAGRAPH_ROLES = ['sale', 'opening', 'point', 'further', 'request', 'sender'];
+const PARAGRAPH_ROLES = ['sale', 'opening', 'point', 'further', 'request', 'sender'];
 
 const paragraph = shape({
   /** The drafted paragraph that this stands for. Empty for one that the merchant added. */

@@ -44,6 +44,7 @@ function ImageViewerScreen({ navigation, params, file }) {
             aria-hidden
             source={{ uri: picture.uri }}
             resizeMode="contain"
+            resizeMethod="none"
             style={{ flex: 1, opacity: value ? 1 : 0.4 }}
           />
         </Zoomable>

@@ -26,7 +26,7 @@ const place = (start, length, room, inset) =>
   length <= room - 2 * inset ? (room - length) / 2 : clamp(start, room - inset - length, inset);
 
 /** The nearest view that leaves no gap at an edge, with smaller content in the middle. */
-export function kept(frame, view) {
+function kept(frame, view) {
   const scale = clamp(view.scale, 1, mostScale(frame));
   const { width, height } = sizeAt(frame, scale);
   return {

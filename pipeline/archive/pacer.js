@@ -1,3 +1,5 @@
+import { nextTurn } from '../../utils/waiting';
+
 const BYTES_BETWEEN_PAUSES = 512 * 1024;
 
 /** Returns a function to await after each chunk. It reports progress, and lets the screens have a turn. */
@@ -10,6 +12,6 @@ export function createPacer(job, label, totalBytes) {
       job.report(label, done / totalBytes);
     job.check();
     pausedAt = done;
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTurn();
   };
 }

@@ -5,14 +5,13 @@ import MarkLayer from '../../components/markUp/MarkLayer';
 import { Zoomable } from '../../components/ui';
 import { marksOn } from '../../services/evidence/choices';
 import { remainderOf } from '../../services/evidence/regions';
-import { isStroke, nearest, planDrag } from '../../services/marks/dragging';
+import { isStroke, planDrag } from '../../services/marks/dragging';
 import { boxOfStroke, reshaped, withMark } from '../../services/marks/editing';
+import { tapped } from '../../services/marks/tapping';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/spacing';
-import { turnBox, union, unturnBox, WHOLE } from '../../utils/boxes';
+import { turnBox, unturnBox, WHOLE } from '../../utils/boxes';
 import PlainPicture from './PlainPicture';
-
-const ON_TARGET = 3;
 
 /** The page with its marks. They are views over an unmarked picture, so a drag draws nothing but them. */
 export default function Canvas({ stored, page, aspect, marking, finds, bar, focus }) {
@@ -44,24 +43,12 @@ export default function Canvas({ stored, page, aspect, marking, finds, bar, focu
     };
   }
 
-  /** A mark of this tool is selected, and a line is marked. Only then is anything merely near taken. */
   function tap(point, size) {
     if (tool === 'crop') return undefined;
-    const markAt = (some, reach) => nearest(some, ({ box }) => shown(box), point, size, reach);
-    const passageAt = (some, reach) => nearest(some, ({ boxes }) => shown(union(boxes)), point, size, reach);
-    const placed = marks.filter(({ kind }) => kind !== 'crop');
-    const own = markAt(
-      placed.filter(({ kind }) => kind === tool),
-      0,
-    );
-    const near = own ?? markAt(placed);
-    const detail = tool === 'cover' && passageAt(finds.details, ON_TARGET);
-    const line = passageAt(
-      finds.lines.filter((each) => !marking.holds(each)),
-      near ? ON_TARGET : undefined,
-    );
-    if (own || !(detail || line)) return void marking.select(near);
-    marking.markPassages([detail || line]);
+    const lines = finds.lines.filter((line) => !marking.holds(line));
+    const { mark, passage } = tapped({ tool, marks, lines, details: finds.details, rotation }, point, size);
+    if (!passage) return void marking.select(mark);
+    marking.markPassages([passage]);
     return marking.undo;
   }
 

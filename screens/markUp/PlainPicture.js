@@ -23,6 +23,8 @@ function Band({ file, page, box, pixels }) {
         testID="markup-band"
         source={{ uri }}
         resizeMode="stretch"
+        // Android would otherwise decode it at the size first shown, and zooming would blur it.
+        resizeMethod="none"
         fadeDuration={0}
         aria-hidden
         style={style}

@@ -45,7 +45,7 @@ export const hasCovers = (file) =>
       kind === 'cover' && printedBoxesOf(file, page).some((kept) => overlaps(kept, box)),
   );
 
-export function withPages(file, pages) {
+function withPages(file, pages) {
   const chosen = new Set(pages);
   const chosenPages = allPagesOf(file).filter((page) => chosen.has(page));
   return { ...file, chosenPages: chosenPages.length === file.pageCount ? null : chosenPages };

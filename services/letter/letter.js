@@ -72,7 +72,7 @@ export function letterOf(dossier, context) {
   return { draft, entries, paragraphs, withheld };
 }
 
-export const numbered = ({ number, text }) => (number ? `${number}. ${text}` : text);
+const numbered = ({ number, text }) => (number ? `${number}. ${text}` : text);
 
 export const textOf = (paragraphs) => paragraphs.map(numbered).join('\n\n');
 

@@ -8,7 +8,7 @@ const PURCHASES = { physical: 'the order', digital: 'the purchase', service: 'ha
 const SHARED_DETAILS = { ip: 'IP address', device: 'device', login: 'login', address: 'delivery address' };
 
 /** "order 1847", whether the merchant typed "1847" or "Order 1847". */
-export const referenceTo = (noun, reference) =>
+const referenceTo = (noun, reference) =>
   reference && (/^(order|invoice|booking)\b\W/i.test(reference) ? reference : `${noun} ${reference}`);
 
 const addressOf = (text) => oneLine(text.replace(/,?\s*\n\s*/g, ', ')).replace(/[.,]$/, '');

@@ -1,11 +1,10 @@
 import { isCurrency } from '../../utils/currencies';
-import { nearestCue, wordsAround } from './layout';
+import { cue, nearestCue, wordsAround } from './layout';
 import { currencyOf, minorOf, sumsIn } from './sums';
 
 const DISPUTE = '(dispute|charge ?back|inquiry|claim|retrieval( request)?|reversal)';
 const OTHER_FEE = String.raw`(processing|transaction|payment|service|shipping|application|monthly|late|cancell?ation|restocking|conversion|arbitration|network|additional|counter(ed|ing)?|response|compliance)`;
 const NOT_DISPUTED = String.raw`payouts?|balance|refund(ed)?|credited|up to|over|under|than|least|cover(age)?|net|shipping|tax|vat|subtotal|discount|limit|save|deposit|reserve|price|(this|last) (month|year)|to date|so far|start(s|ing)? (at|from)|as (low|little) as`;
-const cue = (source) => new RegExp(String.raw`\b(${source})\b`, 'g');
 
 const CUES_BEFORE = {
   ignored: cue(`(${NOT_DISPUTED})( amount| total)?|${OTHER_FEE} fees?( amount)?`),

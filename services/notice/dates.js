@@ -1,5 +1,5 @@
 import { dayOf, readDay, toDate, toMoment } from '../../utils/dates';
-import { distinct, nearestCue, wordsAround } from './layout';
+import { cue, distinct, nearestCue, wordsAround } from './layout';
 
 const MONTH_NAME =
   /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\d(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
@@ -7,7 +7,6 @@ const YEAR_FIRST = /\b\d{4}[-/.]\d\d?[-/.]\d\d?/;
 const YEAR_LAST = /\b(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)\b/;
 const UNREAD_ZONE = /^,? ?\(?(?!your|local)([A-Z]{2,5}\b|[A-Z]\w+\/[A-Z]|([A-Z]\w+ ){1,3}[Tt]ime\b)/;
 
-const cue = (source) => new RegExp(String.raw`\b(${source})\b`, 'g');
 const ELSE = String.raw`deci(de|des|sion)|expect\w*|estimated|resol\w+|review\w*|payouts?|deliver\w*|ship\w*|arriv\w+|refund\w*|funds|invoice|placed|order(ed| date)|updated?|closed|cancel\w+|renew\w*|promised`;
 const BEFORE_BY = {
   other: cue(

@@ -116,6 +116,8 @@ export function wordsAround(text, start, end) {
   };
 }
 
+export const cue = (source) => new RegExp(String.raw`\b(${source})\b`, 'g');
+
 /** The name of the pattern whose last match ends latest in the text. An earlier pattern wins a tie. */
 export function nearestCue(text, cues) {
   let nearest = { end: -1 };
