@@ -2,6 +2,20 @@ const POINTS_A_PIXEL = 0.75;
 const COLUMN_GAP = 100;
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
+const SHAPED_IMAGE = /src="(data:[^"]+)"(?= style="aspect-ratio)/g;
+const EMPTY_IMAGE = 'data:image/gif;base64,R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7#';
+
+/** An image whose shape is stated need not be loaded to be laid out. Its stand-in's address leads back to it. */
+function withStandIns(html) {
+  const sources = new Map();
+  const light = html.replace(SHAPED_IMAGE, (_, source) => {
+    const standIn = EMPTY_IMAGE + sources.size;
+    sources.set(standIn, source);
+    return `src="${standIn}"`;
+  });
+  return { light, sources };
+}
+
 async function openFrame(html) {
   const frame = document.createElement('iframe');
   frame.sandbox = 'allow-same-origin';
@@ -100,7 +114,8 @@ function marksOf(element) {
  * Returns its words, fills and images, each with a page and a box in points from that page's inner corner.
  */
 export async function layOut(html, { inner }) {
-  const frame = await openFrame(html);
+  const { light, sources } = withStandIns(html);
+  const frame = await openFrame(light);
   try {
     const { body } = frame.contentDocument;
     const [width, height] = [inner.width / POINTS_A_PIXEL, inner.height / POINTS_A_PIXEL];
@@ -109,11 +124,19 @@ export async function layOut(html, { inner }) {
     );
     breaks.forEach((child) => (child.style.breakBefore = 'column'));
     body.style.cssText = `width:${width}px;height:${height}px;column-width:${width}px;column-gap:${COLUMN_GAP}px;column-fill:auto`;
-    return marksOf(body).map(({ rect, ...mark }) => {
+    return marksOf(body).map(({ rect, source, ...mark }) => {
       const page = Math.floor((rect.left + COLUMN_GAP / 2) / (width + COLUMN_GAP));
       const box = [rect.left - page * (width + COLUMN_GAP), rect.top, rect.width, rect.height];
       const [left, top, boxWidth, boxHeight] = box.map((pixels) => pixels * POINTS_A_PIXEL);
-      return { ...mark, page, left, top, width: boxWidth, height: boxHeight };
+      return {
+        ...mark,
+        source: sources.get(source) ?? source,
+        page,
+        left,
+        top,
+        width: boxWidth,
+        height: boxHeight,
+      };
     });
   } finally {
     frame.remove();

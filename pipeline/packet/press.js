@@ -28,20 +28,22 @@ export function createPress({ contents: { isSample }, paper }, device, job) {
     return pagesOf(await openPrintout(await job.unlessCancelled(device.print(html, paper))), leastPages);
   }
 
+  /** Each cell's picture, read in the given way. */
+  const readAll = async (cells, read) =>
+    new Map(await Promise.all(cells.map(async (cell) => [cell, await read(cell)])));
+
   async function putPictures(printed, pictureOf) {
-    for (const { page, holders } of printed) {
-      for (const [cell, holder] of holders)
-        putPicture(page.doc, holder, await device.files.read(pictureOf(cell).path));
-      await pause();
-    }
+    const cells = printed.flatMap(({ holders }) => holders.map(([cell]) => cell));
+    const bytes = await readAll(cells, (cell) => device.files.read(pictureOf(cell).path));
+    for (const { page, holders } of printed)
+      holders.forEach(([cell, holder]) => putPicture(page.doc, holder, bytes.get(cell)));
   }
 
   async function printBatch(sheets, pictureOf) {
-    const sources = new Map();
-    for (const cell of sheets.flatMap(cellsOf)) {
+    const sources = await readAll(sheets.flatMap(cellsOf), async (cell) => {
       const { type, path } = pictureOf(cell);
-      sources.set(cell, `data:image/${type};base64,${await device.files.readBase64(path)}`);
-    }
+      return `data:image/${type};base64,${await device.files.readBase64(path)}`;
+    });
     const pages = await print(sheetsHtml(sheets, sources, paper), sheets.length);
     // Any surprise here would make the index wrong, or lose a picture.
     if (pages.length !== sheets.length) {
@@ -57,8 +59,9 @@ export function createPress({ contents: { isSample }, paper }, device, job) {
         letters: lettersOn(sheets[index]),
         holders: holders.filter(([, holder]) => holder),
       });
-      await putPictures(printed.slice(-1), pictureOf);
+      await pause();
     }
+    await putPictures(printed, pictureOf);
     return printed;
   }
 
