@@ -249,9 +249,8 @@ test('Open shows the real pages of either copy, and they zoom', async (t) => {
   const pages = app.page.getByTestId('packet-page');
   async function readPages() {
     const pictures = pages.locator('img');
-    await app.until(
-      async () => (await pictures.count()) === (await pages.count()) && (await pages.count()) > 0,
-    );
+    await pages.first().waitFor();
+    await app.until(async () => (await pictures.count()) === (await pages.count()));
     const sources = await pictures.evaluateAll((images) => images.map(({ src }) => src.split(',')[1]));
     return sources.map((source) => readPicture(Buffer.from(source, 'base64')));
   }

@@ -1,10 +1,11 @@
 import sharp from 'sharp';
 import { sum } from '../../utils/lists';
-import { phone } from '../phone/phone';
+import format1 from '../fixtures/format-1-choices.json';
+import { phone, resetPhone } from '../phone/phone';
 import { fullPaper } from '../support/fullPaper.mjs';
 import { named, paper, photo } from '../support/makeFiles.mjs';
-import { pagesOf } from '../support/pdfReading.mjs';
-import { addFiles, privateFile, storeWithCase } from './openStore';
+import { pagesOf, readPicture } from '../support/pdfReading.mjs';
+import { addFiles, installFixture, openStore, privateFile, storeWithCase } from './openStore';
 
 const LIMIT = 1_900_000;
 const FOOTER = 'Draft for merchant review — not legal advice.';
@@ -120,4 +121,14 @@ test('eBay gets at most five readable JPEG pages within its size, or is told wha
   await expect(store.actions.makePicturePages('a')).rejects.toThrow(
     /eBay takes 5 pictures.*what to leave out/,
   );
+});
+
+test('a packet made in format 1 opens in the app', async () => {
+  await resetPhone();
+  await installFixture(format1);
+  const { actions, read } = await openStore();
+  const [packet] = read.dossier(read.cases()[0].id).packets;
+  expect(await actions.packetPages(packet, 'upload')).toHaveLength(packet.uploadPageCount);
+  const address = await actions.drawPacketPage(packet, 'upload', { page: 1, width: 1100 });
+  expect(readPicture(Buffer.from(address.split(',')[1], 'base64'))).toContain('Draft for merchant review');
 });
