@@ -29,7 +29,7 @@ const confidenceIn = (lines) => sum(lines.flat(), ({ text, confidence }) => text
 
 /** The writing that the known words do not account for. Writing on its side is tried both ways up. */
 async function otherText(page, rotation, known, mayTurn = true) {
-  const surveyed = await survey(page, WHOLE, rotation, known);
+  const surveyed = await survey(page, WHOLE, rotation, { leftOut: known, isThorough: true });
   if (!isWorthReading(surveyed.writing)) return [];
   if (!surveyed.writing.isSideways) return ocrLines(page, surveyed, { rotation, known });
   if (!mayTurn) return [];

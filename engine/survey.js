@@ -12,6 +12,8 @@ const PHOTO_LONG_EDGE = 1400;
 const SCREEN_WIDTH = 2000;
 const PDF_SHORT_EDGE = 1300;
 const MOST_PIXELS = 9_000_000;
+// A first look at a quarter of the pixels, or half of a photo's, settles most pictures.
+const FIRST_LOOK = { flat: 1 / 2, photo: 5 / 7, leastPixels: 1_000_000, clearEm: 18, strayLetters: 8 };
 
 export const greyFrom = (canvas) => consume(canvas, () => greyOf(pixelsOf(canvas)));
 
@@ -23,10 +25,20 @@ function measuringWidth({ width, height }, { isPdf, isFlat }) {
 }
 
 /** A region as shown, in grey, with the writing on it. `isFlat` is true of what a computer drew. */
-export async function survey(page, region, rotation, leftOut = []) {
+export async function survey(page, region, rotation, { leftOut, isThorough } = {}) {
   const isFlat =
     page.isPdf || flatnessOf(await greyFrom(await page.sample(region, SAMPLE_SIDE))) >= FLAT_ENOUGH;
-  const width = measuringWidth(sizeOf(page, region, rotation), { isPdf: page.isPdf, isFlat });
-  const grey = await greyFrom(await render(page, { region, rotation, width, marks: { leftOut } }));
-  return { grey, isFlat, writing: writingIn(inkOf(grey, GROUND_CELL), isFlat) };
+  const size = sizeOf(page, region, rotation);
+  const width = measuringWidth(size, { isPdf: page.isPdf, isFlat });
+
+  async function lookAt(scale) {
+    const grey = await greyFrom(await render(page, { region, rotation, width: width * scale, marks: { leftOut } }));
+    return { grey, isFlat, writing: writingIn(inkOf(grey, GROUND_CELL), isFlat) };
+  }
+
+  if (isThorough || page.isPdf || (width * width * size.height) / size.width < FIRST_LOOK.leastPixels) return lookAt(1);
+  const first = await lookAt(isFlat ? FIRST_LOOK.flat : FIRST_LOOK.photo);
+  const { size: em, letters } = first.writing;
+  const isSettled = letters < FIRST_LOOK.strayLetters ? !isFlat : em >= FIRST_LOOK.clearEm;
+  return isSettled ? first : lookAt(1);
 }
