@@ -29,11 +29,18 @@ function onForeground(listener) {
   return () => subscription.remove();
 }
 
+/** The engine starts while the merchant is choosing. */
+const warming = (pick) => () => {
+  engine.warmUp();
+  return pick();
+};
+
 export const device = {
   arrivals,
   engine,
   files,
-  pickers,
+  // Not for the camera, which needs the memory: Android may close the app to find it.
+  pickers: { ...pickers, library: warming(pickers.library), document: warming(pickers.document) },
   print,
   sharing,
   readLocale,

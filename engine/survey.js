@@ -32,11 +32,14 @@ export async function survey(page, region, rotation, { leftOut, isThorough } = {
   const width = measuringWidth(size, { isPdf: page.isPdf, isFlat });
 
   async function lookAt(scale) {
-    const grey = await greyFrom(await render(page, { region, rotation, width: width * scale, marks: { leftOut } }));
+    const grey = await greyFrom(
+      await render(page, { region, rotation, width: width * scale, marks: { leftOut } }),
+    );
     return { grey, isFlat, writing: writingIn(inkOf(grey, GROUND_CELL), isFlat) };
   }
 
-  if (isThorough || page.isPdf || (width * width * size.height) / size.width < FIRST_LOOK.leastPixels) return lookAt(1);
+  if (isThorough || page.isPdf || (width * width * size.height) / size.width < FIRST_LOOK.leastPixels)
+    return lookAt(1);
   const first = await lookAt(isFlat ? FIRST_LOOK.flat : FIRST_LOOK.photo);
   const { size: em, letters } = first.writing;
   const isSettled = letters < FIRST_LOOK.strayLetters ? !isFlat : em >= FIRST_LOOK.clearEm;

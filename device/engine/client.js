@@ -1,5 +1,5 @@
 import { cancelled, engineFailed, missing } from '../../engine/problems';
-import { nextToRun } from './lanes';
+import { nextToRun, slotsIn } from './lanes';
 import { startSession } from './session';
 
 // Far beyond what a slow phone needs. A job that takes longer has hung.
@@ -80,6 +80,12 @@ export function createEngine(host, patience = PATIENCE_MS) {
     read: (...request) => call('read', ...request),
     textOf: (...request) => call('textOf', ...request),
     close: (source) => session?.closeNamed(nameOf(source)),
+
+    /** Starts it ahead of need. If that fails, the first job starts it again and reports. */
+    warmUp() {
+      const current = liveSession();
+      current.ready.then(() => current.warmUp(slotsIn('draw', cores))).catch(() => {});
+    },
 
     /** Cancels every job, and unloads the page with all that it holds. */
     reset() {

@@ -80,6 +80,7 @@ export function startSession(host) {
   return {
     ready,
     end,
+    warmUp: (slots) => post({ type: 'warmUp', slots }),
     hasEnded: () => Boolean(ending),
 
     async run(slot, { file, name, request, signal }) {

@@ -13,6 +13,7 @@ const HANDLERS = {
     workers.forget(key);
   },
   run: ({ slot, job }) => workers.run(slot, { ...job, blob: new Blob(originals.get(job.key)) }),
+  warmUp: ({ slots }) => slots.forEach(workers.warmUp),
   cancel: ({ slot }) => workers.cancel(slot),
 };
 

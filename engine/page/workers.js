@@ -44,6 +44,11 @@ export function createWorkers(tellApp) {
   }
 
   return {
+    warmUp(name) {
+      if (slots.has(name)) return;
+      start(name);
+      setTimer(slots.get(name), IDLE_MS, () => end(name));
+    },
     run(name, job) {
       if (!slots.has(name)) start(name);
       const slot = Object.assign(slots.get(name), { job });

@@ -72,6 +72,14 @@ test('it loads on first use, takes each file once, and may go nowhere', async ()
   expect(openURL).not.toHaveBeenCalled();
 });
 
+test('warmed up ahead of need, it serves the first job from the same page', async () => {
+  engine.warmUp();
+  await until(() => webViews.length);
+  const [warmed] = webViews;
+  expect((await engine.inspect(INVOICE)).pageCount).toBe(3);
+  expect(webViews[0]).toBe(warmed);
+});
+
 test('the system converts a HEIC, and a cut-short one is refused', async () => {
   const heic = readFileSync('tests/fixtures/mug.heic');
   // The image library's stand-in cannot decode HEIC, so it is given a JPEG to find there.

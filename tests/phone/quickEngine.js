@@ -52,6 +52,7 @@ async function remembered(name, source, request, options) {
 
 export const engine = {
   ...real,
+  warmUp() {},
   inspect: (source, options) => remembered('inspect', source, {}, options),
   draw: (source, request, options) => remembered('draw', source, request, options),
   prepare: (source, request, options) => remembered('prepare', source, request, options),
