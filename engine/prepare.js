@@ -1,6 +1,6 @@
 import { outOf, turnBox, unturnBox } from '../utils/boxes';
+import { keptRowsOf } from './layout/keptRows';
 import { planFor } from './layout/plan';
-import { remainderOf } from './layout/remainder';
 import { rungAt } from './layout/sizing';
 import { consume, resized, scaled } from './pixels/canvas';
 import { asJpeg, asSmallest } from './pixels/encode';
@@ -49,7 +49,7 @@ export async function prepare(page, { rotation, look, levels = [0], thumbnail, .
 
   async function partAt(shown) {
     const box = unturnBox(shown, rotation);
-    const kept = remainderOf(shown, leftOut);
+    const kept = keptRowsOf(shown, leftOut);
     const region = kept ? unturnBox(kept, rotation) : box;
     const part = { box, isLeftOut: !kept, aspect: aspectOf(region), pictures: {} };
     for (const level of kept ? levels : []) {

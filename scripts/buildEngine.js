@@ -25,7 +25,7 @@ function bundle(entry) {
     bundle: true,
     minify: true,
     write: false,
-    target: ['safari16.4', 'chrome91'],
+    target: ['safari16.4', 'chrome92'],
     define: { 'import.meta.url': '"file:///"' },
   });
   // Inside a script element, this would change how the HTML parser reads what follows.

@@ -1,4 +1,5 @@
 import { cancelled, engineFailed, missing } from '../../engine/problems';
+import { afterRunningFor } from '../../utils/waiting';
 import { nextToRun, slotsIn } from './lanes';
 import { startSession } from './session';
 
@@ -33,7 +34,7 @@ export function createEngine(host, patience = PATIENCE_MS) {
 
   async function run(job, slot) {
     const current = liveSession();
-    const timer = setTimeout(() => current.end(engineFailed('it hung')), patience[job.name]);
+    const stopWaiting = afterRunningFor(patience[job.name], () => current.end(engineFailed('it hung')));
     try {
       job.resolve(await current.run(slot, job));
     } catch (error) {
@@ -41,7 +42,7 @@ export function createEngine(host, patience = PATIENCE_MS) {
       if (mayRetry) waiting.push(Object.assign(job, { isRetry: true }));
       else job.reject(error);
     }
-    clearTimeout(timer);
+    stopWaiting();
     running.delete(slot);
     startJobs();
   }

@@ -1,9 +1,8 @@
 import { fromBase64 } from '../../utils/base64';
+import { nextTurn } from '../../utils/waiting';
 
 // Decoding this many pieces takes a few tens of milliseconds without a JIT, and then the screens get a turn.
 const PIECES_AT_ONCE = 3;
-
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Returns the function that takes a WebView's strings: base64 pieces, then the JSON message that they belong in. */
 export function textReceiver(onMessage) {

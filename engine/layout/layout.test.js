@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { areaOf, bottomOf, intersection, outOf, turnBox, unturnBox, WHOLE, within } from '../../utils/boxes';
 import { LEVELS, PICTURE_AREA } from '../../utils/printing';
 import { bandsOf } from '../measure/cuts';
+import { keptRowsOf } from './keptRows';
 import { pixelsInside, pixelsTouching } from './pixelBoxes';
-import { remainderOf } from './remainder';
 import { lookOf, maySlice, rungAt, sizeOnPaper } from './sizing';
 
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 11, numRuns: 300 });
@@ -106,11 +106,11 @@ describe('what is left of a part', () => {
     ['all of it, beside a neighbour that is left out', [rows(0, 0.25)], rows(0.25, 0.5)],
     ['its foot, when its head is left out', [rows(0, 0.5)], rows(0.5, 0.25)],
     ['all of it, around a hole', [rows(0.375, 0.125)], rows(0.25, 0.5)],
-  ])('%s', (name, leftOut, remainder) => expect(remainderOf(rows(0.25, 0.5), leftOut)).toEqual(remainder));
+  ])('%s', (name, leftOut, remainder) => expect(keptRowsOf(rows(0.25, 0.5), leftOut)).toEqual(remainder));
 
   test('is always inside it', () => {
     holds(anyBox, fc.array(anyBox), (part, leftOut) => {
-      const left = remainderOf(part, leftOut);
+      const left = keptRowsOf(part, leftOut);
       if (left) expect(areaOf(intersection(left, part))).toBeCloseTo(areaOf(left), 9);
     });
   });

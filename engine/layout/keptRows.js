@@ -12,7 +12,7 @@ function spansWidth(part, boxes) {
 }
 
 /** A part without the rows at its head and foot that are wholly left out, or null when that is all of it. */
-export function remainderOf(part, leftOut) {
+export function keptRowsOf(part, leftOut) {
   const covering = leftOut.map((box) => intersection(box, part)).filter(Boolean);
   const edges = [part, ...covering].flatMap((box) => [box.y, bottomOf(box)]).sort((a, b) => a - b);
   const open = edges
