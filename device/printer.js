@@ -4,6 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import { isOutOfSpace, Problem } from '../utils/problem';
+import { afterRunningFor } from '../utils/waiting';
 import { removeIfThere, withParent } from './fileEntries';
 
 const TRIES = 3;
@@ -40,11 +41,11 @@ async function printOnce(options) {
 }
 
 function inTime(promise) {
-  let timer;
+  let cancel;
   const late = new Promise((_, reject) => {
-    timer = setTimeout(() => reject(new Error('the printer did not answer')), PATIENCE_MS);
+    cancel = afterRunningFor(PATIENCE_MS, () => reject(new Error('the printer did not answer')));
   });
-  return Promise.race([promise, late]).finally(() => clearTimeout(timer));
+  return Promise.race([promise, late]).finally(cancel);
 }
 
 /** Prints HTML to PDF bytes. The system can drop its WebView mid-print, and then fails or never answers. */

@@ -1,5 +1,6 @@
 // A packet cut to what a processor's form takes. These files are made when asked for and never stored.
-import { PDF, sourceOfCopy } from '../../services/packet/copies';
+import { PDF } from '../../services/evidence/fileTypes';
+import { sourceOfCopy } from '../../services/packet/copies';
 import { slotFileName } from '../../services/packet/names';
 import { range, sum } from '../../utils/lists';
 import { Problem } from '../../utils/problem';

@@ -3,6 +3,7 @@ import { cellsOf, lettersOn } from '../../services/packet/sheets';
 import { sheetsHtml } from '../../services/packet/sheetsHtml';
 import { pdfTools } from '../../services/pdf';
 import { batchesWithin, sum } from '../../utils/lists';
+import { nextTurn } from '../../utils/waiting';
 import { plural } from '../../utils/words';
 
 // Keeps each HTML string, its WebView and its printout small, however many files there are.
@@ -19,7 +20,7 @@ export function createPress({ contents: { isSample }, paper }, device, job) {
   async function pause() {
     job.check();
     if (performance.now() - turnStarted < LONGEST_TURN_MS) return;
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTurn();
     turnStarted = performance.now();
   }
 

@@ -13,6 +13,17 @@ const PIXEL_WIDTHS = [1100, 1700, 2400];
 const pixelsFor = (width) =>
   PIXEL_WIDTHS.find((pixels) => pixels >= width * PixelRatio.get()) ?? PIXEL_WIDTHS.at(-1);
 
+/** iOS decodes a picture once, at its view's size. So the view has the picture's own, and is scaled to the page. */
+function atFullSize(pixels, aspect, shownWidth) {
+  const width = pixels / PixelRatio.get();
+  return {
+    width,
+    height: width * aspect,
+    transformOrigin: 'left top',
+    transform: [{ scale: shownWidth / width }],
+  };
+}
+
 /** A PDF's pages one under another. Only those in sight and their neighbours hold a picture. */
 export default function PageColumn({ packet, copy, pages, firstPage = 1 }) {
   const count = pages.length;
@@ -25,6 +36,7 @@ export default function PageColumn({ packet, copy, pages, firstPage = 1 }) {
   const column = ({ width, height, top, bottom }) =>
     pages.map((_, index) => {
       const isWithin = (margin) => (index + 1 + margin) * step > top && (index - margin) * step < bottom;
+      const pixels = isWithin(0) ? pixelsFor(width) : PIXEL_WIDTHS[0];
       return (
         <View
           key={index}
@@ -35,12 +47,9 @@ export default function PageColumn({ packet, copy, pages, firstPage = 1 }) {
           style={[styles.page, { top: index * step * height, width, height: tall * height }]}
         >
           {isWithin(1) && (
-            <PagePicture
-              packet={packet}
-              copy={copy}
-              page={index + 1}
-              width={isWithin(0) ? pixelsFor(width) : PIXEL_WIDTHS[0]}
-            />
+            <View style={atFullSize(pixels, pageAspect, width)}>
+              <PagePicture packet={packet} copy={copy} page={index + 1} width={pixels} />
+            </View>
           )}
         </View>
       );
@@ -59,5 +68,5 @@ export default function PageColumn({ packet, copy, pages, firstPage = 1 }) {
 }
 
 const styles = StyleSheet.create({
-  page: { position: 'absolute', backgroundColor: colors.paper },
+  page: { position: 'absolute', overflow: 'hidden', backgroundColor: colors.paper },
 });

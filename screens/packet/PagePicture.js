@@ -13,7 +13,17 @@ export default function PagePicture({ packet, copy, page, width, children }) {
   );
   const uri = value ?? previous;
 
-  if (uri) return <Image source={{ uri }} fadeDuration={0} aria-hidden style={StyleSheet.absoluteFill} />;
+  // Android would otherwise halve a large picture.
+  if (uri)
+    return (
+      <Image
+        source={{ uri }}
+        resizeMethod="none"
+        fadeDuration={0}
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+      />
+    );
   if (children && !error) return children;
   return (
     <View style={styles.waiting}>

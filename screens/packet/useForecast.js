@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { useActions } from '../../context/WorkbenchContext';
-import { forecastOf } from '../../services/packet/forecast';
 import { isTooLong } from '../../services/packet/exhibits';
+import { forecastOf } from '../../services/packet/forecast';
 
 /**
  * A plan's sheets and size. `forecast` is null while its pictures are being made. Those of one file are kept

@@ -1,4 +1,4 @@
-export const PDF = 'application/pdf';
+import { PDF } from '../evidence/fileTypes';
 
 export const COPY_NAMES = { review: 'Review draft', upload: 'Upload copy' };
 
