@@ -47,6 +47,8 @@ const FROM_THE_NOTICE = {
   stage: oneOf(STAGE_KEYS, 'chargeback'),
   disputeId: text(60),
   disputeDate: day(),
+  /** A pasted notice gave none. It is not told to the bank until the merchant confirms it. */
+  isDisputeDateAssumed: flag(),
   dueDate: day(),
   dueTime: time(''),
   customerNote: text(NOTE_LIMIT),

@@ -1,5 +1,5 @@
 import { declareRecord } from './declare';
-import { id, instant, path, shape, text, whole } from './fields';
+import { id, instant, list, path, shape, text, whole } from './fields';
 
 export const packetRecord = declareRecord('packet', {
   managed: {
@@ -17,6 +17,8 @@ export const packetRecord = declareRecord('packet', {
     uploadPictureBytes: whole(0),
     names: shape({ upload: text(), review: text() }),
     fingerprint: whole(0),
+    /** One for each exhibit, changing with its pictures. */
+    exhibitKeys: list(text()),
     missingRequired: whole(0),
     generatedAt: instant(),
   },

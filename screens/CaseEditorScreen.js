@@ -10,7 +10,7 @@ import { caseRecord } from '../records/case';
 import { packetAccess } from '../services/billing/limits';
 import { caseFormOf, factsToOffer } from '../services/cases/caseForm';
 import { readCaseForm } from '../services/cases/readCaseForm';
-import { fillingOf } from '../services/notice/filling';
+import { fillingOf, joinedFilling } from '../services/notice/filling';
 import { readCurrency } from '../utils/currencies';
 import AmountFields from './caseEditor/AmountFields';
 import DateFields from './caseEditor/DateFields';
@@ -58,9 +58,12 @@ function CaseEditorScreen({ navigation, params, dossier }) {
 
   function fillFrom(reading) {
     const filling = fillingOf(reading, currency, scene.signs);
-    // A second notice replaces the first, and leaves none of it behind.
-    editor.replace(notice?.changes ?? {}, filling.changes);
-    setNotice(filling);
+    const joined = joinedFilling(notice, filling);
+    editor.replace(joined === filling ? (notice?.changes ?? {}) : {}, {
+      ...filling.changes,
+      isFromNotice: true,
+    });
+    setNotice(joined);
   }
 
   if (isPasting)
@@ -81,7 +84,7 @@ function CaseEditorScreen({ navigation, params, dossier }) {
       >
         {!dossier && access === 'needs_pro' && <FreePacketNote access={access} />}
         {scene.source && !notice && (
-          <Banner text="The customer, your answers and the files carry over. Give the new charge’s amount, references and dates." />
+          <Banner text="The customer, the files and what holds for every charge carry over. Give the new charge’s amount, references and dates." />
         )}
         {notice && <NoticeTaken notice={notice} {...fields} />}
         {(!dossier || scene.cameBack) && (

@@ -33,6 +33,11 @@ export default function CasesScreen({ navigation }) {
     navigation.navigate(ROUTES.editor);
   }
 
+  async function trySample() {
+    const caseId = await createSample();
+    if (navigation.isFocused()) openCase(caseId);
+  }
+
   const header = (
     <Stack>
       {unreadableCount > 0 && (
@@ -49,12 +54,11 @@ export default function CasesScreen({ navigation }) {
       )}
       {overview.atStake.length > 0 && <AtStakePanel overview={overview} now={now} signs={signs} />}
       {(cases.length === 0 || isMakingSample) && unreadableCount === 0 && (
-        <EmptyState icon="folder-open" title="No disputes yet. Add one when a notice arrives.">
-          <Button
-            label="Try a sample case"
-            busy={isMakingSample}
-            onPress={() => attemptSample(async () => openCase(await createSample()))}
-          />
+        <EmptyState
+          icon="folder-open"
+          title={isMakingSample ? 'Making the sample…' : 'No disputes yet. Add one when a notice arrives.'}
+        >
+          <Button label="Try a sample case" busy={isMakingSample} onPress={() => attemptSample(trySample)} />
         </EmptyState>
       )}
     </Stack>

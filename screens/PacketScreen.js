@@ -11,7 +11,6 @@ import {
   PageBody,
   Panel,
   useAnnouncement,
-  useDialog,
   useLeaveGuard,
 } from '../components/ui';
 import { useActions, useIsPro, useSettings } from '../context/WorkbenchContext';
@@ -33,18 +32,19 @@ import NextStep from './packet/NextStep';
 import NextVersion from './packet/NextVersion';
 import OverLimit from './packet/OverLimit';
 import { useForecast } from './packet/useForecast';
+import { useGenerate } from './packet/useGenerate';
 import Version from './packet/Version';
 
 const REMINDER = 'Review the draft, then upload it yourself on your processor’s site.';
 
 function PacketScreen({ navigation, params: { caseId }, dossier }) {
   const { dispute, packets } = dossier;
-  const { editCase, moveCase, checkPacketAllowed, generatePacket } = useActions();
+  const { editCase, moveCase } = useActions();
   const access = packetAccess(dispute, useSettings(), useIsPro());
   const now = useNow();
   const { hasUnsaved } = useLeaveGuard();
   const [attempt, isBusy] = useAttempt();
-  const dialog = useDialog();
+  const generate = useGenerate(caseId);
   const plan = usePacketPlan(dossier);
   const { forecast, error } = useForecast(plan);
   const others = useMemo(() => warningsOf(dossier, plan, forecast, now), [dossier, plan, forecast, now]);
@@ -53,15 +53,10 @@ function PacketScreen({ navigation, params: { caseId }, dossier }) {
   const onFix = (fix) => goToFix(navigation, caseId, fix);
   useAnnouncement(latest && `Version ${latest.version} is made`, { atFirst: false });
 
-  async function generate() {
-    checkPacketAllowed(caseId);
-    const titles = [
-      forecast?.isOver ? excessTitle(forecast, plan.limit) : [],
-      warnings.map(({ title }) => title),
-    ].flat();
-    const question = { title: 'Generate with these warnings?', message: titles.map((title) => `• ${title}`) };
-    if (!titles.length || (await dialog.confirm('Generate anyway', question))) await generatePacket(caseId);
-  }
+  const titles = [
+    forecast?.isOver ? excessTitle(forecast, plan.limit) : [],
+    warnings.map(({ title }) => title),
+  ].flat();
 
   const generateButton = (
     <Button
@@ -69,7 +64,7 @@ function PacketScreen({ navigation, params: { caseId }, dossier }) {
       icon={plan.made ? 'refresh' : 'picture-as-pdf'}
       label={latest ? 'Regenerate PDF' : 'Generate PDF'}
       disabled={isBusy || hasUnsaved}
-      onPress={() => attempt(generate)}
+      onPress={() => attempt(() => generate(titles))}
     />
   );
 

@@ -65,6 +65,7 @@ export function createPacketActions(core, jobs, reader) {
       uploadPictureBytes: pictureBytes,
       names: packetNames(dossier.dispute),
       fingerprint: plan.fingerprint,
+      exhibitKeys: plan.exhibits.map(({ key }) => key),
       missingRequired: total - done,
       generatedAt: now(),
     };
@@ -104,6 +105,7 @@ export function createPacketActions(core, jobs, reader) {
   return {
     checkPacketAllowed,
     measurePacket: (plan, signal) => measureForPreview(plan, copies, signal),
+    readForPacket: (caseId) => jobs.run([caseId], (job) => reader.readChosenPages(caseId, job)),
     generatePacket: joining((caseId) => jobs.run([caseId], (job) => generate(job, caseId))),
 
     sharePacket: async (packet, copy) =>

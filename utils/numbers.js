@@ -67,6 +67,7 @@ const HOURS_AND_MINUTES = /^(?:(\d+) ?h,? ?(?:and )?)?(\d+) ?m$/;
 function readHundredths(text, signs) {
   const [, hours = 0, minutes] = CLOCK_HOURS.exec(text) ?? HOURS_AND_MINUTES.exec(text) ?? [];
   if (minutes) return { value: divideHalfUp((hours * 60 + Number(minutes)) * 100, 60) };
+  if (/[:m]/.test(text)) return { error: 'Type hours and minutes as 1:05 or 65m.' };
   const tooManyDecimals = `Hours take at most two decimals, such as 1${signs.decimal}25.`;
   return readScaled(text.replace(/ ?h$/, ''), 2, signs, tooManyDecimals);
 }

@@ -12,7 +12,7 @@ function originOf(dispute) {
   return awaitsResponse(dispute) ? 'Follows the case until you set it' : 'As it stood at the time';
 }
 
-export default function OddsPanel({ dispute, signs, onChange, rateField, children }) {
+export default function OddsPanel({ dispute, signs, onChange, onFollow, rateField, children }) {
   const breakEven = breakEvenOf(dispute);
   const mostHours = mostHoursFor(dispute);
   const input = (field) => ({ value: dispute[field], onCommit: (value) => onChange(field, value) });
@@ -33,6 +33,7 @@ export default function OddsPanel({ dispute, signs, onChange, rateField, childre
               inputMode="numeric"
               selectTextOnFocus
               read={readPercent}
+              onRevert={hasOwnOdds(dispute) ? undefined : onFollow}
               {...input('winProbability')}
             />
           </View>

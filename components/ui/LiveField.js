@@ -9,6 +9,7 @@ import { useUnsaved } from './unsaved';
 /**
  * A field that saves as it is typed in. Bad input stays on screen with its error, and the value goes back
  * to what it was before this edit: typing 201 must not leave 20 behind. Prose keeps its last good text.
+ * `onRevert`, as it was when the edit began, takes back whatever else saving did.
  */
 export function LiveField({
   as: Input = Field,
@@ -16,6 +17,7 @@ export function LiveField({
   format = String,
   read,
   onCommit,
+  onRevert,
   isProse = false,
   ...props
 }) {
@@ -26,8 +28,10 @@ export function LiveField({
   function onChange(text) {
     const before = draft && !isProse ? draft.before : value;
     const { error, value: next = before } = read(text);
-    setTyped({ text, error, before, value: next });
+    const revert = draft ? draft.revert : onRevert;
+    setTyped({ text, error, before, revert, value: next });
     if (next !== value) onCommit(next);
+    if (error) revert?.();
   }
 
   return (

@@ -32,27 +32,31 @@ export default function Page({
         <View style={[styles.bar, !onBack && styles.barAtRoot]}>
           {onBack && <IconButton icon={backIcon} label={backLabel} color="inkInverse" onPress={onBack} />}
           <View style={styles.titles}>
-            <Copy
-              role="heading"
-              variant={onBack ? titleVariant : 'display'}
-              color="inkInverse"
-              numberOfLines={1}
-              maxFontSizeMultiplier={HEADER_TEXT_SCALE}
-            >
-              {title}
-            </Copy>
+            <View style={styles.titleRow}>
+              <Copy
+                role="heading"
+                variant={onBack ? titleVariant : 'display'}
+                color="inkInverse"
+                numberOfLines={1}
+                maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+                style={styles.title}
+              >
+                {title}
+              </Copy>
+              {actions && <View style={styles.actions}>{actions}</View>}
+            </View>
             {Boolean(subtitle) && (
               <Copy
                 variant="caption"
                 color="inkInverseSoft"
-                numberOfLines={2}
+                numberOfLines={1}
                 maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+                style={styles.subtitle}
               >
                 {subtitle}
               </Copy>
             )}
           </View>
-          {actions}
         </View>
         {segments && <View>{segments}</View>}
       </View>
@@ -67,5 +71,10 @@ const styles = StyleSheet.create({
   header: { backgroundColor: colors.bar },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: targets.main },
   barAtRoot: { paddingHorizontal: space.lg },
-  titles: { flex: 1, minWidth: targets.least, paddingRight: space.xs },
+  titles: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, minWidth: targets.least, paddingRight: space.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.xs },
+  // It runs under the actions, so that a long status never cuts off a due date.
+  subtitle: { paddingRight: space.xs },
 });

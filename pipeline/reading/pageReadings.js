@@ -1,4 +1,5 @@
 import { sourceOf } from '../../services/evidence/choices';
+import { mayBeUpsideDown, surerOf } from '../../services/reading/direction';
 import { readingPath } from '../../services/reading/paths';
 import { readingFrom, withFailure, withReading } from '../../services/reading/recording';
 import { isChecked } from '../../services/reading/unread';
@@ -29,11 +30,12 @@ export function createPageReadings(core, jobs) {
     const path = readingPath(file, page);
     const kept = held()[path] ?? (await shelf.readJson(path));
     if (Array.isArray(kept?.lines)) return kept;
-    const { rotation } = file;
-    const reading = readingFrom(
-      await device.engine.read(sourceOf(file), { page, rotation }, { signal }),
-      rotation,
-    );
+    const readAt = async (rotation) =>
+      readingFrom(await device.engine.read(sourceOf(file), { page, rotation }, { signal }), rotation);
+    const asShown = await readAt(file.rotation);
+    const reading = mayBeUpsideDown(asShown)
+      ? surerOf(asShown, await readAt((file.rotation + 180) % 360))
+      : asShown;
     // A copy that cannot be written is made again when it is next needed.
     await shelf.keep(file, [[path, jsonBytes(reading)]]).catch(() => {});
     return reading;

@@ -33,6 +33,7 @@ export default function DecisionPane({ dossier, navigation, showPane }) {
   const tally = tallyOf(odds.answers);
   const advice = adviceForStatus(dispute);
   const inputs = { dispute, signs, onChange: (field, value) => setDecisionInput(dispute.id, field, value) };
+  const onFollow = () => followOdds(dispute.id);
 
   // The field stays in the card once it is there, since the first digit typed removes the obstacle.
   const [asksRateInCard, setAsksRateInCard] = useState(false);
@@ -63,10 +64,8 @@ export default function DecisionPane({ dossier, navigation, showPane }) {
       {isOpen && <Conflicts dossier={dossier} />}
       <Findings findings={findings} />
       {notes.length > 1 && <Banner text={notes.slice(1).map(({ text }) => text)} />}
-      <OddsPanel {...inputs} rateField={!asksRateInCard && rateField}>
-        {isOpen && (
-          <OddsReasons dispute={dispute} assessment={assessment} onFollow={() => followOdds(dispute.id)} />
-        )}
+      <OddsPanel {...inputs} onFollow={onFollow} rateField={!asksRateInCard && rateField}>
+        {isOpen && <OddsReasons dispute={dispute} assessment={assessment} onFollow={onFollow} />}
       </OddsPanel>
       <FeesPanel {...inputs}>
         <ResponseFeeField dispute={dispute} />

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import ChoiceRow from '../../components/decision/ChoiceRow';
 import QuestionRow from '../../components/decision/QuestionRow';
-import { Button, Copy, Stack, useScrollToTop } from '../../components/ui';
+import { Button, Copy, Stack, useDialog, useScrollToTop } from '../../components/ui';
 import { useActions, useSigns } from '../../context/WorkbenchContext';
-import { laidOut } from '../../services/decision/choices';
+import { laidOut, withAnswer } from '../../services/decision/choices';
+import { formatMoney } from '../../utils/money';
 
 const GROUPS = [
   { title: 'Other defences', isDefence: true },
@@ -17,9 +18,18 @@ export default function Questions({ dossier, answers }) {
   const { dispute } = dossier;
   const { answerQuestion, chooseDefence, chooseSituation, setShare } = useActions();
   const signs = useSigns();
+  const dialog = useDialog();
   const scrollToTop = useScrollToTop();
   const [showsAll, setShowsAll] = useState(false);
   const { asked, chosen, others } = laidOut(dispute, answers);
+
+  async function answer(key, value) {
+    const refunded = formatMoney(dispute.refundedMinor, dispute.currency, signs);
+    const erasesRefund = dispute.refundedMinor > withAnswer(dispute, key, value).refundedMinor;
+    const loss = 'This answer replaces the amount that you entered.';
+    if (!erasesRefund || (await dialog.confirmLoss('Replace it', `Clear the refund of ${refunded}?`, loss)))
+      answerQuestion(dispute.id, key, value);
+  }
 
   const row = (choice) => (
     <ChoiceRow
@@ -39,10 +49,7 @@ export default function Questions({ dossier, answers }) {
     <Stack gap="sm">
       {asked.map(({ followUps, ...entry }) => (
         <View key={entry.question.key}>
-          <QuestionRow
-            entry={entry}
-            onAnswer={(answer) => answerQuestion(dispute.id, entry.question.key, answer)}
-          />
+          <QuestionRow entry={entry} onAnswer={(value) => answer(entry.question.key, value)} />
           {followUps.length > 0 && !followUps[0].isChosen && (
             <Copy variant="caption" color="inkSoft">
               {entry.question.no.advice ?? 'Tick one if it applies:'}

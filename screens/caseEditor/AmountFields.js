@@ -22,7 +22,7 @@ export default function AmountFields({ field, currency, scene }) {
         <View style={{ flexGrow: 9, flexBasis: 150 }}>
           <MoneyField large label="Disputed amount" {...money('amountMinor')} />
         </View>
-        <View style={{ flexGrow: 1, flexBasis: 88 }}>
+        <View style={{ flexGrow: 1, flexBasis: 104 }}>
           <Field
             label="Currency"
             hint={currency && currencyName(currency)}

@@ -1,13 +1,17 @@
 import { DateField, Toggle } from '../../components/ui';
 import Pair from './Pair';
 
-export default function DateFields({ form, field, update, scene: { today } }) {
+export default function DateFields({ form, field, update, scene: { today, dispute } }) {
   return (
     <>
       <Pair>
         <DateField
           label="Dispute date"
-          hint={form.disputeDate > today && 'This is in the future.'}
+          hint={
+            form.disputeDate > today
+              ? 'This is in the future.'
+              : dispute?.isDisputeDateAssumed && 'A guess. Saving confirms it.'
+          }
           {...field('disputeDate')}
         />
         <DateField label="Response due date" {...field('dueDate')} />

@@ -21,7 +21,7 @@ function Question({ question, options, form, update }) {
 }
 
 /** What the notice gave, what it left in doubt, and what the merchant still has to supply. */
-export default function NoticeTaken({ notice, form, update, scene }) {
+export default function NoticeTaken({ notice, form, update }) {
   useAnnouncement(TITLE);
   return (
     <Panel lead testID="notice-taken">
@@ -39,7 +39,7 @@ export default function NoticeTaken({ notice, form, update, scene }) {
       {notice.questions.map((question) => (
         <Question key={question.question} {...question} {...{ form, update }} />
       ))}
-      {stillToGive(notice, form, scene).map((line) => (
+      {stillToGive(notice, form).map((line) => (
         <Copy key={line} variant="label">
           {line}
         </Copy>

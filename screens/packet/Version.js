@@ -18,7 +18,7 @@ import {
 import { ROUTES } from '../../constants/routes';
 import { useActions } from '../../context/WorkbenchContext';
 import { useAttempt } from '../../hooks/useAttempt';
-import { standingOf } from '../../services/packet/plan';
+import { mayShowMore, standingOf } from '../../services/packet/plan';
 import { space } from '../../theme/spacing';
 import { fullDay, toDay } from '../../utils/dates';
 import { formatBytes, plural } from '../../utils/words';
@@ -41,7 +41,14 @@ export default function Version({ packet, plan, forecast }) {
   const dialog = useDialog();
   const isCurrent = packet === plan.made;
   const open = (copy, page) => navigation.navigate(ROUTES.pages, { caseId, packetId: id, copy, page });
-  const share = (copy) => attempt(() => sharePacket(packet, copy));
+  const isMeant = () =>
+    !mayShowMore(packet, plan) ||
+    dialog.confirm('Share anyway', {
+      title: `Share version ${version}?`,
+      message:
+        'It was made before you changed its exhibits, so it still shows whatever you have covered or removed since.',
+    });
+  const share = (copy) => attempt(async () => (await isMeant()) && sharePacket(packet, copy));
 
   async function remove() {
     if (await dialog.confirmLoss('Delete', `Delete version ${version}?`, 'Both of its PDFs are deleted.'))

@@ -42,9 +42,11 @@ const unlessSet = ({ setByMerchant }, values) =>
 /** Digits never cross into another currency, and a fee that was charged does not quietly become none. */
 function inNewCurrency(dispute, next, settings) {
   const { responseFeeMinor } = termsOf(next, settings);
+  const wasOwnFee =
+    dispute.responseFeeMinor > 0 && dispute.responseFeeMinor !== termsOf(dispute, settings).responseFeeMinor;
   return withAsking({
     laborRateMinor: rateFor(settings, next.currency),
-    responseFeeMinor: dispute.responseFeeMinor > 0 && !responseFeeMinor ? null : responseFeeMinor,
+    responseFeeMinor: wasOwnFee && !responseFeeMinor ? null : responseFeeMinor,
   });
 }
 

@@ -74,12 +74,24 @@ function figuresOf(sale, scene) {
   };
 }
 
+/** Where a pasted notice gave no dispute date, the latest that it can be stands in. */
+function disputeDateOf({ dueDate }, typed, { dispute, today }) {
+  const isDisputeDateAssumed = !dispute && Boolean(typed.isFromNotice) && !('disputeDate' in typed);
+  const latest = dueDate && dueDate < today ? dueDate : today;
+  return { isDisputeDateAssumed, ...(isDisputeDateAssumed && { disputeDate: latest }) };
+}
+
 /** The whole form, given what has been typed. The title, fees and recovered amount follow it until they are typed. */
 export function caseFormOf(typed, scene) {
   const form = { ...startOf(scene), ...typed };
   const currency =
     readCurrency(form.currency).value ?? scene.dispute?.currency ?? scene.settings.defaultCurrency;
-  return { title: suggestedTitle(form), ...figuresOf({ ...form, currency }, scene), ...form };
+  return {
+    title: suggestedTitle(form),
+    ...figuresOf({ ...form, currency }, scene),
+    ...form,
+    ...disputeDateOf(form, typed, scene),
+  };
 }
 
 const SHIPPING_MATTERS = ['fraud', 'not_received', 'not_as_described', 'duplicate'];

@@ -115,3 +115,15 @@ test.each([
   const isRefused = (typed) => Boolean(readSaleFact(name, typed, disputeWith(), ENGLISH_SIGNS).error);
   expect([...taken, ...refused].filter(isRefused)).toEqual(refused);
 });
+
+test('a notice with no dispute date leaves it assumed, even when it is overdue, until one is given or confirmed', () => {
+  const pasted = { isFromNotice: true, amountMinor: '40', reasonCategory: 'fraud', dueDate: '2027-03-05' };
+  expect(edit(pasted)).toMatchObject({
+    errors: null,
+    values: { disputeDate: '2027-03-05', isDisputeDateAssumed: true },
+  });
+  expect(edit({ ...pasted, disputeDate: '2027-03-01' }).values.isDisputeDateAssumed).toBe(false);
+  expect(edit({}, { dispute: disputeWith({ isDisputeDateAssumed: true }) }).values.isDisputeDateAssumed).toBe(
+    false,
+  );
+});

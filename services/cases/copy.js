@@ -15,13 +15,22 @@ const isShared = ({ kind, starter }, { reasonCategory }) =>
   !OF_ONE_CHARGE.includes(starter) &&
   (reasonCategory === 'subscription_canceled' ? SUBSCRIPTION_HISTORY.includes(kind) : kind === 'policy');
 
-/** A file that proved only the old charge keeps its crop and covers, but waits outside the packet and claims nothing. */
-const setAside = (file) => ({
+const NAMES_A_CHARGE = /\b(this|that|the|disputed)( \w+)? (charge|payment|invoice|renewal)\b/i;
+
+/** Its crop and covers hold for any charge, but what was said and outlined was chosen for the old one. */
+const withoutClaims = (file) => ({
   ...file,
-  included: false,
   caption: '',
   marks: file.marks.filter(({ kind }) => kind !== 'outline'),
 });
+
+/** A file that proved only the old charge waits outside the packet. One that may cover the next period too stays in. */
+function carriedFile(file, items, lasting) {
+  const [before, after] = [items, lasting].map((list) => itemsLinkedTo(list, file.id));
+  if (before.length && !after.length) return { ...withoutClaims(file), included: false };
+  if (after.length && after.every((item) => guidanceFor(item).lastingFiles)) return withoutClaims(file);
+  return NAMES_A_CHARGE.test(file.caption) ? { ...file, caption: '' } : file;
+}
 
 function figuresFrom(source, details) {
   const hours = Math.min(source.estHours, startingGuess(details.reasonCategory).estHours);
@@ -40,14 +49,13 @@ export function carriedOver(dossier, details) {
     (field) => (details[field] ?? dispute[field]) === dispute[field],
   );
   const isOfOldNotice = ({ id }) => itemsLinkedTo(items, id).some((item) => guidanceFor(item).forMerchant);
-  const isOfOldCharge = ({ id }) => itemsLinkedTo(items, id).length > 0 && !itemsLinkedTo(lasting, id).length;
   return {
     details: { ...figuresFrom(dispute, details), ...(isSameKind && choices), ...details },
     items: lasting,
     events: events.filter((event) => isShared(event, dispute)),
     evidence: evidence
       .filter((file) => !isOfOldNotice(file))
-      .map((file) => (isOfOldCharge(file) ? setAside(file) : file)),
+      .map((file) => carriedFile(file, items, lasting)),
   };
 }
 

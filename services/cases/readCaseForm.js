@@ -64,6 +64,7 @@ export function readCaseForm(form, scene) {
     productType: readChoice(form.productType, PRODUCT_TYPE_KEYS, 'Choose what you sold.'),
     stage: { value: form.stage },
     disputeDate,
+    isDisputeDateAssumed: { value: form.isDisputeDateAssumed },
     dueDate: refusing(
       readDay(form.dueDate, 'Copy the due date from the notice.'),
       (day) => day < disputeDate.value,

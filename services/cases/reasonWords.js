@@ -5,11 +5,11 @@ const MONEY_BACK = '(credit|refund)';
 // `anywhere` is safe in a notice's prose. `alone` is safe only in text that is known to be the reason.
 const WORDS = {
   fraud: {
-    anywhere: `unauthori[sz]ed ${CHARGE}|${CHARGE} (was |is |as )?(unauthori[sz]ed|not authori[sz]ed|fraudulent|unrecogni[sz]ed|not recogni[sz]ed)|(did not|does not) (authori[sz]e|recogni[sz]e)|no cardholder authori[sz]ation|(as|reason is|reason) fraudulent|(as|it was) unauthori[sz]ed`,
+    anywhere: `unauthori[sz]ed ${CHARGE}|${CHARGE} (was |is |as )?(unauthori[sz]ed|not authori[sz]ed|fraudulent|unrecogni[sz]ed|not recogni[sz]ed)|(did not|does not) (authori[sz]e|recogni[sz]e)|no cardholder authori[sz]ation|(as|reason is|reason|it was) fraudulent|(as|it was) unauthori[sz]ed`,
     alone: 'fraud|fraudulent|unauthori[sz]ed|unrecogni[sz]ed|not recogni[sz]ed|no knowledge',
   },
   not_received: {
-    anywhere: `${GOODS} (was |were |has |have )?(not|never) (been )?(received|delivered|provided|rendered|arrived?)|(did not|never|have not|has not) received? (the|their|this|an?) ${GOODS}|non receipt of ${GOODS}`,
+    anywhere: `${GOODS} (was |were |has |have )?(not|never) (been )?(received|delivered|provided|rendered|arrived?)|(did not|never|have not|has not) received? (it|(the|their|this|an?) ${GOODS})|non receipt of ${GOODS}`,
     alone: 'inr|^not received|^never (arrived|received)',
   },
   not_as_described: {

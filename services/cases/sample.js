@@ -24,7 +24,7 @@ const papersOf = ({ ordered, shipped, delivered, acknowledged }) => [
   paper({
     title: 'Customer email',
     proves: ['possession'],
-    caption: 'The customer’s email to us, asking about a second color',
+    caption: 'The customer’s email to us, asking whether it comes in oak',
     outlined: ADMISSION,
     rows: [
       ['From', CUSTOMER],

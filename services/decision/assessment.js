@@ -1,4 +1,4 @@
-import { dayOf } from '../../utils/dates';
+import { dayOf, momentAt } from '../../utils/dates';
 import { deadlineOf } from '../cases/deadlines';
 import { notesOn, whatWouldTip } from './advice';
 import { worthAsking } from './answers';
@@ -26,6 +26,8 @@ function couldBeFight(dossier, answers, today) {
 
 /** The two lines under the verdict, when no note needs them. */
 function gistOf(dispute, { odds, mayTurn }, signs) {
+  if (figuresOf({ ...dispute, winProbability: 100 }).verdict === 'accept')
+    return 'Even a certain win would not pay for the time that it takes.';
   if (hasOwnOdds(dispute)) return `At your own odds. The case itself suggests about ${odds.percent}%.`;
   const guess = mayTurn
     ? 'A starting guess. Answer the questions below: they could make it a Fight.'
@@ -36,6 +38,14 @@ function gistOf(dispute, { odds, mayTurn }, signs) {
 // A firm finding that helps is among the reasons, and a decisive one is the obstacle or has been answered.
 const needsBanner = ({ effect, tentative, decisive }) => !decisive && (tentative || effect === 'hurts');
 
+/** An accepted case keeps the obstacle that it had, so that its sums do not seem to say that accepting was wrong. */
+function whyAccepted(dispute, { against }, signs) {
+  if (dispute.status !== 'accepted') return null;
+  const then = new Date(dispute.acceptedAt);
+  const { isOverdue } = deadlineOf({ ...dispute, status: 'fighting' }, momentAt(then));
+  return obstacleTo(dispute, { against, isOverdue }, signs);
+}
+
 /** All that Decision says about a case. The verdict is always the formula's; an obstacle only takes its green. */
 export function assess(dossier, now, signs) {
   const { dispute } = dossier;
@@ -43,7 +53,15 @@ export function assess(dossier, now, signs) {
   const figures = figuresOf(dispute);
   const deadline = deadlineOf(dispute, now);
   if (!deadline)
-    return { odds, figures, tone: 'plain', obstacle: null, notes: [], findings: [], reasons: [] };
+    return {
+      odds,
+      figures,
+      tone: 'plain',
+      obstacle: whyAccepted(dispute, odds, signs),
+      notes: [],
+      findings: [],
+      reasons: [],
+    };
 
   const { verdict } = figures;
   const obstacle = obstacleTo(dispute, { against: odds.against, isOverdue: deadline.isOverdue }, signs);

@@ -200,7 +200,7 @@ test('an Accept that the questions could turn says so, and is not pushed until t
 test('the card names the weightiest reasons, and counts the rest', () => {
   const answers = { tracked: 'yes', right_address: 'yes', drop_off: 'yes', acknowledged: 'yes' };
   expect(seen({ answers }).gist).toBe(
-    'For you: tracking shows it delivered, it went to the address on the order and 2 more.',
+    'For you: tracking shows it delivered, it went to the address on the order and 2 other points.',
   );
 });
 
@@ -227,4 +227,20 @@ test('with no rate, $19 is not green, and the rate below which fighting pays is 
   });
   expect(seen({}, { ...noRate, responseFeeMinor: 1500 }).obstacle.text).toMatch(/does not pay/);
   expect(seen({}, { ...noRate, asksForRate: false }).tone).toBe('good');
+});
+
+test('an accepted case keeps the obstacle that it had when it was accepted', () => {
+  const acceptedOn = (day) =>
+    seen(
+      { amountMinor: 90_000, dueDate: '2027-03-07' },
+      { status: 'accepted', acceptedAt: `${day}T12:00:00.000Z` },
+    );
+  expect([acceptedOn('2027-03-09').obstacle.key, acceptedOn('2027-03-06').obstacle]).toEqual([
+    'overdue',
+    null,
+  ]);
+});
+
+test('when even a certain win would not pay, the card says so and not how good the evidence is', () => {
+  expect(seen({ amountMinor: 1900, answers: { tracked: 'yes' } }).gist).toMatch(/^Even a certain win/);
 });

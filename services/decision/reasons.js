@@ -1,5 +1,5 @@
 import { formatMoney } from '../../utils/money';
-import { listOf } from '../../utils/words';
+import { listOf, plural } from '../../utils/words';
 import { isUncontestable } from './odds';
 import { groundsOf } from './route';
 import { sharesOf } from './shares';
@@ -13,7 +13,8 @@ function side(lead, weights, most) {
   const causes = [...weights]
     .sort((a, b) => Math.abs(b.points) - Math.abs(a.points))
     .map(({ because }) => because);
-  const named = causes.length > most ? [...causes.slice(0, most), `${causes.length - most} more`] : causes;
+  const named =
+    causes.length > most ? [...causes.slice(0, most), plural(causes.length - most, 'other point')] : causes;
   return named.length > 0 && `${lead}: ${listOf(named)}.`;
 }
 

@@ -162,7 +162,7 @@ describe.each(CHECKLISTS)('%s, %s', (reasonCategory, productType) => {
 test('a not-received letter leads with the customer’s own words', () => {
   expect(printedText(caseWith(DINNER_SET)).split('\n\n')).toEqual([
     'On 1 February 2027 (Exhibit A), Zoë Ångström placed order 1847 for “Stoneware dinner set”, paying with the card ending 4417.',
-    'The customer says that the order was not received. Both the carrier’s record and their own account show that it was.',
+    'The customer says that the order was not received. Both the carrier’s record and the customer’s own words show that it was.',
     '1. The customer has confirmed having the order. Exhibit D shows her email of 9 February. The outlined passage reads: “The box came Monday, thanks.”',
     '2. UPS delivered the order on 8 February 2027 (Exhibit B), 26 days before the dispute. The outlined passage in Exhibit B reads: “Left at Front Door”.',
     '3. The parcel went to the address that the customer gave: 418 Example Court, Sampleton 00000 (Exhibit A).',

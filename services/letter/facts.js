@@ -17,9 +17,10 @@ const DOUBTED_BY = {
 export const enteredFacts = ({ dispute, events }, today) =>
   factsOf(dispute, events.filter(fitsCase(dispute)), today);
 
-/** The dates that may be told to the bank: those that no other date contradicts. */
+/** The dates that may be told to the bank: those that were given, and that no other date contradicts. */
 export function letterFacts(dossier, today) {
   const facts = enteredFacts(dossier, today);
   const doubted = CONFLICTS.filter(({ holds }) => holds(facts)).flatMap(({ key }) => DOUBTED_BY[key] ?? []);
-  return { ...facts, ...Object.fromEntries(doubted.map((name) => [name, undefined])) };
+  const assumed = dossier.dispute.isDisputeDateAssumed ? ['opened'] : [];
+  return { ...facts, ...Object.fromEntries([...doubted, ...assumed].map((name) => [name, undefined])) };
 }

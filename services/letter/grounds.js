@@ -1,7 +1,8 @@
-import { currentItems } from '../checklist/checklist';
+import { currentItems, evidenceOfKeys } from '../checklist/checklist';
 import { chosenAcceptSituations, chosenDefences, guidanceFor } from '../checklist/guidance';
 import { answersOf, arguedDefences } from '../decision/answers';
 import { argumentFor } from './arguments';
+import { exhibitIdsOf } from './citations';
 import { namedDates } from './dates';
 import { particularsOf } from './particulars';
 import { testerOf } from './slots';
@@ -40,11 +41,14 @@ export function groundsOf(dossier, facts) {
     isFullRefund: refundedMinor >= amountMinor,
     deliveryAhead: facts.future.some(({ kind }) => kind === 'delivery'),
   };
+  const exhibitIds = exhibitIdsOf(dossier.evidence);
+  const isEnclosed = (key) => evidenceOfKeys(items, [key]).some((id) => exhibitIds.includes(id));
   const known = {
     flags: new Set([
       ...Object.keys(conditions).filter((name) => conditions[name]),
       ...defences.map(({ key }) => `defence.${key}`),
       ...vouched.map((key) => `tick.${key}`),
+      ...vouched.filter(isEnclosed).map((key) => `file.${key}`),
     ]),
     particulars: particularsOf(dispute, usage),
     dates: namedDates(facts, usage, dossier),

@@ -1,6 +1,7 @@
 import { forPrint, relettered, withoutCitations } from './citations';
 import { draftOf } from './draft';
 import { sentencesOf } from './prose';
+import { quotationsIn } from './weave';
 
 export const basisOf = (paragraph) => withoutCitations(paragraph.text);
 
@@ -26,10 +27,15 @@ function entriesOf(statement, draft) {
   return entries;
 }
 
+/** Words that were quoted from an exhibit must not outlive its being covered, cropped or removed. */
+const isStillQuoted = ({ basis }, draft) =>
+  quotationsIn(basis).every((words) => draft.some(({ text }) => withoutCitations(text).includes(words)));
+
 function paragraphOf(entry, draft, evidence) {
   const drafted = draft.find(({ key }) => key === entry.key);
   const typed = relettered(entry.text, entry.exhibitIds, evidence);
-  const hasGround = !entry.rests || draft.some(({ rests }) => rests === entry.rests);
+  const hasGround =
+    (!entry.rests || draft.some(({ rests }) => rests === entry.rests)) && isStillQuoted(entry, draft);
   if (entry.mode === 'removed') return [];
   if (entry.mode === 'follows' || !hasGround) {
     const added = entry.mode === 'follows' ? typed : '';

@@ -30,7 +30,10 @@ export function summaryOf(dossier, today) {
     row('Dispute ID', dispute.disputeId),
     row('Reason', REASONS[dispute.reasonCategory] + (dispute.reasonCode && ` (${dispute.reasonCode})`)),
     row('Disputed amount', money(dispute.amountMinor)),
-    row(dispute.stage === 'inquiry' ? 'Inquiry opened' : 'Dispute opened', spelledDay(dispute.disputeDate)),
+    row(
+      dispute.stage === 'inquiry' ? 'Inquiry opened' : 'Dispute opened',
+      !dispute.isDisputeDateAssumed && spelledDay(dispute.disputeDate),
+    ),
     row('Customer', dispute.customerName),
     row('Card ending', dispute.cardLastFour),
     row(isRenewal ? 'Invoice' : 'Order', dispute.orderRef, ofItems('receipt')),

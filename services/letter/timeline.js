@@ -23,10 +23,11 @@ export function citedEvents(dossier) {
   }));
 }
 
-/** The bank is not shown an event that has yet to happen, or one that does not fit what was sold. */
+/** The bank is not shown an event that has yet to happen, does not fit what was sold, or has a guessed date. */
 export function printedEvents(dossier, today) {
   const aheadIds = enteredFacts(dossier, today).future.map(({ id }) => id);
   return citedEvents(dossier)
     .filter((event) => fitsCase(dossier.dispute)(event) && !aheadIds.includes(event.id))
+    .filter(({ isDispute }) => !(isDispute && dossier.dispute.isDisputeDateAssumed))
     .map((event) => ({ ...event, description: forPrint(event.description) }));
 }

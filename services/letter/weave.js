@@ -7,7 +7,7 @@ const FOLLOWS_SHOWS =
 const COUNTS = /^\d+ [a-z]/;
 // A subject of up to three words, then a verb that cannot be mistaken for part of a phrase.
 const IS_CLAUSE =
-  /^((we|they|he|she|it) |(?!.*\b(that|which|who|how|what|when|where|i|we|they|he|she)\b)([^\s,]+ ){1,3}(is|are|was|were|has|have|had|says|said|wrote|did|came)\b)/i;
+  /^((we|they|he|she|it) |(?!.*\b(that|which|who|how|what|when|where|i|we|they|he|she)\b)([^\s,]+ ){1,3}(is|are|was|were|has|have|had|says|said|wrote|did|came|asked|matches|agrees|confirms)\b)/i;
 const TAKES_THE =
   /^(customer|client|cardholder|buyer|carrier|courier|parcel|package|box|order|receipt|invoice|listing|contract|agreement|policy|signed|final|tracking|shipping|delivery|checkout|refund|account|subscription|item|product|address|label)(?!\s+[#\d])[\s'’]/i;
 const TAKES_A =
@@ -58,6 +58,8 @@ export function quotesSentence(exhibit, quotes) {
       : `The outlined passage${where} reads: ${words}`,
   );
 }
+
+export const quotationsIn = (text) => /The outlined passage.*/s.exec(text)?.[0].match(/“[^”]*”/g) ?? [];
 
 /** What was sold, fit for the middle of a sentence: as it stands after an article or a count, else as a name. */
 export function soldPhrase(description) {

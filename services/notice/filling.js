@@ -91,18 +91,36 @@ export function fillingOf(reading, formCurrency, signs) {
   };
 }
 
+const IDENTIFYING = ['amountMinor', 'disputeId', 'orderRef'];
+
+/** A second text adds to the first, as a dashboard does to an email, unless it is about another dispute. */
+export function joinedFilling(first, second) {
+  const differs = (name) =>
+    first.changes[name] && second.changes[name] && first.changes[name] !== second.changes[name];
+  if (!first || IDENTIFYING.some(differs)) return second;
+  const isSettled = ({ options }) => Object.keys(options[0].changes).some((name) => name in second.changes);
+  return {
+    changes: { ...first.changes, ...second.changes },
+    taken: [
+      ...first.taken.filter((row) => !second.taken.some(({ label }) => label === row.label)),
+      ...second.taken,
+    ],
+    questions: [...first.questions.filter((question) => !isSettled(question)), ...second.questions],
+    foreignFee: 'feeMinor' in second.changes ? second.foreignFee : first.foreignFee,
+  };
+}
+
 const NEEDED = { amountMinor: 'amount', currency: 'currency', reasonCategory: 'reason', dueDate: 'due date' };
 
 /** What the notice did not settle and the form does not yet hold, in sentences. */
-export function stillToGive({ changes, questions, foreignFee }, form, { today }) {
+export function stillToGive({ questions, foreignFee }, form) {
   const isAsked = (name) => questions.some(({ options }) => name in options[0].changes);
   const missing = Object.keys(NEEDED).filter((name) => !form[name] && !isAsked(name));
-  const isTodayAssumed = !('disputeDate' in changes) && form.disputeDate === today;
   return [
     missing.length > 0 && `Still needed: ${listOf(missing.map((name) => NEEDED[name]))}.`,
     foreignFee &&
       !form.feeMinor &&
       `Its fee is ${foreignFee}. Type what that cost you in ${form.currency || 'the case’s currency'} under Dispute fee.`,
-    isTodayAssumed && 'No dispute date was found, so the form has today’s.',
+    form.isDisputeDateAssumed && 'No dispute date was found. Set it below, or the letter leaves it out.',
   ].filter(Boolean);
 }

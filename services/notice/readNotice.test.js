@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { NOTICES } from '../../tests/support/notices';
 import { ENGLISH_SIGNS } from '../../utils/numbers';
-import { fillingOf } from './filling';
+import { fillingOf, joinedFilling } from './filling';
 import { NOTICE_LIMIT, readNotice } from './readNotice';
 
 const NEW_YORK = new Intl.DateTimeFormat('sv', {
@@ -96,4 +96,19 @@ test.each([
 ])('the longest text of %j is read to its end', (unit) => {
   const text = `Dispute ${unit.repeat(NOTICE_LIMIT)}`.slice(0, NOTICE_LIMIT - 20) + '\nDispute ID: 77120';
   expect(readNotice(text, DEVICE).facts.disputeId).toBe('77120');
+});
+
+test('a second text adds to the first, unless it is about another dispute', () => {
+  const filling = (text) => fillingOf(readNotice(text, DEVICE), 'USD', ENGLISH_SIGNS);
+  const first = filling('Chargeback for $186.40 on order #1042');
+  const [more, another] = [
+    'Reason: Product not received\nRespond by: Mar 22, 2027',
+    'Chargeback for $9.00',
+  ].map(filling);
+  expect(joinedFilling(first, more).changes).toMatchObject({
+    amountMinor: '186.40',
+    orderRef: '1042',
+    dueDate: '2027-03-22',
+  });
+  expect(joinedFilling(first, another)).toBe(another);
 });

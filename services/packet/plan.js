@@ -36,3 +36,9 @@ export function standingOf(packet, { fingerprint, limit }) {
   if (packet.fingerprint !== fingerprint) return 'outOfDate';
   return excessOf(sizeOf(packet), limit).isOver ? 'over' : 'ready';
 }
+
+/** Whether an earlier packet may show what has since been covered, cropped or removed. Format 1's name no exhibits. */
+export const mayShowMore = ({ exhibitKeys, uploadFrontPages }, { exhibits }) =>
+  uploadFrontPages
+    ? exhibitKeys.some((key) => !exhibits.some((exhibit) => exhibit.key === key))
+    : exhibits.some(({ file }) => file.marks.length > 0);

@@ -103,6 +103,14 @@ export function warningsOf(dossier, plan, forecast, now) {
           fix: { to: 'editor' },
         }
       : [],
+    dispute.isDisputeDateAssumed
+      ? {
+          key: 'assumed',
+          title: 'The dispute date is not confirmed',
+          lines: ['The notice gave none, so the letter leaves it out. Copy it from your processor’s site.'],
+          fix: { to: 'editor' },
+        }
+      : [],
     itemWarning('open', 'Required items are still open', open),
     itemWarning('unavailable', 'Required items are marked not available', unavailable),
     itemWarning(

@@ -11,10 +11,15 @@ const SEPARATOR = /^ ?[ .,\n·•_~-] ?$|^-\n$/;
 const NUMBER_WORDS = '(?:[\\s#:.(-]|number|num|no|id|code|is|was)*$';
 const endingIn = (labels) => new RegExp(`\\b(?:${labels})${NUMBER_WORDS}`, 'i');
 const CARD_LABEL = endingIn('card|visa|master ?card|amex|american express|discover|debit|credit|pan');
-const OTHER_LABEL = endingIn(
-  'tracking|track|order|shipment|parcel|package|consignment|waybill|awb|barcode|invoice|reference|ref|' +
-    'transaction|dispute|case|serial|imei|sku|fedex|ups|usps|dhl|dpd|evri|gls|post|ground|express',
+const SHIPPING_LABEL = endingIn(
+  'tracking|track|shipment|parcel|package|consignment|waybill|awb|barcode|fedex|ups|usps|dhl|dpd|evri|gls|post|ground|express',
 );
+const REFERENCE_LABEL = endingIn('order|invoice|reference|ref|transaction|dispute|case|serial|imei|sku');
+
+/** "Order" may only be the last word of a sentence, so before a card's own grouping it needs a "#" or the like. */
+const isLabelledOtherwise = (lead, groups) =>
+  SHIPPING_LABEL.test(lead) ||
+  (REFERENCE_LABEL.test(lead) && (groups.length < 3 || /(#|\b(number|no|id))\W*$/i.test(lead)));
 
 /** Runs of digits. A letter among digits is taken for the digit that it looks like. */
 function groupsOf(text) {
@@ -71,8 +76,11 @@ function judge(pageText, all, from, to, references) {
     continues(pageText, groups, all[from - 1], [all[from - 1], groups[0]]) ||
     continues(pageText, groups, all[to], [groups.at(-1), all[to]])
   )
-    return isValid && !OTHER_LABEL.test(lead) && !/^9/.test(all[from - 1]?.digits) ? 'doubtful' : null;
-  if (!isCalledCard && OTHER_LABEL.test(lead)) return null;
+    return isValid && !isLabelledOtherwise(lead, groups) && !/^9/.test(all[from - 1]?.digits)
+      ? 'doubtful'
+      : null;
+  if (!isCalledCard && isLabelledOtherwise(lead, groups))
+    return isValid && groups.length >= 3 ? 'doubtful' : null;
   if (isValid) return 'card';
 
   // One misread digit breaks the checksum, and the rest of the number is still there to be seen.

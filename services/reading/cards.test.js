@@ -32,6 +32,9 @@ test.each([
   ['1847      4242 4242 4242 4242', '4242 4242 4242'],
   ['Order #1847 4242 4242 4242 4242', '4242 4242 4242'],
   ['my card is 4242 4242\n4242 4242 thanks', '4242 4242\n4242'],
+  ['Use my other one for this order: 5555 5555 5555 4444', '5555 5555 5555'],
+  ['I placed the order\n4242 4242 4242 4242 is mine', '4242 4242 4242'],
+  ['Transaction 4111 1111 1111 1111 approved', '4111 1111 1111'],
   ['The order was paid by 4242 4242 4242 4242', '4242 4242 4242'],
   ['４２４２ ４２４２ ４２４２ ４２４２', '4242 4242 4242'],
 ])('covers all but the last four in %j', (text, secret) => expect(found(text)).toEqual([secret]));

@@ -1,4 +1,4 @@
-import { groupBy } from '../../utils/lists';
+import { groupBy, sum } from '../../utils/lists';
 
 // Writing need not run the way that its page is shown: a PDF's own text turns with the page, and a photo
 // on its side is read all the same. A line's turn is the rotation that makes it run from left to right.
@@ -35,3 +35,16 @@ export function turnsOf({ lines, rotation }) {
     return { turn: expected, isSure: text.length < 8 || along > over };
   });
 }
+
+// OCR is about 0.5 to 0.7 sure of print that is upside down, and over 0.8 even of a crumpled receipt that is upright.
+const UPRIGHT_CONFIDENCE = 0.75;
+
+function confidenceOf({ lines }) {
+  const words = lines.flatMap((line) => line.words);
+  return words.length ? sum(words, ({ confidence }) => confidence) / words.length : 0;
+}
+
+export const mayBeUpsideDown = (reading) =>
+  reading.lines.length > 0 && confidenceOf(reading) < UPRIGHT_CONFIDENCE;
+
+export const surerOf = (first, second) => (confidenceOf(second) > confidenceOf(first) ? second : first);

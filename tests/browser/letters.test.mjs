@@ -94,7 +94,10 @@ test('a parcel that came: page 1 leads with the customer’s words, and nothing 
       ),
     },
     sold: 'Glazed serving bowls',
-    orderFrame: [{ x: 0.8, y: 0.45 }, { x: 0.01, y: 0.01 }],
+    orderFrame: [
+      { x: 0.8, y: 0.45 },
+      { x: 0.01, y: 0.01 },
+    ],
     address: '52 Example Road, Sampleton',
     doorShows: 'Parcel on the porch of number 52',
     admission: [/They came on Monday/],

@@ -250,8 +250,11 @@ test('Open shows the real pages of either copy, and they zoom', async (t) => {
   async function readPages() {
     const pictures = pages.locator('img');
     await pages.first().waitFor();
-    await app.until(async () => (await pictures.count()) === (await pages.count()));
-    const sources = await pictures.evaluateAll((images) => images.map(({ src }) => src.split(',')[1]));
+    let sources;
+    await app.until(async () => {
+      sources = await pictures.evaluateAll((images) => images.map(({ src }) => src.split(',')[1]));
+      return sources.length > 0 && sources.length === (await pages.count());
+    });
     return sources.map((source) => readPicture(Buffer.from(source, 'base64')));
   }
   await app.tap('Open');

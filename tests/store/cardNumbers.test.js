@@ -45,15 +45,18 @@ test('a number with no spaces is covered just as well on a page that lies on its
     });
   await addFiles(store, [
     named('sideways.png', await sharp(picture.buffer).rotate(90).toBuffer()),
+    named('upside-down.png', await sharp(picture.buffer).rotate(180).toBuffer()),
     ...(await Promise.all([0, 90, 180].map(statement))),
   ]);
   const files = () => store.read.dossier('a').evidence;
   await Promise.all(files().map((file) => store.actions.readPage(file, 1)));
 
-  const [sideways, upright, ...turned] = [90, 0, 90, 180].map((turn, index) =>
+  const [sideways, upsideDown, upright, ...turned] = [90, 180, 0, 90, 180].map((turn, index) =>
     unturnBox(files()[index].marks[0].box, turn),
   );
-  expect(await picture.shareUnder('secret', [sideways])).toBeGreaterThan(0.99);
-  expect(await picture.shareUnder('end', [sideways])).toBe(0);
+  for (const box of [sideways, upsideDown]) {
+    expect(await picture.shareUnder('secret', [box])).toBeGreaterThan(0.99);
+    expect(await picture.shareUnder('end', [box])).toBe(0);
+  }
   for (const box of turned) for (const side of Object.keys(box)) expect(box[side]).toBeCloseTo(upright[side]);
 });

@@ -48,6 +48,20 @@ test('a copy keeps what holds for the customer, and no claim about the old charg
   expect(packets).toEqual([]);
 });
 
+test('a usage log comes along without what was said of the old period, and so does a line about the old charge', async () => {
+  const store = await storeWithFirstCharge();
+  const { actions, read } = store;
+  const log = read.dossier('a').items.find(({ templateKey }) => templateKey === 'access_log');
+  await addFiles(store, [await paper('Log')], 'a', log.id);
+  const [, terms, file] = read.dossier('a').evidence;
+  actions.updateEvidence('a', file.id, { caption: '14 logins in October' });
+  actions.updateEvidence('a', terms.id, { caption: 'Accepted long before the October charge' });
+  await actions.copyCase('b', 'a', NEXT_CHARGE);
+  expect(read.dossier('b').evidence.slice(1)).toMatchObject(
+    [1, 2].map(() => ({ included: true, caption: '' })),
+  );
+});
+
 test('each case owns its files, so deleting the first leaves the copy whole', async () => {
   const { actions, read } = await storeWithFirstCharge();
   await Promise.all([1, 2].map(() => actions.copyCase('b', 'a', NEXT_CHARGE)));

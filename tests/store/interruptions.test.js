@@ -89,7 +89,7 @@ const WRITES_NO_RECORD = [
   'open', 'loadCase', 'loadOutcomes', 'checkRoomForCase', 'checkPacketAllowed', 'newId', 'uriOf',
   'copyText', 'openSystemSettings', 'cancelJob', 'retrySave', 'dismissNotAdded', 'getPlans', 'sharePacket',
   'exhibitPage', 'exhibitFacts', 'exhibitView', 'pastedTextOf', 'filesOfOtherCases',
-  'readAlong', 'readPage', 'readForSearch', 'readNoticeFile', 'refreshOdds', 'measurePacket', 'packetPages',
+  'readAlong', 'readForPacket', 'readPage', 'readForSearch', 'readNoticeFile', 'refreshOdds', 'measurePacket', 'packetPages',
   'drawPacketPage', 'makeSlotFiles', 'makePicturePages', 'shareFormFile',
 ];
 

@@ -18,9 +18,11 @@ export const packetSteps = {
     const isDone = () => this.shows(`Version ${version}`);
     await this.pagesAreShown();
     await this.tap(/enerate PDF$/);
-    await this.until(async () => (await this.offers('Generate anyway')) || isDone());
-    if (!(await isDone())) await this.tap('Generate anyway');
-    await this.sees(`Version ${version}`);
+    // Pages that were still being read may bring a second question.
+    while (!(await isDone())) {
+      await this.until(async () => (await this.offers('Generate anyway')) || isDone(), `version ${version}`);
+      if (!(await isDone())) await this.tap('Generate anyway');
+    }
   },
 
   async leaveOut(fileName) {
