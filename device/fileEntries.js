@@ -39,3 +39,15 @@ export function readAt(file, offset, length) {
     handle.close();
   }
 }
+
+/** `fill` is given a function that appends bytes. If it fails, no file is left. */
+export async function writeInChunks(file, fill) {
+  withParent(file).create({ overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+  } catch (error) {
+    removeIfThere(file);
+    throw error;
+  }
+}

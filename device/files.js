@@ -8,6 +8,7 @@ import {
   removeIfThere,
   sizeIfThere,
   withParent,
+  writeInChunks,
   writeWhole,
 } from './fileEntries';
 import { incoming, INCOMING } from './incoming';
@@ -28,18 +29,7 @@ export const files = {
   readRange: async (path, offset, length) => readAt(fileAt(path), offset, length),
   readBase64: (path) => fileAt(path).base64(),
   write: async (path, bytes) => writeWhole(fileAt(path), bytes),
-  /** `fill` is given a function that appends bytes. If it fails, no file is left. */
-  async writeChunks(path, fill) {
-    const file = withParent(fileAt(path));
-    file.create({ overwrite: true });
-    const handle = file.open(FileMode.WriteOnly);
-    try {
-      await fill(async (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
-    } catch (error) {
-      removeIfThere(file);
-      throw error;
-    }
-  },
+  writeChunks: (path, fill) => writeInChunks(fileAt(path), fill),
   copy: (from, to) => copyWhole(fileAt(from), fileAt(to)),
   folders: async () => entriesOf(folderAt()).map(({ name }) => name),
   list: async (folder) => entriesOf(folderAt(folder)).map(({ name }) => `${folder}/${name}`),

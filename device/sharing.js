@@ -1,7 +1,7 @@
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { writeWhole } from './fileEntries';
+import { writeInChunks, writeWhole } from './fileEntries';
 import { files, outgoingFile } from './files';
 
 const PDF = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
@@ -27,14 +27,7 @@ export const sharing = {
   /** `fill` is given a function that appends bytes. Resolves to a function that shares the finished archive. */
   async createArchive(name, fill) {
     const archive = outgoingFile(name);
-    archive.create({ overwrite: true });
-    const handle = archive.open(FileMode.WriteOnly);
-    try {
-      await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
-    } catch (error) {
-      archive.delete();
-      throw error;
-    }
+    await writeInChunks(archive, fill);
     return () => shareAsync(archive.uri, ZIP);
   },
 };
