@@ -1,3 +1,5 @@
+const warningsIn = (text) => /Generate with these warnings(.*)Generate anyway/s.exec(text)?.[1] ?? '';
+
 export const packetSteps = {
   async preview() {
     await this.tab('Evidence');
@@ -18,11 +20,15 @@ export const packetSteps = {
     const isDone = () => this.shows(`Version ${version}`);
     await this.pagesAreShown();
     await this.tap(/enerate PDF$/);
-    // Pages that were still being read may bring a second question.
-    while (!(await isDone())) {
-      await this.until(async () => (await this.offers('Generate anyway')) || isDone(), `version ${version}`);
-      if (!(await isDone())) await this.tap('Generate anyway');
-    }
+    // Pages that were still being read may bring a second question, and an answered one takes a moment to go.
+    const answered = [''];
+    await this.until(async () => {
+      const question = (await this.offers('Generate anyway')) ? warningsIn(await this.screenText()) : '';
+      if (answered.includes(question)) return isDone();
+      answered.push(question);
+      await this.tap('Generate anyway');
+      return false;
+    }, `version ${version}`);
   },
 
   async leaveOut(fileName) {
