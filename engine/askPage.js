@@ -18,6 +18,8 @@ export function receiveAnswer({ id, value, failure }) {
 /** One of the libraries that the page carries. */
 export const loadPayload = (name) => askPage('payload', name);
 
+export const loadOriginal = async (key) => new Uint8Array(await askPage('original', key));
+
 // WebKit lets no worker of a file:// page read a blob, even one that it made. Libraries read blobs too.
 const { arrayBuffer } = Blob.prototype;
 Blob.prototype.arrayBuffer = function () {

@@ -1,9 +1,10 @@
 // A worker does one job at a time, and keeps its last file open for the next.
 import { Problem } from '../utils/problem';
-import { receiveAnswer } from './askPage';
+import { loadOriginal, receiveAnswer } from './askPage';
 import { draw } from './draw';
 import { openImage } from './originals/image';
 import { openPdf } from './originals/pdf';
+import { startPdfium } from './pdf/pdfium';
 import { prepare } from './prepare';
 import { read } from './read';
 
@@ -19,8 +20,6 @@ const JOBS = {
   read: onPage(read),
 };
 
-const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
-
 let open = null;
 
 function close() {
@@ -28,11 +27,11 @@ function close() {
   open = null;
 }
 
-async function run({ key, blob, name, request }) {
-  if (name === 'textOf') return (await import('./texts')).textOf(await bytesOf(blob), request);
+async function run({ key, name, request }) {
+  if (name === 'textOf') return (await import('./texts')).textOf(await loadOriginal(key), request);
   if (open?.key !== key) {
     close();
-    const bytes = await bytesOf(blob);
+    const bytes = await loadOriginal(key);
     open = {
       key,
       original: await (JPEG_OR_PNG.includes(bytes[0]) ? openImage : openPdf)(bytes),
@@ -50,9 +49,16 @@ async function answer(job) {
   }
 }
 
+async function handle({ job, expectsPdf, forget }) {
+  if (job) await answer(job);
+  // If this fails, the job that needs it tries again and reports.
+  else if (expectsPdf) await startPdfium().catch(() => {});
+  else if (open?.key === forget) close();
+}
+
 let turn = Promise.resolve();
 
 self.onmessage = ({ data }) => {
   if (data.answer) receiveAnswer(data.answer);
-  else turn = turn.then(() => (data.job ? answer(data.job) : open?.key === data.forget && close()));
+  else turn = turn.then(() => handle(data));
 };

@@ -8,8 +8,9 @@ const ORDER = ['textOf', 'inspect', 'draw', 'prepare', 'read'];
 
 const laneOf = ({ name }) => (name === 'read' ? 'read' : 'draw');
 
+/** Reading goes on behind the screens, so it leaves them half of the cores. */
 export function slotsIn(lane, cores) {
-  const count = lane === 'read' ? Math.min(MOST_READERS, cores - 1) : Math.min(MOST_DRAWERS, cores);
+  const count = lane === 'read' ? Math.min(MOST_READERS, cores >> 1) : Math.min(MOST_DRAWERS, cores);
   return range(Math.max(1, count)).map((index) => `${lane}${index}`);
 }
 

@@ -13,7 +13,7 @@ test('what a screen waits for goes first, on the worker that has its file open',
 });
 
 test('reading never holds up drawing', () => {
-  const readers = { read0: job('read'), read1: job('read'), read2: job('read') };
+  const readers = { read0: job('read'), read1: job('read') };
   expect(next([job('read'), job('draw')], readers)).toBe('draw a on draw0');
   expect(next([job('read')], readers)).toBe(null);
   expect(next([job('read')], { draw0: job('prepare') })).toBe(null);

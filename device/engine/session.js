@@ -54,12 +54,12 @@ export function startSession(host) {
     }
   }
 
-  function open({ key, size, name, source }) {
+  function open({ key, size, name, source }, slot) {
     const original = originals.get(key) ?? {
       name,
       size,
       users: 0,
-      sending: host.send(source, size, (piece) => post({ type: 'append', key, piece })),
+      sending: host.send(source, size, (piece) => post({ type: 'append', key, piece, slot })),
     };
     // Entered again, so that the map stays in order of use.
     originals.delete(key);
@@ -85,7 +85,7 @@ export function startSession(host) {
 
     async run(slot, { file, name, request, signal }) {
       await ready;
-      const original = open(file);
+      const original = open(file, slot);
       original.users += 1;
       try {
         await whileAlive(original.sending).catch((error) => {

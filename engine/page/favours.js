@@ -1,5 +1,8 @@
 import { fromBase64 } from '../../utils/base64';
+import { joinBytes } from '../../utils/bytes';
 
+/** The open files' pieces. A phone sends a file as several lots of bytes, and the preview as one blob. */
+export const originals = new Map();
 const payloads = new Map();
 
 // The libraries come last in the page, so that a photo can be worked on while they are still being parsed.
@@ -16,6 +19,10 @@ const FAVOURS = {
   async payload(name) {
     if (!payloads.has(name)) payloads.set(name, unpack(name));
     return (await payloads.get(name)).slice(0);
+  },
+  original(key) {
+    const pieces = originals.get(key) ?? [];
+    return pieces[0] instanceof Blob ? pieces[0].arrayBuffer() : joinBytes(pieces).buffer;
   },
   bytes: (blob) => blob.arrayBuffer(),
   decode: (blob, options) => createImageBitmap(blob, options),

@@ -44,10 +44,12 @@ export function createWorkers(tellApp) {
   }
 
   return {
-    warmUp(name) {
-      if (slots.has(name)) return;
-      start(name);
-      setTimer(slots.get(name), IDLE_MS, () => end(name));
+    warmUp(name, { forPdf } = {}) {
+      if (!slots.has(name)) start(name);
+      const slot = slots.get(name);
+      if (slot.job) return;
+      if (forPdf) slot.worker.postMessage({ expectsPdf: true });
+      setTimer(slot, IDLE_MS, () => end(name));
     },
     run(name, job) {
       if (!slots.has(name)) start(name);
