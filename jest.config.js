@@ -1,8 +1,8 @@
 // Nothing in these depends on the platform, so one preset is enough.
 const IOS_ONLY = [
   '<rootDir>/(device|engine|records|services|utils)/',
-  'tests/store/(interruptions|sequences|room|cardNumbers|reading|uploadSteps)',
-  'tests/phone/secondTap',
+  'tests/store/(?!damage|export|intake|packet|textFiles)',
+  'tests/phone/(plans|secondTap|statement)',
 ];
 
 function projectFor(platform) {
