@@ -5,14 +5,15 @@
 export function declareRecord(kind, { managed = {}, editable = {} }) {
   const fields = { ...managed, ...editable };
   const entries = Object.entries(fields);
+  const names = Object.keys(fields);
   const each = (property) =>
     Object.fromEntries(
       entries.flatMap(([name, field]) => (property in field ? [[name, field[property]]] : [])),
     );
   const defaults = each('fallback');
 
-  function checkNames(values, names, allowed) {
-    const wrong = names.filter(
+  function checkNames(values, given, allowed) {
+    const wrong = given.filter(
       (name) => !Object.hasOwn(allowed, name) || !allowed[name].accepts(values[name]),
     );
     if (wrong.length) throw new Error(`a ${kind} cannot take this ${wrong.join(', ')}`);
@@ -33,10 +34,13 @@ export function declareRecord(kind, { managed = {}, editable = {} }) {
     read(stored) {
       if (typeof stored !== 'object' || stored === null || Array.isArray(stored)) return undefined;
       const record = {};
-      for (const [name, { accepts, fallback }] of entries) {
-        const value = stored[name];
-        if (value === undefined ? fallback === undefined : !accepts(value)) return undefined;
-        record[name] = value === undefined ? fallback : value;
+      // Every case is read at start, without a JIT, so this is a plain loop that passes over defaults.
+      for (let index = 0; index < names.length; index += 1) {
+        const name = names[index];
+        const value = stored[name] === undefined ? defaults[name] : stored[name];
+        if (value === undefined || (value !== defaults[name] && !fields[name].accepts(value)))
+          return undefined;
+        record[name] = value;
       }
       return record;
     },

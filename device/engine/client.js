@@ -1,6 +1,6 @@
 import { cancelled, engineFailed, missing } from '../../engine/problems';
 import { afterRunningFor } from '../../utils/waiting';
-import { nextToRun, slotsIn } from './lanes';
+import { nextToRun, spareReaders, slotsIn } from './lanes';
 import { startSession } from './session';
 
 // Far beyond what a slow phone needs. A job that takes longer has hung.
@@ -55,6 +55,9 @@ export function createEngine(host, patience = PATIENCE_MS) {
       lastKeys.set(slot, job.file.key);
       run(job, slot);
     }
+    const spare = spareReaders({ waiting, running, lastKeys, cores });
+    spare.forEach((slot) => lastKeys.delete(slot));
+    if (spare.length) session.retire(spare);
   }
 
   async function call(name, source, request = {}, { signal } = {}) {

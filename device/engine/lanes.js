@@ -31,3 +31,11 @@ export function nextToRun({ waiting, running, lastKeys, cores }) {
   const slot = free.find((other) => lastKeys.get(other) === job.file.key) ?? free[0];
   return slot ? { job, slot } : null;
 }
+
+/** While several pages are being prepared and none is to be read, the readers' memory is better given back. */
+export function spareReaders({ waiting, running, lastKeys, cores }) {
+  const busy = [...running.values()];
+  const isReading = [...waiting, ...busy].some((job) => laneOf(job) === 'read');
+  const isPressed = busy.filter(({ name }) => name === 'prepare').length > 1;
+  return isPressed && !isReading ? slotsIn('read', cores).filter((slot) => lastKeys.has(slot)) : [];
+}

@@ -1,4 +1,4 @@
-import { nextToRun } from './lanes';
+import { nextToRun, spareReaders } from './lanes';
 
 const job = (name, key = 'a', more) => ({ name, file: { key }, ...more });
 
@@ -25,4 +25,20 @@ test('a job that failed once goes again alone', () => {
   expect(next([job('draw'), retry], { draw0: job('draw') })).toBe(null);
   expect(next([job('draw'), retry])).toBe('prepare b on draw0');
   expect(next([job('draw')], { draw0: retry })).toBe(null);
+});
+
+test('readers are let go only while several pages are prepared and nothing is to be read', () => {
+  const spareWith = (busy, waiting = []) =>
+    spareReaders({
+      waiting: waiting.map((name) => ({ name })),
+      running: new Map(busy.map((name, index) => [`draw${index}`, { name }])),
+      lastKeys: new Map([['read0', 'a']]),
+      cores: 4,
+    });
+  const two = ['prepare', 'prepare'];
+  expect([spareWith(two), spareWith(two, ['read']), spareWith(['prepare', 'draw'])]).toEqual([
+    ['read0'],
+    [],
+    [],
+  ]);
 });

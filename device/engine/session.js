@@ -81,6 +81,7 @@ export function startSession(host) {
     ready,
     end,
     warmUp: (slots) => post({ type: 'warmUp', slots }),
+    retire: (slots) => post({ type: 'retire', slots }),
     hasEnded: () => Boolean(ending),
 
     async run(slot, { file, name, request, signal }) {

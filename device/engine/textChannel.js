@@ -4,6 +4,9 @@ import { nextTurn } from '../../utils/waiting';
 // Decoding this many pieces takes a few tens of milliseconds without a JIT, and then the screens get a turn.
 const PIECES_AT_ONCE = 3;
 
+/** A file's piece follows its message as it is, since putting a megabyte through JSON at both ends is slow. */
+export const asText = ({ piece = '', ...message }) => `${JSON.stringify(message)}\t${piece}`;
+
 /** Returns the function that takes a WebView's strings: base64 pieces, then the JSON message that they belong in. */
 export function textReceiver(onMessage) {
   const pieces = [];

@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { textReceiver } from './textChannel';
+import { asText, textReceiver } from './textChannel';
 
 // Android may build new screens before it takes down the old, so there can be two hosts. The first shows the page.
 let hosts = [];
@@ -23,7 +23,7 @@ export function connect({ onMessage, onDeath }) {
       show();
     }, onDeath);
   return {
-    post: (message) => page.view.current?.postMessage(JSON.stringify(message)),
+    post: (message) => page.view.current?.postMessage(asText(message)),
     stop() {
       isStopped = true;
       wanted = null;

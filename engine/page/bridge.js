@@ -7,8 +7,9 @@ const PIECE_BYTES = 96 * 1024;
 function connectToWebView(receive) {
   const post = (text) => window.ReactNativeWebView.postMessage(text);
   function onMessage({ data }) {
-    const message = JSON.parse(data);
-    receive(message.piece ? { ...message, piece: fromBase64(message.piece) } : message);
+    const end = data.indexOf('\t');
+    const [message, piece] = [JSON.parse(data.slice(0, end)), data.slice(end + 1)];
+    receive(piece ? { ...message, piece: fromBase64(piece) } : message);
   }
   // iOS delivers to the window, and Android to the document.
   window.addEventListener('message', onMessage);

@@ -19,6 +19,7 @@ const HANDLERS = {
   },
   run: ({ slot, job }) => workers.run(slot, job),
   warmUp: ({ slots }) => slots.forEach((slot) => workers.warmUp(slot)),
+  retire: ({ slots }) => slots.forEach(workers.retire),
   cancel: ({ slot }) => workers.cancel(slot),
 };
 

@@ -61,6 +61,7 @@ export function createWorkers(tellApp) {
       if (slots.get(name)?.job)
         setTimer(slots.get(name), CANCEL_GRACE_MS, () => finish(name, { error: { code: 'cancelled' } }));
     },
+    retire: (name) => slots.has(name) && !slots.get(name).job && end(name),
     forget: (key) => slots.forEach(({ worker }) => worker.postMessage({ forget: key })),
   };
 }

@@ -19,7 +19,7 @@ const { outputFiles } = buildSync({
   format: 'esm',
   write: false,
 });
-const { createEngine, textReceiver } = await import(
+const { asText, createEngine, textReceiver } = await import(
   `data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`
 );
 
@@ -45,7 +45,7 @@ export async function startShippedEngine() {
       const onText = (text) => (text.startsWith('=') ? onValue(text.slice(1)) : receive(text));
       const own = (opening = browser.open(file, { onText, onCrash: onDeath }));
       return {
-        post: (message) => own.then((page) => page.post(JSON.stringify(message))),
+        post: (message) => own.then((page) => page.post(asText(message))),
         stop: () => own.then((page) => page.close()),
       };
     },

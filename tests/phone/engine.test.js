@@ -60,7 +60,7 @@ test('it loads on first use, takes each file once, and may go nowhere', async ()
   expect(picture.bytes.length).toBeGreaterThan(400_000);
   const { info } = await sharp(Buffer.from(picture.bytes)).raw().toBuffer({ resolveWithObject: true });
   expect([info.width, info.height]).toEqual([1500, 2250]);
-  const pieces = posts.mock.calls.map(([text]) => JSON.parse(text).piece).filter(Boolean);
+  const pieces = posts.mock.calls.map(([text]) => text.split('\t')[1]).filter(Boolean);
   expect(pieces.length).toBeGreaterThan(1);
   expect(Buffer.from(pieces.join(''), 'base64').length).toBe(await files.sizeOf(large.path));
 
