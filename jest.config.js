@@ -2,7 +2,7 @@
 const IOS_ONLY = [
   '<rootDir>/(device|engine|records|services|utils)/',
   'tests/store/(?!damage|export|intake|packet|textFiles)',
-  'tests/phone/(plans|secondTap|statement)',
+  'tests/phone/(plans|releasedData|secondTap|statement)',
 ];
 
 function projectFor(platform) {

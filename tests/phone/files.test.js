@@ -43,7 +43,10 @@ test('a file is written in chunks and copied, and a write that fails leaves noth
   await files.remove('a/one.pdf');
   expect(await files.read('b/two.pdf')).toEqual(BYTES);
 
-  const cutShort = (append) => append(BYTES).then(() => Promise.reject(new Error('cut short')));
+  async function cutShort(append) {
+    await append(BYTES);
+    throw new Error('cut short');
+  }
   await expect(files.writeChunks('a/three.pdf', cutShort)).rejects.toThrow('cut short');
   expect(await files.list('a')).toEqual([]);
 });
