@@ -6,7 +6,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { launch } from '../tests/browser/harness.mjs';
 import { named } from '../tests/support/makeFiles.mjs';
-import { imagesIn, pagesOf, readPicture, renderPage } from '../tests/support/pdfReading.mjs';
+import { imagesIn, pagesOf, readAsBlock, readPicture, renderPage } from '../tests/support/pdfReading.mjs';
 import { buildWeb, SCRATCH } from './tools.mjs';
 
 const MANIFEST = 'manifest.json';
@@ -46,7 +46,7 @@ async function takeThroughScreens(app, name) {
   const warnings = (await Promise.all(WARNINGS.map(app.values))).flat();
   const pdf = await app.uploadCopy();
   const images = imagesIn(pdf);
-  const text = images.map(readPicture).join('\n');
+  const text = [...images.map(readPicture), ...images.map(readAsBlock)].join('\n');
   return { pdf, sheets: pagesOf(pdf).slice(1), images, text, isOverPages, warnings };
 }
 

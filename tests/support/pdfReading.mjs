@@ -42,8 +42,12 @@ export function everythingIn(pdf) {
 export const renderPage = (pdf, page, dpi = 60) =>
   tool('pdftoppm', ['-png', '-cropbox', '-r', dpi, '-f', page, '-l', page, '-'].map(String), pdf);
 
-export const readPicture = (image) =>
-  tool('tesseract', ['-', '-', '--psm', '11'], image).toString().replace(/\s+/g, ' ');
+const readerIn = (mode) => (image) =>
+  tool('tesseract', ['-', '-', '--psm', mode], image).toString().replace(/\s+/g, ' ');
+
+/** Scattered text. It passes over what touches a form's box, which `readAsBlock` finds. */
+export const readPicture = readerIn('11');
+export const readAsBlock = readerIn('6');
 
 export const readByOcr = (pdf, page, dpi = 220) => readPicture(renderPage(pdf, page, dpi));
 
