@@ -18,7 +18,10 @@ export function receiveAnswer({ id, value, failure }) {
 /** One of the libraries that the page carries. */
 export const loadPayload = (name) => askPage('payload', name);
 
+/** All of a file, or the start of a PDF. */
 export const loadOriginal = async (key) => new Uint8Array(await askPage('original', key));
+
+export const loadBlocks = async (key, indexes) => new Uint8Array(await askPage('blocks', key, indexes));
 
 // WebKit lets no worker of a file:// page read a blob, even one that it made. Libraries read blobs too.
 const { arrayBuffer } = Blob.prototype;

@@ -2,9 +2,9 @@
 import { Problem } from '../utils/problem';
 import { loadOriginal, receiveAnswer } from './askPage';
 import { draw } from './draw';
+import { borrow } from './originals/borrowed';
 import { openImage } from './originals/image';
 import { openPdf } from './originals/pdf';
-import { startPdfium } from './pdf/pdfium';
 import { prepare } from './prepare';
 import { read } from './read';
 
@@ -27,14 +27,17 @@ function close() {
   open = null;
 }
 
-async function run({ key, name, request }) {
-  if (name === 'textOf') return (await import('./texts')).textOf(await loadOriginal(key), request);
+async function run({ key, size, name, request }) {
+  if (name === 'textOf') {
+    const bytes = await borrow(key, size, await loadOriginal(key)).whole();
+    return (await import('./texts')).textOf(bytes, request);
+  }
   if (open?.key !== key) {
     close();
     const bytes = await loadOriginal(key);
     open = {
       key,
-      original: await (JPEG_OR_PNG.includes(bytes[0]) ? openImage : openPdf)(bytes),
+      original: JPEG_OR_PNG.includes(bytes[0]) ? openImage(bytes) : await openPdf(borrow(key, size, bytes)),
     };
   }
   return JOBS[name](open.original, request);
@@ -49,10 +52,8 @@ async function answer(job) {
   }
 }
 
-async function handle({ job, expectsPdf, forget }) {
+async function handle({ job, forget }) {
   if (job) await answer(job);
-  // If this fails, the job that needs it tries again and reports.
-  else if (expectsPdf) await startPdfium().catch(() => {});
   else if (open?.key === forget) close();
 }
 

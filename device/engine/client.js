@@ -10,7 +10,7 @@ const nameOf = ({ path, incoming }) => path ?? incoming.uri;
 
 /**
  * The app's side of the page engine. `host` is the platform's: `connect` loads the page, `sizeOf` finds a source,
- * and `send` passes its bytes on in pieces.
+ * `send` passes on what goes ahead of a job, and `pieceOf` reads a range that the engine asks for.
  */
 export function createEngine(host, patience = PATIENCE_MS) {
   let waiting = [];

@@ -1,8 +1,8 @@
 import { files } from '../files';
 import { createEngine } from './client';
-import { send } from './originals';
+import { pieceOf, send } from './originals';
 import { connect } from './view';
 
 const sizeOf = ({ path, incoming }) => (path ? files.sizeOf(path) : files.incoming.sizeOf(incoming));
 
-export const engine = createEngine({ connect, send, sizeOf });
+export const engine = createEngine({ connect, send, pieceOf, sizeOf });

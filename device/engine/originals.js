@@ -2,18 +2,23 @@ import { File } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+import { PIECE_BYTES } from '../../engine/blocks';
 import { unreadableHeic } from '../../engine/problems';
 import { fromBase64 } from '../../utils/base64';
 import { isOutOfSpace } from '../../utils/problem';
 import { removeIfThere } from '../fileEntries';
 import { files } from '../files';
 import { isWholeHeic } from './heic';
+import { bytesSentAhead } from './sentAhead';
 
-const PIECE_BYTES = 768 * 1024;
 const CONVERTED_QUALITY = 0.92;
 
 // Only the older API encodes a range natively. In JavaScript, a large file would take seconds of the app's thread.
 const base64At = (uri, position, length) => readAsStringAsync(uri, { encoding: 'base64', position, length });
+
+const uriOf = ({ path, incoming }) => (path ? files.uriOf(path) : files.incoming.uriOf(incoming));
+
+export const pieceOf = async (source, position, length) => base64At(await uriOf(source), position, length);
 
 async function sendPieces(uri, size, append) {
   for (let at = 0; at < size; at += PIECE_BYTES)
@@ -38,10 +43,10 @@ async function convertToJpeg(uri) {
 let converting = Promise.resolve();
 
 /** Passes a source to `append` as base64 pieces. A WebView may not read HEIC, so the system converts it first. */
-export async function send({ path, incoming }, size, append) {
-  const uri = await (path ? files.uriOf(path) : files.incoming.uriOf(incoming));
+export async function send(source, size, append) {
+  const uri = await uriOf(source);
   const readAt = async (position, length) => fromBase64(await base64At(uri, position, length));
-  if (!(await isWholeHeic(size, readAt))) return sendPieces(uri, size, append);
+  if (!(await isWholeHeic(size, readAt))) return sendPieces(uri, await bytesSentAhead(size, readAt), append);
   converting = converting.catch(() => {}).then(() => convertToJpeg(uri));
   const jpeg = await converting;
   return sendPieces(jpeg.uri, jpeg.size, append).finally(() => removeIfThere(jpeg));

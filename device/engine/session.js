@@ -28,8 +28,17 @@ export function startSession(host) {
     waiting.forEach((reject) => reject(reason));
   }
 
-  function onMessage({ type, cores, id, result, error }) {
-    if (type === 'ready') return onReady(cores);
+  /** One range at a time, so that a file asked for whole does not crowd the app's thread. */
+  function supply({ id, key, at, length }) {
+    const original = originals.get(key);
+    const read = () => host.pieceOf(original.source, at, Math.min(length, original.size - at));
+    original.supplying = Promise.resolve(original.supplying)
+      .then(read)
+      .catch((error) => void (original.failure = error))
+      .then((piece) => post({ type: 'supply', id, piece }));
+  }
+
+  function settle({ id, result, error }) {
     const { resolve, reject } = replies.get(id);
     replies.delete(id);
     if (!error) return resolve(result);
@@ -37,6 +46,9 @@ export function startSession(host) {
       error.code === 'engine' ? engineFailed(error.message) : new Problem(error.message, error.code),
     );
   }
+
+  const handlers = { ready: ({ cores }) => onReady(cores), lack: supply, reply: settle };
+  const onMessage = (message) => handlers[message.type](message);
 
   const ready = whileAlive(new Promise((resolve) => (onReady = resolve)));
   const link = host.connect({ onMessage, onDeath: (cause) => end(engineFailed(cause)) });
@@ -48,18 +60,19 @@ export function startSession(host) {
 
   function closeOldest() {
     let total = 0;
-    for (const [key, { size, users, isUnwanted }] of [...originals].reverse()) {
+    for (const [key, { size, users, isUnwanted, failure }] of [...originals].reverse()) {
       total += size;
-      if (!users && (isUnwanted || total > OPEN_BYTES)) close(key);
+      if (!users && (isUnwanted || failure || total > OPEN_BYTES)) close(key);
     }
   }
 
-  function open({ key, size, name, source }, slot) {
+  function open({ key, size, name, source }) {
     const original = originals.get(key) ?? {
       name,
       size,
+      source,
       users: 0,
-      sending: host.send(source, size, (piece) => post({ type: 'append', key, piece, slot })),
+      sending: host.send(source, size, (piece) => post({ type: 'append', key, piece })),
     };
     // Entered again, so that the map stays in order of use.
     originals.delete(key);
@@ -86,14 +99,13 @@ export function startSession(host) {
 
     async run(slot, { file, name, request, signal }) {
       await ready;
-      const original = open(file, slot);
+      const original = open(file);
       original.users += 1;
       try {
-        await whileAlive(original.sending).catch((error) => {
-          original.isUnwanted = true;
-          throw error;
-        });
-        return await ask(slot, { key: file.key, name, request }, signal);
+        await whileAlive(original.sending).catch((error) => Promise.reject((original.failure = error)));
+        return await ask(slot, { key: file.key, size: file.size, name, request }, signal);
+      } catch (error) {
+        throw original.failure ?? error;
       } finally {
         original.users -= 1;
         closeOldest();

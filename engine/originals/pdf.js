@@ -1,19 +1,10 @@
 import { range } from '../../utils/lists';
+import { accessTo, loadDocument } from '../pdf/document';
 import { withPdfPage } from '../pdf/page';
-import { allocate, free, heap, numbersFrom, pdfium, startPdfium, textFrom } from '../pdf/pdfium';
-import { damaged, needsPassword } from '../problems';
+import { numbersFrom, pdfium, startPdfium, textFrom } from '../pdf/pdfium';
+import { damaged } from '../problems';
 
-const PASSWORD_ERRORS = [4, 5];
 const DYNAMIC_XFA_FORM = 2;
-
-function load(address, length) {
-  const document = pdfium.FPDF_LoadMemDocument(address, length, '');
-  if (document && pdfium.FPDF_GetPageCount(document) > 0) return document;
-  const isLocked = !document && PASSWORD_ERRORS.includes(pdfium.FPDF_GetLastError());
-  pdfium.FPDF_CloseDocument(document);
-  free(address);
-  throw isLocked ? needsPassword() : damaged();
-}
 
 async function remarksOn({ document, structure }) {
   const names = range(pdfium.FPDFDoc_GetAttachmentCount(document)).map((index) =>
@@ -29,41 +20,57 @@ async function remarksOn({ document, structure }) {
 }
 
 function pageSizes(document) {
-  return range(pdfium.FPDF_GetPageCount(document)).map((index) => {
-    const [width, height] = numbersFrom(Float32Array, 2, (size) =>
-      pdfium.FPDF_GetPageSizeByIndexF(document, index, size),
-    );
-    if (!width || !height) throw damaged();
-    return { width, height };
-  });
+  const sizes = range(pdfium.FPDF_GetPageCount(document)).map((index) =>
+    numbersFrom(Float32Array, 2, (size) => pdfium.FPDF_GetPageSizeByIndexF(document, index, size)),
+  );
+  if (!sizes.flat().every(Boolean)) throw damaged();
+  return sizes.map(([width, height]) => ({ width, height }));
 }
 
-export async function openPdf(bytes) {
-  await startPdfium();
-  const { length } = bytes;
-  const address = allocate(length + 1);
-  heap().set(bytes, address);
-  const document = load(address, length);
-  const formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
-  const form = pdfium.PDFiumExt_InitFormFillEnvironment(document, formInfo);
+/** `file` is borrowed, so only what a job reads of it crosses from the app. */
+export async function openPdf(file) {
+  await Promise.all([startPdfium(), file.bringEnd()]);
+  const access = accessTo(file);
+  let loaded, parsing;
 
-  let parsing;
-  const parse = async () =>
-    (await import('../pdf/structure')).structureOf(heap().slice(address, address + length));
-  const structure = () => (parsing ??= parse().catch(() => Promise.reject(damaged())));
-  const pdf = { document, form, structure };
+  const parse = async (bytes) =>
+    (await import('../pdf/structure')).structureOf(bytes).catch(() => Promise.reject(damaged()));
+  const structure = () => (parsing ??= file.whole().then(parse));
+
+  function unload() {
+    loaded?.close();
+    loaded = null;
+  }
+
+  function stopAtGap(value) {
+    if (file.hasGaps()) throw damaged();
+    return value;
+  }
+
+  /** PDFium remembers what it failed to read, so after a gap the document is loaded afresh. */
+  async function withDocument(work) {
+    for (;;) {
+      try {
+        loaded ??= loadDocument(access);
+        return stopAtGap(await work({ ...stopAtGap(loaded), structure, stopAtGap }));
+      } catch (error) {
+        if (!file.hasGaps()) throw error;
+        unload();
+        await file.fillGaps();
+      }
+    }
+  }
 
   return {
-    async inspect() {
-      const pages = pageSizes(document);
-      return { pageCount: pages.length, pages, remarks: await remarksOn(pdf) };
-    },
-    withPage: (number, work) => withPdfPage(pdf, number - 1, work),
+    inspect: () =>
+      withDocument(async (pdf) => {
+        const pages = pageSizes(pdf.document);
+        return { pageCount: pages.length, pages, remarks: await remarksOn(pdf) };
+      }),
+    withPage: (number, work) => withDocument((pdf) => withPdfPage(pdf, number - 1, work)),
     close() {
-      pdfium.PDFiumExt_ExitFormFillEnvironment(form);
-      pdfium.PDFiumExt_CloseFormFillInfo(formInfo);
-      pdfium.FPDF_CloseDocument(document);
-      free(address);
+      unload();
+      access.release();
     },
   };
 }

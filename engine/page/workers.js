@@ -1,12 +1,10 @@
-import { doFavour } from './favours';
-
 // A job that is nearly done is cheaper to finish than its worker is to replace.
 const CANCEL_GRACE_MS = 300;
 // A worker never gives its WebAssembly memory back, except by ending.
 const IDLE_MS = 20_000;
 
 /** One worker for each named slot, started on demand. Every job gets exactly one reply. */
-export function createWorkers(tellApp) {
+export function createWorkers(tellApp, doFavour) {
   const slots = new Map();
   let scriptUrl;
 
@@ -44,12 +42,10 @@ export function createWorkers(tellApp) {
   }
 
   return {
-    warmUp(name, { forPdf } = {}) {
+    warmUp(name) {
       if (!slots.has(name)) start(name);
       const slot = slots.get(name);
-      if (slot.job) return;
-      if (forPdf) slot.worker.postMessage({ expectsPdf: true });
-      setTimer(slot, IDLE_MS, () => end(name));
+      if (!slot.job) setTimer(slot, IDLE_MS, () => end(name));
     },
     run(name, job) {
       if (!slots.has(name)) start(name);

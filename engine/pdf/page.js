@@ -21,7 +21,7 @@ async function withLoadedPage(document, index, work) {
   }
 }
 
-async function pageOf(loaded, isOnHiddenLayer) {
+async function pageOf(loaded, isOnHiddenLayer, stopAtGap) {
   const { redactions, undrawnMarks } = await settleAnnotations(loaded.handle, loaded.place, isOnHiddenLayer);
   const { glyphs, hasUndrawnText } = await findMissingGlyphs(loaded);
   return {
@@ -34,7 +34,7 @@ async function pageOf(loaded, isOnHiddenLayer) {
       ...(undrawnMarks ? [{ type: 'undrawnMarks', count: undrawnMarks }] : []),
     ],
     paint(region, size, covers) {
-      const canvas = canvasOf(drawPage(loaded, region, size));
+      const canvas = canvasOf(stopAtGap(drawPage(loaded, region, size)));
       paintGlyphs(canvas, region, glyphs);
       paintCovers(canvas, region, [...coversIn(region, { blackOuts: redactions }), ...covers], DRAWING_SMEAR);
       return canvas;
@@ -44,7 +44,7 @@ async function pageOf(loaded, isOnHiddenLayer) {
   };
 }
 
-export const withPdfPage = ({ document, form, structure }, index, work) =>
+export const withPdfPage = ({ document, form, structure, stopAtGap }, index, work) =>
   withLoadedPage(document, index, async (handle) => {
     pdfium.FORM_OnAfterLoadPage(handle, form);
     const loaded = {
@@ -58,7 +58,7 @@ export const withPdfPage = ({ document, form, structure }, index, work) =>
     };
     try {
       const isOnHiddenLayer = async (annotation) => (await structure()).isOnHiddenLayer(index, annotation);
-      return await work(await pageOf(loaded, isOnHiddenLayer));
+      return await work(await pageOf(stopAtGap(loaded), isOnHiddenLayer, stopAtGap));
     } finally {
       pdfium.FORM_OnBeforeClosePage(handle, form);
     }

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { after, describe, test } from 'node:test';
 
+import { largePdfSuite } from './largePdfs.mjs';
 import { pdfSuite } from './pdfs.mjs';
 import { pictureSuite } from './pictures.mjs';
 import { readingSuite } from './reading.mjs';
@@ -14,6 +15,7 @@ after(() => lab.close());
 
 describe('pictures', () => pictureSuite(lab));
 describe('PDFs', () => pdfSuite(lab));
+describe('large PDFs', () => largePdfSuite(lab));
 describe('reading', () => readingSuite(lab));
 
 test('neither the page nor a worker can make a request', async () => {

@@ -7,19 +7,19 @@ import { findChromium, ROOT } from '../../scripts/tools.mjs';
 import { openInChromium } from '../support/enginePage.mjs';
 import { openInWebKit } from '../support/webKit.mjs';
 
-const PIECE_BYTES = 768 * 1024;
-
 // Node cannot follow the app's imports, which name no extension.
 const { outputFiles } = buildSync({
   stdin: {
-    contents: "export * from './client'; export * from './textChannel';",
+    contents: ['./client', './sentAhead', './textChannel', '../../engine/blocks']
+      .map((file) => `export * from '${file}';`)
+      .join(''),
     resolveDir: `${ROOT}/device/engine`,
   },
   bundle: true,
   format: 'esm',
   write: false,
 });
-const { asText, createEngine, textReceiver } = await import(
+const { asText, bytesSentAhead, createEngine, PIECE_BYTES, textReceiver } = await import(
   `data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`
 );
 
@@ -39,6 +39,13 @@ export async function startShippedEngine() {
   const files = new Map();
   let opening, onValue;
 
+  const crossed = new Map();
+  function pieceOf({ path }, at, length) {
+    const bytes = files.get(path).subarray(at, at + length);
+    crossed.set(path, (crossed.get(path) ?? 0) + bytes.length);
+    return bytes.toString('base64');
+  }
+
   const engine = createEngine({
     connect({ onMessage, onDeath }) {
       const receive = textReceiver(onMessage);
@@ -50,9 +57,11 @@ export async function startShippedEngine() {
       };
     },
     sizeOf: ({ path }) => files.get(path).length,
-    async send({ path }, size, append) {
-      for (let at = 0; at < size; at += PIECE_BYTES)
-        append(files.get(path).toString('base64', at, at + PIECE_BYTES));
+    pieceOf,
+    async send(source, size, append) {
+      const readAt = (at, length) => files.get(source.path).subarray(at, at + length);
+      const ahead = source.isSentWhole ? size : await bytesSentAhead(size, readAt);
+      for (let at = 0; at < ahead; at += PIECE_BYTES) append(pieceOf(source, at, PIECE_BYTES));
     },
   });
 
@@ -64,6 +73,8 @@ export async function startShippedEngine() {
       files.set(path, Buffer.from(bytes));
       return { path };
     },
+    /** How many of a source's bytes have been sent. One marked `isSentWhole` goes ahead in full. */
+    bytesSentOf: ({ path }) => crossed.get(path),
     /** What a promise comes to inside the engine's page. */
     async evaluate(promise) {
       const answer = new Promise((resolve) => (onValue = resolve));

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 
 import App, { createAppStore } from '../../App';
 import { createEngine } from '../../device/engine/client';
-import { send } from '../../device/engine/originals';
+import { pieceOf, send } from '../../device/engine/originals';
 import { connect } from '../../device/engine/view';
 import { files } from '../../device/files';
 import { photo, textPdf } from '../support/makeFiles.mjs';
@@ -72,6 +72,22 @@ test('it loads on first use, takes each file once, and may go nowhere', async ()
   expect(openURL).not.toHaveBeenCalled();
 });
 
+test('a large PDF is read by ranges, and a range that cannot be read fails that job alone', async () => {
+  const pad = ({ context }) => context.register(context.stream(new Uint8Array(3_000_000)));
+  const scan = await stored('a/scan.pdf', await textPdf('Scan', 2, pad));
+  const failure = new Error('the disk could not be read');
+  const failing = jest.fn(pieceOf).mockRejectedValueOnce(failure);
+  const unlucky = createEngine({ connect, send, pieceOf: failing, sizeOf: ({ path }) => files.sizeOf(path) });
+  const posts = onEachJob(() => {});
+
+  await expect(unlucky.inspect(scan)).rejects.toBe(failure);
+  posts.mockClear();
+  expect((await unlucky.inspect(scan)).pageCount).toBe(2);
+
+  expect(posts.mock.calls.join('').length).toBeLessThan(1_500_000);
+  unlucky.reset();
+});
+
 test('warmed up ahead of need, it serves the first job from the same page', async () => {
   engine.warmUp();
   await until(() => webViews.length);
@@ -114,7 +130,10 @@ test('a file that kills it fails alone, and the others are done after a restart'
 
 test('it is restarted when it hangs, and when Android rebuilds the screens', async () => {
   const patience = { inspect: 60_000, draw: 100 };
-  const impatient = createEngine({ connect, send, sizeOf: ({ path }) => files.sizeOf(path) }, patience);
+  const impatient = createEngine(
+    { connect, send, pieceOf, sizeOf: ({ path }) => files.sizeOf(path) },
+    patience,
+  );
   await impatient.inspect(INVOICE);
   const mishaps = [
     (webView) => {
