@@ -54,7 +54,7 @@ export async function openPdf(file) {
         loaded ??= loadDocument(access);
         return stopAtGap(await work({ ...stopAtGap(loaded), structure, stopAtGap }));
       } catch (error) {
-        if (!file.hasGaps()) throw error;
+        if (!file.hasGaps() || error instanceof WebAssembly.RuntimeError) throw error;
         unload();
         await file.fillGaps();
       }
