@@ -4,6 +4,7 @@ import { declareList } from './declare';
 import { entitlementRecord } from './entitlement';
 import { evidenceItem } from './evidenceItem';
 import { heldFile } from './heldFile';
+import { listedCase } from './listedCase';
 import { loggedError } from './loggedError';
 import { outcomeRecord } from './outcome';
 import { packetRecord } from './packet';
@@ -12,7 +13,7 @@ import { settingsRecord } from './settings';
 import { timelineEvent } from './timelineEvent';
 import { unfinishedImport } from './unfinishedImport';
 
-/** What each type of key holds. */
+/** What each type of key holds. One that `isCopy` of others is made again if it cannot be read. */
 export const RECORD_TYPES = {
   case: caseRecord,
   checklist: declareList(checklistItem),
@@ -26,6 +27,7 @@ export const RECORD_TYPES = {
   pick: pickRecord,
   unfinishedImport,
   errors: declareList(loggedError),
+  listing: { ...declareList(listedCase), isCopy: true },
 };
 
 /** The types that belong to a case, beside the case itself. Together they make its dossier. */

@@ -13,11 +13,12 @@ import { overviewOf } from '../services/cases/overview';
 import { plural } from '../utils/words';
 import CaseList from './cases/CaseList';
 
-const allCases = (read) => read.cases();
+const listedCases = (read) => read.listedCases();
 
 export default function CasesScreen({ navigation }) {
-  const cases = useWhileFocused(allCases);
+  const cases = useWhileFocused(listedCases);
   const overview = useMemo(() => overviewOf(cases), [cases]);
+  const isEmpty = useRead((read) => read.hasAllCases()) && cases.length === 0;
   const heldCount = useRead((read) => read.inbox().length);
   const unreadableCount = useRead((read) => read.unreadableCount());
   const isPro = useIsPro();
@@ -53,7 +54,7 @@ export default function CasesScreen({ navigation }) {
         </Banner>
       )}
       {overview.atStake.length > 0 && <AtStakePanel overview={overview} now={now} signs={signs} />}
-      {(cases.length === 0 || isMakingSample) && unreadableCount === 0 && (
+      {(isEmpty || isMakingSample) && unreadableCount === 0 && (
         <EmptyState
           icon="folder-open"
           title={isMakingSample ? 'Making the sample…' : 'No disputes yet. Add one when a notice arrives.'}

@@ -14,7 +14,7 @@ import WhileIdle from './common/WhileIdle';
 /** Files shared into the app wait here until the merchant picks their case. */
 export default function InboxScreen({ navigation }) {
   const held = useRead((read) => read.inbox());
-  const cases = useRead((read) => read.cases());
+  const cases = useRead((read) => read.listedCases());
   const overview = useMemo(() => overviewOf(cases), [cases]);
   const { fileInbox, discardInbox, checkRoomForCase, dismissNotAdded } = useActions();
   const [attempt] = useAttempt();

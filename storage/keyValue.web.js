@@ -15,16 +15,17 @@ async function entriesSpanning(table, wanted) {
   return names.map((name, index) => [name, texts[index]]);
 }
 
+/** One request for each type of record, since a request for each key is several times slower. */
+async function textsOf(table, wanted) {
+  const groups = [...groupBy(wanted, (key) => partsOf(key).type).values()];
+  const found = new Map((await Promise.all(groups.map((group) => entriesSpanning(table, group)))).flat());
+  return wanted.map((key) => found.get(key) ?? null);
+}
+
 export const keyValue = {
+  keys: () => keys(store),
   /** Opening the records starts here, so a tab that is refused reads and writes nothing. */
-  keys: () => claimStorage().then(() => keys(store)),
-  /** One request for each type of record, since a request for each key is several times slower. */
-  getMany: (wanted) =>
-    store('readonly', async (table) => {
-      const groups = [...groupBy(wanted, (key) => partsOf(key).type).values()];
-      const found = new Map((await Promise.all(groups.map((group) => entriesSpanning(table, group)))).flat());
-      return wanted.map((key) => found.get(key));
-    }),
+  getMany: (wanted) => claimStorage().then(() => store('readonly', (table) => textsOf(table, wanted))),
   set: (key, value) => set(key, value, store),
   removeMany: (unwanted) => delMany(unwanted, store),
 };

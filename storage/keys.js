@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from '../records';
+import { CASE_PARTS, RECORD_TYPES } from '../records';
 
 export const FORMAT = 'format';
 /** Holds a change to several keys until all of them are written. */
@@ -8,8 +8,17 @@ export const ERASING = 'erasing';
 /** The keys whose values are still in an earlier format, each with that format. */
 export const OUTDATED = 'outdated';
 
+/** The keys that belong to no case, and are read before the first screen. */
+export const SINGLE_KEYS = [
+  FORMAT,
+  'sweep',
+  ...Object.keys(RECORD_TYPES).filter((type) => type !== 'case' && !CASE_PARTS.includes(type)),
+];
+
 /** Types that grow with cases have one key a case, because Android cannot read back a value over about 2 MB. */
 export const keyOf = (type, caseId) => (caseId ? `${type}/${caseId}` : type);
+
+export const isOfCase = (key) => key.includes('/');
 
 export function partsOf(key) {
   const [type, caseId] = key.split('/');

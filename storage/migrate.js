@@ -1,5 +1,5 @@
 import { RECORD_TYPES } from '../records';
-import { FORMAT_VERSION, readUpgraded } from '../records/migrations';
+import { FORMAT_VERSION, hasChangedSince, readUpgraded } from '../records/migrations';
 import { batchesWithin, groupBy, sum } from '../utils/lists';
 import { FORMAT, OUTDATED, parseJson, partsOf } from './keys';
 
@@ -20,12 +20,12 @@ function upgradeGroup(group) {
 /**
  * Brings stored values up to today's format. Each batch is saved together with the list of keys still to do,
  * so no value is upgraded twice, and one that cannot be read now is tried again at the next start.
- * Resolves to that list.
+ * `earlier` is the list that the last start left, and it resolves to the new one.
  */
-export async function migrate({ keys, storedFormat, readEach, writer }) {
+export async function migrate({ keys, storedFormat, earlier, readEach, writer }) {
   const recordKeys = keys.filter((key) => RECORD_TYPES[partsOf(key).type]);
-  const earlier = keys.includes(OUTDATED) ? JSON.parse((await readEach([OUTDATED]))[0]) : {};
-  const formatOf = (key) => earlier[key] ?? (storedFormat < FORMAT_VERSION ? storedFormat : undefined);
+  const formatOf = (key) =>
+    earlier?.[key] ?? (hasChangedSince(storedFormat, partsOf(key).type) ? storedFormat : undefined);
   const outdated = new Map(recordKeys.filter(formatOf).map((key) => [key, formatOf(key)]));
 
   const caseIds = new Set([...outdated.keys()].map((key) => partsOf(key).caseId));

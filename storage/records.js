@@ -1,8 +1,8 @@
 import { RECORD_TYPES } from '../records';
 import { FORMAT_VERSION } from '../records/migrations';
 import { Problem } from '../utils/problem';
-import { ERASING, FORMAT, JOURNAL, keyOf, OUTDATED, parseValue, partsOf } from './keys';
-import { migrate } from './migrate';
+import { ERASING, FORMAT, isOfCase, keyOf, OUTDATED, parseValue, partsOf, SINGLE_KEYS } from './keys';
+import { recover } from './recover';
 import { createWriter } from './writer';
 
 // Android writes a value of any size, but cannot read back one over about 2 MB.
@@ -18,6 +18,8 @@ export function createRecords(keyValue) {
   const listeners = new Set();
   let outdated = new Map();
   let saveError = null;
+  /** The cases are read behind the first screen. Null once they have been. */
+  let awaitedCases = null;
 
   const notify = () => listeners.forEach((listener) => listener());
   const writer = createWriter(keyValue, (error) => {
@@ -26,7 +28,7 @@ export function createRecords(keyValue) {
     notify();
   });
 
-  // One bad row fails a whole read, so a failed read is repeated key by key.
+  // One bad row fails a whole read, so a failed read is repeated key by key. Null is absent, and undefined failed.
   async function readEach(keys) {
     try {
       return await keyValue.getMany(keys);
@@ -53,20 +55,24 @@ export function createRecords(keyValue) {
       if (!notLoaded.has(key)) return;
       const value = outdated.has(key) ? null : (parseValue(key, text) ?? null);
       remember(key, value);
-      if (value === null) unreadable.set(key, text ?? null);
+      const mayBeLacking = RECORD_TYPES[key]?.isCopy || (text === null && !isOfCase(key));
+      if (value === null && !mayBeLacking) unreadable.set(key, text ?? null);
     });
     notify();
   }
 
-  const loadTypes = (isWanted) => loadKeys([...notLoaded].filter((key) => isWanted(partsOf(key))));
+  const loadTypes = (types) => loadKeys([...notLoaded].filter((key) => types.includes(partsOf(key).type)));
+  const isLoaded = (key) => !awaitedCases && !notLoaded.has(key);
 
   function forgetAll() {
     [values, notLoaded, unreadable, lists, outdated].forEach((collection) => collection.clear());
     saveError = null;
+    awaitedCases = null;
   }
 
   /** `removeFiles` runs between the mark and its removal, so a stop at any point is finished at the next start. */
   async function erase(removeFiles) {
+    await Promise.allSettled([awaitedCases]);
     await writer.discard();
     // A full disk may refuse the mark, and must not stand in the way of deleting.
     await keyValue.set(ERASING, 'true').catch(() => {});
@@ -77,43 +83,31 @@ export function createRecords(keyValue) {
     await keyValue.removeMany([ERASING]);
   }
 
-  /** Resolves to the changes that the journal held, and to the failure if they could not be saved. */
-  async function finishJournal() {
-    const [text] = await keyValue.getMany([JOURNAL]);
-    const batch = parseValue(JOURNAL, text) ?? [];
-    const failure = await writer.resume(batch);
-    return { batch, failure };
-  }
-
-  async function readFormat() {
-    const format = parseValue(FORMAT, (await keyValue.getMany([FORMAT]))[0]) ?? FORMAT_VERSION;
-    if (format <= FORMAT_VERSION) return format;
-    throw new Problem(
-      'Your data was saved by a newer version of this app. It has been left untouched: update the app to open it.',
-      'newer',
-    );
-  }
-
+  /** Resolves once the first screen has what it needs. With a listing, that is before the cases are read. */
   async function open(removeFiles) {
     forgetAll();
-    let keys = await keyValue.keys();
-    if (keys.includes(ERASING)) return erase(removeFiles);
-    let storedFormat = await readFormat();
-    const { batch, failure } = keys.includes(JOURNAL) ? await finishJournal() : { batch: [] };
-    if (batch.length && !failure) [keys, storedFormat] = [await keyValue.keys(), await readFormat()];
-    if (storedFormat < FORMAT_VERSION || keys.includes(OUTDATED)) {
-      if (failure) throw failure;
-      outdated = await migrate({ keys, storedFormat, readEach, writer });
+    if ((await keyValue.getMany([ERASING]))[0] !== null) return erase(removeFiles);
+    const { unsaved, ...recovered } = await recover({ keyValue, readEach, writer });
+    outdated = recovered.outdated;
+    unsaved.forEach((value, key) => remember(key, parseValue(key, JSON.stringify(value)) ?? null));
+    const expect = (keys) => keys.forEach((key) => unsaved.has(key) || notLoaded.add(key));
+
+    async function readCases() {
+      expect((await keyValue.keys()).filter(isOfCase));
+      await loadTypes(['case']);
+      awaitedCases = null;
+      notify();
     }
-    keys.filter((key) => key !== JOURNAL && key !== OUTDATED).forEach((key) => notLoaded.add(key));
-    if (failure)
-      batch.forEach(([key, value]) => remember(key, parseValue(key, JSON.stringify(value)) ?? null));
-    await loadTypes(({ type, caseId }) => !caseId || type === 'case');
+
+    expect(SINGLE_KEYS);
+    await loadKeys(SINGLE_KEYS);
+    awaitedCases = readCases();
+    if (!values.has('listing')) await awaitedCases;
   }
 
   function write(key, value) {
     if (value !== null && key !== FORMAT && !values.has(FORMAT)) write(FORMAT, FORMAT_VERSION);
-    if (unreadable.has(key) && !partsOf(key).caseId) {
+    if (unreadable.has(key) && !isOfCase(key)) {
       // The app cannot run without its settings, so a change to unreadable ones lasts until it closes.
       values.set(key, value ?? undefined);
       return;
@@ -144,11 +138,14 @@ export function createRecords(keyValue) {
       }
       return lists.get(type);
     },
-    load: (types, caseId) =>
-      caseId
-        ? loadKeys(types.map((type) => keyOf(type, caseId)))
-        : loadTypes(({ type }) => types.includes(type)),
-    isLoaded: (type, caseId) => !notLoaded.has(keyOf(type, caseId)),
+    /** Whatever is loaded, the cases are too. */
+    async load(types, caseId) {
+      await awaitedCases;
+      await (caseId ? loadKeys(types.map((type) => keyOf(type, caseId))) : loadTypes(types));
+    },
+    casesRead: async () => awaitedCases,
+    hasAllCases: () => !awaitedCases,
+    isLoaded: (type, caseId) => isLoaded(keyOf(type, caseId)),
     isUnreadable: (type, caseId) => unreadable.has(keyOf(type, caseId)),
     unreadableCount: () => unreadable.size,
     unreadableValues: () => Object.fromEntries(unreadable),
@@ -158,7 +155,7 @@ export function createRecords(keyValue) {
       const keyed = changes.map(([type, caseId, value]) => [keyOf(type, caseId), value]);
       if (keyed.some(([, value]) => JSON.stringify(value).length > MAX_VALUE_LENGTH))
         throw new Problem('This case cannot hold any more. Remove some of its marks or files first.');
-      const isUnread = (key) => partsOf(key).caseId && (unreadable.has(key) || notLoaded.has(key));
+      const isUnread = (key) => isOfCase(key) && (unreadable.has(key) || !isLoaded(key));
       if (keyed.some(([key, value]) => value !== null && isUnread(key))) {
         throw new Problem(
           'That part of your data could not be read, so it has been left as it is. An export includes it.',

@@ -14,7 +14,7 @@ export function createCaseActions(core, jobs) {
   const touched = (dispute) => ({ ...dispute, updatedAt: now() });
 
   function checkRoomForCase() {
-    if (!hasRoomForCase(read.cases(), read.isPro()))
+    if (!hasRoomForCase(read.listedCases(), read.isPro()))
       throw new Problem(`The free plan holds ${FREE_ACTIVE_CASES} active cases.`, 'needs_pro');
   }
 

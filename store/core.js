@@ -1,10 +1,12 @@
 import { CASE_PARTS } from '../records';
 import { settingsRecord } from '../records/settings';
 import { hasPro, NO_ENTITLEMENT } from '../services/billing/limits';
+import { changesListing } from '../services/cases/listing';
 import { INBOX } from '../services/evidence/paths';
 import { isCurrency } from '../utils/currencies';
 import { Problem } from '../utils/problem';
 import { keptInStep } from './keepInStep';
+import { refreshListing } from './listing';
 import { timeAt } from './ticking';
 
 const NONE = Object.freeze([]);
@@ -54,6 +56,9 @@ export function createCore({ records, device, clock }) {
     entitlement: () => records.get('entitlement') ?? NO_ENTITLEMENT,
     isPro: () => hasPro(read.entitlement(), clock()),
     cases: () => records.all('case'),
+    /** For the list, which at start has only the active cases, in brief. */
+    listedCases: () => (records.hasAllCases() ? read.cases() : records.get('listing')),
+    hasAllCases: records.hasAllCases,
     outcomes: () => records.all('outcome'),
     inbox: () => records.get('inbox') ?? NONE,
     hasRefusedShare: () => session.notAdded?.folder === INBOX,
@@ -85,15 +90,12 @@ export function createCore({ records, device, clock }) {
       return found;
     },
     /** Saves new values for some of a case's parts, and any other changes, as one. */
-    save: (caseId, parts, others = []) =>
-      records.put([
-        ...Object.entries(keptInStep({ records, device, read }, caseId, parts)).map(([type, value]) => [
-          type,
-          caseId,
-          value,
-        ]),
-        ...others,
-      ]),
+    save(caseId, parts, others = []) {
+      const before = records.get('case', caseId);
+      const all = Object.entries(keptInStep({ records, device, read }, caseId, parts));
+      records.put([...all.map(([type, value]) => [type, caseId, value]), ...others]);
+      if (changesListing(before, records.get('case', caseId))) refreshListing(records);
+    },
     settingsChange: (settings) => ['settings', null, settings],
   };
 }

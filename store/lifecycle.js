@@ -1,3 +1,4 @@
+import { refreshListing } from './listing';
 import { keepTime, timeAt } from './ticking';
 
 /** Opening the data, taking up what the last run left, and deleting it all. */
@@ -11,6 +12,8 @@ export function createLifecycle(core, jobs, steps) {
 
   /** Finishes what the last run left, once the first screen is up. Scratch goes last: a pick may still be in it. */
   async function tidyUp() {
+    reportUnfinishedImport();
+    refreshListing(records);
     await jobs.sweep();
     const pick = records.get('pick');
     await collectWaitingFiles();
@@ -22,12 +25,12 @@ export function createLifecycle(core, jobs, steps) {
     setSession({ phase: 'opening' });
     try {
       await records.open(device.files.removeAll);
+      setSession({ phase: 'ready' });
+      await records.casesRead();
     } catch (openError) {
       setSession({ phase: 'failed', openError });
       return;
     }
-    reportUnfinishedImport();
-    setSession({ phase: 'ready' });
     refreshEntitlement();
     await tidyUp();
   }
@@ -35,7 +38,8 @@ export function createLifecycle(core, jobs, steps) {
   /** Deadlines and the plan are read against the clock, so they are refreshed whenever the app is seen again. */
   function wake() {
     setSession(timeAt(clock()));
-    if (read.session().phase !== 'ready') return undefined;
+    // Opening ends by doing the same.
+    if (read.session().phase !== 'ready' || !records.hasAllCases()) return undefined;
     refreshEntitlement();
     return collectWaitingFiles();
   }

@@ -3,6 +3,7 @@ import { createPacer } from '../pipeline/archive/pacer';
 import { isDamage } from '../services/export/archiveProblems';
 import { restoredSettings } from '../services/export/restoredSettings';
 import { sum } from '../utils/lists';
+import { refreshListing } from './listing';
 
 const RESTORING = 'Restoring cases';
 
@@ -21,9 +22,11 @@ export function createRestoreActions({ records, device: { files, pickers }, read
       });
     }
     job.check();
+    const merged = restoredSettings(read.settings(), settings);
+    const isNews = JSON.stringify(merged) !== JSON.stringify(read.settings());
     records.put([
       ...Object.entries(parts).map(([type, value]) => [type, parts.case.id, value]),
-      settingsChange(restoredSettings(read.settings(), settings)),
+      ...(isNews ? [settingsChange(merged)] : []),
     ]);
     const failure = await records.flush();
     if (failure) throw failure;
@@ -54,6 +57,7 @@ export function createRestoreActions({ records, device: { files, pickers }, read
       for (const source of sources) archives.push(await files.incoming.open(source));
       return openExport(archives, job);
     });
+    await records.casesRead();
     const fresh = cases.filter((found) => !isHere(found));
     const summary = {
       exportedAt,
@@ -64,7 +68,9 @@ export function createRestoreActions({ records, device: { files, pickers }, read
     if (!fresh.length) return { ...summary, damaged: [] };
     if (!(await confirm(summary))) return null;
     const ids = fresh.map(({ parts }) => parts.case.id);
-    const damaged = await jobs.run(ids, (job) => restoreCases(fresh, settings, job));
+    const damaged = await jobs.run(ids, (job) =>
+      restoreCases(fresh, settings, job).finally(() => refreshListing(records)),
+    );
     return { ...summary, caseCount: fresh.length - damaged.length, damaged };
   }
 

@@ -6,6 +6,8 @@ const STEPS = [TO_FORMAT_2];
 
 export const FORMAT_VERSION = STEPS.length + 1;
 
+export const hasChangedSince = (format, type) => STEPS.slice(format - 1).some((step) => step[type]);
+
 /**
  * A value of an earlier format as today's record, or undefined when it is damaged. `siblings` holds the other
  * values of its case by type, as stored; any may be missing. It is pure, so it serves an export's records too.

@@ -197,7 +197,11 @@ async function runWith(script, isRefused) {
 
 const without = ({ records, files }, caseId) => {
   const others = (entries) => Object.entries(entries).filter(([name]) => !name.includes(caseId));
-  return { records: Object.fromEntries(others(records)), files: Object.fromEntries(others(files)) };
+  const listing = JSON.stringify(JSON.parse(records.listing).filter(({ id }) => id !== caseId));
+  return {
+    records: { ...Object.fromEntries(others(records)), listing },
+    files: Object.fromEntries(others(files)),
+  };
 };
 
 describe.each(Object.entries(SCRIPTS))('%s', (name, script) => {

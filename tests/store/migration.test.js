@@ -16,7 +16,7 @@ describe.each([
     await openStore();
     const upgraded = await storedRecords();
     expect(upgraded.format).toBe(String(FORMAT_VERSION));
-    expect(Object.keys(upgraded).sort()).toEqual(Object.keys(fixture.records).sort());
+    expect(Object.keys(upgraded).sort()).toEqual([...Object.keys(fixture.records), 'listing'].sort());
 
     for (let allowed = 0, wasStopped = true; wasStopped; allowed += 1) {
       await installFixture(fixture);

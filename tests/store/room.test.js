@@ -21,6 +21,7 @@ test('a long history is read whole, and an edit writes only its own case', async
   const { actions } = await storeWithCase();
   await actions.purchase('pro_monthly');
   for (let index = 0; index < 450; index += 1) actions.createCase(`c${index}`, DETAILS);
+  actions.setDecisionInput('c449', 'estHours', 2);
   await actions.retrySave();
   const [before, store] = [await snapshot(), await openStore()];
   store.actions.setDecisionInput('c449', 'estHours', 3);

@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 import { addMonths } from 'date-fns/addMonths';
 import { STATUS_KEYS } from '../../records/case';
+import { listingOf } from '../../services/cases/listing';
 import { Problem } from '../../utils/problem';
 import { resetPhone } from '../phone/phone';
 import { DETAILS } from '../support/cases';
@@ -82,6 +84,7 @@ async function play(steps) {
   }
 
   await store.actions.retrySave();
+  expect(JSON.parse(await AsyncStorage.getItem('listing'))).toEqual(listingOf(store.read.cases()));
   const dossiersOf = ({ read }) => Object.fromEntries(read.cases().map(({ id }) => [id, read.dossier(id)]));
   expect(dossiersOf(await open())).toEqual(dossiersOf(store));
 }
