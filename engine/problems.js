@@ -17,8 +17,6 @@ export const unreadableHeic = () =>
 
 export const missing = () => new Problem('The file is missing. Add it again.', 'missing');
 
-export const cancelled = () => new Problem('It was cancelled.', 'cancelled');
-
 export const engineFailed = (cause) =>
   Object.assign(
     new Problem('This device could not draw it. Try again, or add a screenshot of it instead.', 'engine'),

@@ -1,8 +1,6 @@
 import { INBOX, isInUse } from '../services/evidence/paths';
-import { Problem } from '../utils/problem';
+import { cancelled } from '../utils/problem';
 import { CASE_PARTS } from '../records';
-
-const cancelled = () => new Problem('Cancelled.', 'cancelled');
 
 /**
  * Runs work on files one job at a time. A folder is marked before it is touched and swept afterwards:

@@ -4,13 +4,13 @@ import { useAttempt } from '../hooks/useAttempt';
 import { DISCLAIMER, NOTHING_TO_RESTORE } from '../locales/en';
 import { ROUTES } from '../constants/routes';
 import { FREE_ACTIVE_CASES } from '../services/billing/limits';
-import { fullDay, toDay } from '../utils/dates';
+import { fullDay, localDayOf } from '../utils/dates';
 import BusinessName from './common/BusinessName';
 import DefaultRate from './common/DefaultRate';
 import YourData from './settings/YourData';
 
 function planSummary(isPro, { expiresAt }, { packetWorkflowsUsed }) {
-  const day = expiresAt && fullDay(toDay(new Date(expiresAt)));
+  const day = expiresAt && fullDay(localDayOf(expiresAt));
   if (isPro) return `Unlimited active cases and packets${day ? ` until ${day}` : ''}.`;
   const packet = packetWorkflowsUsed
     ? 'Your free packet has been used.'

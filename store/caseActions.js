@@ -4,7 +4,7 @@ import { FREE_ACTIVE_CASES, hasRoomForCase } from '../services/billing/limits';
 import { editedCase, newCase, withDecisionInput } from '../services/cases/caseChanges';
 import { closingTime, outcomeAfterEdit } from '../services/cases/outcome';
 import { rateFor, withRate } from '../services/cases/rates';
-import { isActive, moved } from '../services/cases/status';
+import { beingEvaluated, isActive, moved } from '../services/cases/status';
 import { withCorrections } from '../services/processors/terms';
 import { Problem } from '../utils/problem';
 
@@ -41,8 +41,7 @@ export function createCaseActions(core, jobs) {
   }
 
   function saveInput(id, field, value, othersOf) {
-    const edited = withDecisionInput(dossierOf(id).dispute, field, value);
-    const dispute = edited.status === 'draft' ? moved(edited, 'evaluating', now()) : edited;
+    const dispute = beingEvaluated(withDecisionInput(dossierOf(id).dispute, field, value), now());
     save(id, { case: touched(dispute) }, othersOf(dispute));
   }
 

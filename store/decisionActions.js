@@ -1,4 +1,4 @@
-import { moved } from '../services/cases/status';
+import { beingEvaluated } from '../services/cases/status';
 import { withAnswer, withDefence, withShare, withSituation } from '../services/decision/choices';
 import { withoutOwnOdds } from '../services/decision/odds';
 
@@ -7,7 +7,7 @@ export function createDecisionActions({ now, dossierOf, save }) {
     (change) =>
     (caseId, ...values) => {
       const edited = { ...change(dossierOf(caseId).dispute, ...values), updatedAt: now() };
-      save(caseId, { case: edited.status === 'draft' ? moved(edited, 'evaluating', now()) : edited });
+      save(caseId, { case: beingEvaluated(edited, now()) });
     };
 
   return {

@@ -9,6 +9,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 export const toDay = (date) => format(date, 'yyyy-MM-dd');
 export const toTime = (date) => format(date, 'HH:mm');
+/** The day of a UTC instant, where the device is. */
+export const localDayOf = (instant) => toDay(new Date(instant));
 export const toDate = (moment) => parseISO(moment);
 export const toMoment = (day, time) => (time ? `${day}T${time}` : day);
 export const momentAt = (date) => toMoment(toDay(date), toTime(date));

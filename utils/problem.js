@@ -6,6 +6,8 @@ export class Problem extends Error {
   }
 }
 
+export const cancelled = () => new Problem('It was cancelled.', 'cancelled');
+
 const OUT_OF_SPACE = /ENOSPC|no space|enough space|out of space|disk is full|SQLITE_FULL|quota/i;
 
 export const isOutOfSpace = (error) => OUT_OF_SPACE.test(`${error?.name} ${error?.message}`);

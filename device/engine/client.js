@@ -1,4 +1,5 @@
-import { cancelled, engineFailed, missing } from '../../engine/problems';
+import { engineFailed, missing } from '../../engine/problems';
+import { cancelled } from '../../utils/problem';
 import { afterRunningFor } from '../../utils/waiting';
 import { nextToRun, spareReaders, slotsIn } from './lanes';
 import { startSession } from './session';

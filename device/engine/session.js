@@ -1,5 +1,5 @@
-import { cancelled, engineFailed } from '../../engine/problems';
-import { Problem } from '../../utils/problem';
+import { engineFailed } from '../../engine/problems';
+import { cancelled, Problem } from '../../utils/problem';
 
 // Files that no job is using are closed, oldest first, beyond this.
 const OPEN_BYTES = 40 * 1024 * 1024;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDialog } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { useActions } from '../../context/WorkbenchContext';
+import { mayHaveComeBack } from '../../services/cases/status';
 import { fullDay } from '../../utils/dates';
 
 /** What Save does in the editor: asks about anything doubtful, stores the case and moves on. */
@@ -22,15 +23,13 @@ export function useSaveCase({ navigation, params, scene, editor }) {
     });
 
   const hasComeBack = ({ dueDate }) =>
-    dispute.status === 'submitted' &&
-    (params.cameBack ||
-      (dueDate > dispute.dueDate &&
-        dueDate >= today &&
-        dialog.confirm('Yes, I must answer again', {
-          title: 'Did this case come back?',
-          message: 'It then shows in the list with its new deadline.',
-          cancelLabel: 'No, I am correcting the date',
-        })));
+    (params.cameBack && dispute.status === 'submitted') ||
+    (mayHaveComeBack(dispute, dueDate, today) &&
+      dialog.confirm('Yes, I must answer again', {
+        title: 'Did this case come back?',
+        message: 'It then shows in the list with its new deadline.',
+        cancelLabel: 'No, I am correcting the date',
+      }));
 
   async function store(values) {
     if (dispute) return ((await hasComeBack(values)) ? answerAgain : editCase)(caseId, values);

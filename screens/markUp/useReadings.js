@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
 import { useRead, useSettings } from '../../context/WorkbenchContext';
-import { privateWarnings, reportOn } from '../../services/reading/report';
+import { privateWarnings, readingContextOf, reportOn } from '../../services/reading/report';
 
 export const useReadings = () => useRead((read) => read.session().readings);
 
 function useReadingContext(dossier) {
   const readings = useReadings();
-  const { businessName } = useSettings();
-  return useMemo(() => ({ dossier, readings, businessName }), [dossier, readings, businessName]);
+  const settings = useSettings();
+  return useMemo(() => readingContextOf(dossier, readings, settings), [dossier, readings, settings]);
 }
 
 /** What reading has found in a file so far. */

@@ -20,7 +20,7 @@ import { useActions } from '../../context/WorkbenchContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { mayShowMore, standingOf } from '../../services/packet/plan';
 import { space } from '../../theme/spacing';
-import { fullDay, toDay } from '../../utils/dates';
+import { fullDay, localDayOf } from '../../utils/dates';
 import { formatBytes, plural } from '../../utils/words';
 import PagePicture from './PagePicture';
 import Sketch from './Sketch';
@@ -77,7 +77,7 @@ export default function Version({ packet, plan, forecast }) {
           </Spread>
           <Copy variant="detail" color="inkSoft" testID="packet-size">
             {plural(packet.uploadPageCount, 'page')} · {formatBytes(packet.uploadByteSize)} ·{' '}
-            {fullDay(toDay(new Date(packet.generatedAt)))}
+            {fullDay(localDayOf(packet.generatedAt))}
           </Copy>
         </Grow>
         <IconButton

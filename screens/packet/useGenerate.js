@@ -1,8 +1,7 @@
 import { useDialog } from '../../components/ui';
 import { useStore } from '../../context/WorkbenchContext';
-import { isInPacket } from '../../services/evidence/ordering';
-import { privateWarnings } from '../../services/reading/report';
-import { pagesToCheck } from '../../services/reading/unread';
+import { privateWarnings, readingContextOf } from '../../services/reading/report';
+import { hasPagesToCheck } from '../../services/reading/unread';
 
 /** Generates once the merchant has seen `titles`, and whatever pages that were still being read turn out to hold. */
 export function useGenerate(caseId) {
@@ -17,20 +16,11 @@ export function useGenerate(caseId) {
     });
 
   async function foundByReading() {
-    if (
-      !read
-        .dossier(caseId)
-        .evidence.filter(isInPacket)
-        .some((file) => pagesToCheck(file).length)
-    )
-      return [];
+    if (!hasPagesToCheck(read.dossier(caseId).evidence)) return [];
     await actions.readForPacket(caseId);
-    const context = {
-      dossier: read.dossier(caseId),
-      readings: read.session().readings,
-      businessName: read.settings().businessName,
-    };
-    return privateWarnings(context).map(({ title }) => title);
+    return privateWarnings(
+      readingContextOf(read.dossier(caseId), read.session().readings, read.settings()),
+    ).map(({ title }) => title);
   }
 
   return async function generate(titles) {

@@ -1,7 +1,8 @@
 import { Button, Copy, Panel, useDialog } from '../../components/ui';
 import { useActions, useSettings } from '../../context/WorkbenchContext';
 import { useAttempt } from '../../hooks/useAttempt';
-import { foundWords, localDay, restoredWords } from '../../services/export/restoreWords';
+import { foundWords, restoredWords } from '../../services/export/restoreWords';
+import { fullDay, localDayOf } from '../../utils/dates';
 import WhileIdle from '../common/WhileIdle';
 
 export default function YourData({ onDeleteAll }) {
@@ -19,7 +20,7 @@ export default function YourData({ onDeleteAll }) {
     <Panel>
       <Copy variant="detail" color="inkSoft">
         Phone backups leave your data out, so an export is your only copy.{' '}
-        {lastExportAt ? `Last export: ${localDay(lastExportAt)}.` : 'You have not made one yet.'}
+        {lastExportAt ? `Last export: ${fullDay(localDayOf(lastExportAt))}.` : 'You have not made one yet.'}
       </Copy>
       <WhileIdle>
         <Button icon="archive" label="Export all data" disabled={isBusy} onPress={() => attempt(exportAll)} />

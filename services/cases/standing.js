@@ -1,11 +1,11 @@
 import { REASONS, RESULTS, STATUSES } from '../../locales/en';
-import { fullDay, toDay } from '../../utils/dates';
+import { fullDay, localDayOf } from '../../utils/dates';
 import { deadlineOf, dueWords } from './deadlines';
 import { hasOwnTitle } from './title';
 
 const RESULT_TONES = { won: 'good', withdrawn: 'good', partial: 'caution', lost: 'bad' };
 
-const dated = (verb, instant) => (instant ? `${verb} ${fullDay(toDay(new Date(instant)))}` : '');
+const dated = (verb, instant) => (instant ? `${verb} ${fullDay(localDayOf(instant))}` : '');
 
 /** Where a case stands: the date that matters, and its result once nothing is left to send. */
 export function standingOf(dispute, outcome) {

@@ -32,6 +32,14 @@ export function moved(dispute, status, now) {
   };
 }
 
+/** The first edit of a decision's inputs ends the draft. */
+export const beingEvaluated = (dispute, now) =>
+  dispute.status === 'draft' ? moved(dispute, 'evaluating', now) : dispute;
+
+/** A later deadline that is still ahead suggests that a submitted case needs another answer. */
+export const mayHaveComeBack = (dispute, dueDate, today) =>
+  dispute.status === 'submitted' && dueDate > dispute.dueDate && dueDate >= today;
+
 function labelOf(dispute, status) {
   if (!isActive(dispute)) return 'Reopen case';
   if (dispute.status === 'submitted' && status === 'fighting') return 'I have not uploaded it yet';

@@ -1,7 +1,5 @@
-import { fullDay, toDay } from '../../utils/dates';
+import { fullDay, localDayOf } from '../../utils/dates';
 import { listOf, plural } from '../../utils/words';
-
-export const localDay = (instant) => fullDay(toDay(new Date(instant)));
 
 const leftOut = ({ skippedCount, unreadableCount }) => [
   skippedCount > 0 && `Skipped, as already here: ${plural(skippedCount, 'case')}.`,
@@ -11,7 +9,7 @@ const leftOut = ({ skippedCount, unreadableCount }) => [
 export const foundWords = (found) => ({
   title: `Add ${plural(found.caseCount, 'case')} to this device?`,
   message: [
-    found.exportedAt && `The export is from ${localDay(found.exportedAt)}.`,
+    found.exportedAt && `The export is from ${fullDay(localDayOf(found.exportedAt))}.`,
     'Nothing here is replaced or deleted.',
     ...leftOut(found),
   ].filter(Boolean),

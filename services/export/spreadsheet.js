@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { toDay } from '../../utils/dates';
+import { localDayOf } from '../../utils/dates';
 import { formatDigits } from '../../utils/money';
 
 // A spreadsheet runs the first kind as a formula, and turns the second into a number or a date.
@@ -10,7 +10,7 @@ const text = (value = '') => (NOT_KEPT_AS_TEXT.test(value) ? `'${value}` : value
 const money = (minor, { currency }) =>
   minor === undefined ? '' : formatDigits(minor, currency, { decimal: '.' });
 
-const localDayOf = (instant) => instant && toDay(new Date(instant));
+const dayIfAny = (instant) => instant && localDayOf(instant);
 
 const COLUMNS = {
   id: (dispute) => dispute.id,
@@ -34,7 +34,7 @@ const COLUMNS = {
   customer_note: (dispute) => text(dispute.customerNote),
   outcome_notes: (dispute, outcome) => text(outcome?.notes),
   sample: (dispute) => (dispute.isRealCase ? 'no' : 'yes'),
-  closed_date: (dispute, outcome) => localDayOf(dispute.acceptedAt ?? outcome?.closedAt),
+  closed_date: (dispute, outcome) => dayIfAny(dispute.acceptedAt ?? outcome?.closedAt),
   labor_rate: (dispute) => (dispute.asksForRate ? '' : money(dispute.laborRateMinor, dispute)),
   response_fee: (dispute) => (dispute.asksForResponseFee ? '' : money(dispute.responseFeeMinor, dispute)),
   dispute_id: (dispute) => text(dispute.disputeId),

@@ -38,6 +38,12 @@ export const nameDetails = (details) => listOf(groupsOfDetails(details).map(({ n
 
 export const nameFacts = (facts) => listOf(facts.map(({ name }) => name));
 
+export const readingContextOf = (dossier, readings, { businessName }) => ({
+  dossier,
+  readings,
+  businessName,
+});
+
 function gather(file, { dossier, readings, businessName }) {
   const pages = printedPagesOf(file).map((page) => ({ page, reading: readings[readingPath(file, page)] }));
   const read = pages.filter(({ reading }) => reading);
@@ -72,7 +78,7 @@ function itemLackingTracking(file, context) {
     );
 }
 
-/** What reading has to say about a file. `context` is `{ dossier, readings, businessName }`. */
+/** What reading has to say about a file. */
 export function reportOn(file, context) {
   const { dispute } = context.dossier;
   const { trackingNumbers, ...found } = gather(file, context);

@@ -16,6 +16,9 @@ export const isChecked = (file, page) =>
 /** The pages that print and have not been checked for card numbers as they are turned. */
 export const pagesToCheck = (file) => printedPagesOf(file).filter((page) => !isChecked(file, page));
 
+export const hasPagesToCheck = (evidence) =>
+  evidence.filter(isInPacket).some((file) => pagesToCheck(file).length > 0);
+
 const failedPagesOf = (file) => printedPagesOf(file).filter((page) => file.readPages[page]?.isRead === false);
 
 export const namePages = (pages) => `${pages.length > 1 ? 'Pages' : 'Page'} ${listOf(pages.map(String))}`;

@@ -4,9 +4,9 @@ import { createHash } from 'node:crypto';
 import { File } from 'expo-file-system';
 import { create } from 'react-test-renderer';
 
-import { cancelled } from '../../engine/problems';
 import { files } from '../../device/files';
 import { EngineHost } from '../../device/engine/view';
+import { cancelled } from '../../utils/problem';
 import { phone } from './phone';
 
 // The engine's replies arrive between a test's steps, as they do on a phone.
