@@ -3,6 +3,9 @@ import { inTurns } from '../../utils/inTurns';
 import { explain } from '../../utils/problem';
 import { AT_ONCE } from './workingCopies';
 
+// Two more are being copied or saved meanwhile, so that no worker waits for the disk.
+const STAGED_AT_ONCE = AT_ONCE + 2;
+
 const CANCELLED = 'You cancelled before it was added.';
 const INTERRUPTED = 'The app was closed before it was added. Add it again.';
 
@@ -51,7 +54,7 @@ export async function importBatch({ records, read, setSession }, jobs, { folders
     setSession({ notAdded: null });
     records.put([noteFrom(0)]);
     try {
-      await inTurns(arrivals, AT_ONCE, async (arrival, index) => {
+      await inTurns(arrivals, STAGED_AT_ONCE, async (arrival, index) => {
         report();
         staged[index] = await stage(job, arrival).then(
           (value) => ({ value }),
