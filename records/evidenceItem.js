@@ -33,6 +33,8 @@ export const evidenceItem = declareRecord('file', {
     textPath: path(''),
     /** Regions that never print, in fractions of the upright page before any rotation. */
     leftOut: list(shape({ page: whole(), box })),
+    /** What the letters in `caption` mean, once the exhibits have moved since it was typed. */
+    exhibitIds: list(id()),
     ...markFields,
   },
   editable: {

@@ -1,6 +1,6 @@
 import { copyFileTo } from '../pipeline/evidence/copyFile';
 import { CASE_PARTS } from '../records';
-import { carriedOver, rehomed } from '../services/cases/copy';
+import { carriedOver, citingCopies, rehomed } from '../services/cases/copy';
 import { renumbered } from '../services/evidence/ordering';
 import { Problem } from '../utils/problem';
 
@@ -24,7 +24,11 @@ export function createCopyActions(core, jobs, { checkRoomForCase, createCase }) 
     const own = (record) => rehomed(record, device.newId(), caseId, fileIds);
     // Made in one turn, the two are saved as one change.
     createCase(caseId, details);
-    save(caseId, { checklist: items.map(own), events: events.map(own), evidence: renumbered(copies) });
+    save(caseId, {
+      checklist: items.map(own),
+      events: events.map(own),
+      evidence: renumbered(copies.map((file) => citingCopies(file, fileIds))),
+    });
   }
 
   return {

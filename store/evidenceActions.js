@@ -28,7 +28,8 @@ export function createEvidenceActions(core, jobs) {
     pastedTextOf: async (file) => new TextDecoder().decode(await device.files.read(file.textPath)),
 
     updateEvidence(caseId, id, changes) {
-      const parts = withFile(caseId, id, (file) => ({ ...file, ...evidenceItem.allow(changes) }));
+      const letters = 'caption' in changes && { exhibitIds: [] };
+      const parts = withFile(caseId, id, (file) => ({ ...file, ...evidenceItem.allow(changes), ...letters }));
       return 'rotation' in changes || 'look' in changes ? saveAndSweep(caseId, parts) : save(caseId, parts);
     },
 

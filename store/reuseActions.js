@@ -1,8 +1,10 @@
 import { copyFileTo } from '../pipeline/evidence/copyFile';
 import { CASE_PARTS } from '../records';
+import { citingCopies } from '../services/cases/copy';
 import { checkRoom } from '../services/evidence/fileTypes';
 import { privateItemOf } from '../services/evidence/links';
 import { reusableFiles } from '../services/evidence/reuse';
+import { pinned } from '../services/letter/captionLetters';
 import { ascending } from '../utils/lists';
 
 // Checklists are large, and are read only to put the likeliest files first.
@@ -41,9 +43,12 @@ export function createReuseActions(core, jobs, { commitFile }) {
         const { evidence, items } = dossierOf(fromCaseId);
         const file = evidence.find((candidate) => candidate.id === id);
         if (!file) return;
-        const copy = await copyFileTo(core, file, caseId);
+        const copy = await copyFileTo(core, pinned(file, evidence), caseId);
         job.check();
-        commitFile({ ...copy, included: !privateItemOf(file, items) }, itemId ? [itemId] : []);
+        commitFile(
+          { ...citingCopies(copy, new Map([[id, copy.id]])), included: !privateItemOf(file, items) },
+          itemId ? [itemId] : [],
+        );
       }),
   };
 }

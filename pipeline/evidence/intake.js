@@ -56,9 +56,9 @@ export function createIntake(core) {
   /** Gives an exhibit a new original. Marks and page choices pointed at the old one, so they go. */
   async function replaceFile(job, caseId, id, bytes, extras) {
     const fresh = await stageFile(job, caseId, made(files, '', bytes), extras);
-    const renew = ({ fileName, caption, included, sortIndex, addedAt }) => ({
+    const renew = ({ fileName, caption, exhibitIds, included, sortIndex, addedAt }) => ({
       ...fresh,
-      ...{ id, fileName, caption, included, sortIndex, addedAt },
+      ...{ id, fileName, caption, exhibitIds, included, sortIndex, addedAt },
     });
     save(caseId, { evidence: replaceById(dossierOf(caseId).evidence, id, renew) });
   }

@@ -2,7 +2,8 @@ import { RECORD_TYPES } from '..';
 import { TO_FORMAT_2 } from './toFormat2';
 
 // The step at index n takes format n + 1 to the next. It holds a function for each type that changed.
-const STEPS = [TO_FORMAT_2];
+// Format 3 only adds a field with a default.
+const STEPS = [TO_FORMAT_2, {}];
 
 export const FORMAT_VERSION = STEPS.length + 1;
 

@@ -8,7 +8,7 @@ import { ROUTES } from '../../constants/routes';
 import { useActions, useRead, useSigns } from '../../context/WorkbenchContext';
 import { isOwnItem, ITEM_LIMITS } from '../../services/checklist/checklist';
 import { guidanceFor } from '../../services/checklist/guidance';
-import { relettered } from '../../services/letter/citations';
+import { forEditing } from '../../services/letter/citations';
 import AddFiles from '../common/AddFiles';
 import LinkedFiles from './LinkedFiles';
 
@@ -49,7 +49,7 @@ export default function ItemWork({ dossier, item }) {
               : 'Printed in your statement to the bank.'
           }
           limit={ITEM_LIMITS.answer}
-          value={relettered(item.answer, item.exhibitIds, evidence)}
+          value={forEditing(item.answer, item.exhibitIds, evidence)}
           onCommit={(answer) => answerItem(caseId, id, answer)}
         />
       )}

@@ -1,6 +1,7 @@
 import { LiveText } from '../../components/ui';
-import { useActions } from '../../context/WorkbenchContext';
+import { useActions, useRead } from '../../context/WorkbenchContext';
 import { EVIDENCE_LIMITS } from '../../services/evidence/fileTypes';
+import { captionToday } from '../../services/letter/captionLetters';
 import { exampleFor } from '../../services/letter/captions';
 
 const LABEL = 'What it shows';
@@ -8,6 +9,7 @@ const LABEL = 'What it shows';
 /** A file's one line for the bank, with an example that fits its item. `isNamed` tells several fields apart. */
 export default function WhatItShows({ file, item, isNamed = false }) {
   const { updateEvidence } = useActions();
+  const caption = useRead((read) => captionToday(file, read.dossier(file.caseId)?.evidence ?? []));
   return (
     <LiveText
       label={LABEL}
@@ -16,8 +18,8 @@ export default function WhatItShows({ file, item, isNamed = false }) {
         file.caption ? 'Printed above the exhibit, and in your letter.' : `For example: ${exampleFor(item)}`
       }
       limit={EVIDENCE_LIMITS.caption}
-      value={file.caption}
-      onCommit={(caption) => updateEvidence(file.caseId, file.id, { caption })}
+      value={caption}
+      onCommit={(typed) => updateEvidence(file.caseId, file.id, { caption: typed })}
     />
   );
 }

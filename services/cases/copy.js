@@ -2,6 +2,7 @@ import { itemsLinkedTo } from '../checklist/checklist';
 import { guidanceFor } from '../checklist/guidance';
 import { forNextCharge } from '../checklist/nextCharge';
 import { startingGuess } from '../decision/odds';
+import { pinned } from '../letter/captionLetters';
 
 // Most of the gathering and marking is already done.
 const SHARE_OF_HOURS = 1 / 3;
@@ -55,16 +56,23 @@ export function carriedOver(dossier, details) {
     events: events.filter((event) => isShared(event, dispute)),
     evidence: evidence
       .filter((file) => !isOfOldNotice(file))
-      .map((file) => carriedFile(file, items, lasting)),
+      .map((file) => carriedFile(pinned(file, evidence), items, lasting)),
   };
 }
 
-/** A checklist item or an event in the new case. `fileIds` maps each copied file's old id to its new one. */
-export const rehomed = (record, id, caseId, fileIds) => ({
+/**
+ * A record whose typed letters mean the copies. `fileIds` maps each copied file's old id to its new one.
+ * Places are kept, since a letter is found by its place. A file left behind reads as removed.
+ */
+export const citingCopies = (record, fileIds) => ({
   ...record,
+  exhibitIds: record.exhibitIds.map((old) => fileIds.get(old) ?? old),
+});
+
+/** A checklist item or an event in the new case. */
+export const rehomed = (record, id, caseId, fileIds) => ({
+  ...citingCopies(record, fileIds),
   id,
   caseId,
   evidenceIds: record.evidenceIds?.flatMap((old) => fileIds.get(old) ?? []) ?? null,
-  // Places are kept, since a typed letter is found by its place. A file left behind reads as removed.
-  ...(record.exhibitIds && { exhibitIds: record.exhibitIds.map((old) => fileIds.get(old) ?? old) }),
 });

@@ -1,5 +1,7 @@
 import { itemsLinkedTo } from '../checklist/checklist';
 import { isPdf } from '../evidence/fileTypes';
+import { captionToday } from './captionLetters';
+import { forPrint } from './citations';
 import { asHeading, oneLine } from './prose';
 import records from './records.json';
 
@@ -13,14 +15,14 @@ export const recordOf = ({ templateKey, reason }) =>
 export const exampleFor = (item) => (item && recordOf(item)?.example) ?? PLAIN_EXAMPLE;
 
 /** The merchant's own line, or "". An item's label, which earlier versions filled in, is not one. */
-export function writtenCaption({ id, caption }, items) {
-  const line = oneLine(caption);
-  return itemsLinkedTo(items, id).some(({ label }) => label === line) ? '' : line;
+export function writtenCaption(file, { items, evidence }) {
+  const line = oneLine(forPrint(captionToday(file, evidence)));
+  return itemsLinkedTo(items, file.id).some(({ label }) => label === line) ? '' : line;
 }
 
 /** What prints beside an exhibit's letter: what it shows, or else what it is. */
-export function captionOf(file, { items }) {
-  const written = writtenCaption(file, items);
+export function captionOf(file, { items, evidence }) {
+  const written = writtenCaption(file, { items, evidence });
   if (written) return asHeading(written);
   const named = itemsLinkedTo(items, file.id).filter((item) => !item.isAside && recordOf(item));
   // A tracking page that also proves the shipment is best named for the delivery, which comes later.

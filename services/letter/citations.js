@@ -72,6 +72,10 @@ export function relettered(text, exhibitIds, evidence) {
   });
 }
 
+/** For a field. Until the exhibits change it stays as typed, since a half-typed word can look like a letter. */
+export const forEditing = (text, exhibitIds, evidence) =>
+  String(exhibitIds) === String(exhibitIdsOf(evidence)) ? text : relettered(text, exhibitIds, evidence);
+
 export const withoutCitations = (text) => rewritten(text, () => '').replace(/ ?\(\)/g, '');
 
 /** For the bank, a removed file's citation is dropped wherever the sentence stands without it. */

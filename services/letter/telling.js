@@ -16,7 +16,7 @@ export function createTeller({ dispute, items, evidence }, exhibitIds) {
 
   function describe(file, hasRoom) {
     const exhibit = citationOf([file.id], exhibitIds);
-    const caption = writtenCaption(file, items);
+    const caption = writtenCaption(file, { items, evidence });
     const quotes = [...new Set(quotationsOf(file).map(({ text }) => text))].filter(
       (text) => !repeats(text, story),
     );
@@ -52,6 +52,6 @@ export function createTeller({ dispute, items, evidence }, exhibitIds) {
     /** Whether an answer or a quotation would go unsaid without a paragraph for these. */
     hasWords: (owners, files) =>
       writtenOf(owners).length > 0 || untold(files).some((file) => quotationsOf(file).length > 0),
-    hasCaption: (files) => untold(files).some((file) => writtenCaption(file, items)),
+    hasCaption: (files) => untold(files).some((file) => writtenCaption(file, { items, evidence })),
   };
 }

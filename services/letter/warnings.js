@@ -1,5 +1,6 @@
 import { hasCardNumber } from '../packet/cardNumbers';
-import { citedIn, exhibitIdsOf, REMOVED } from './citations';
+import { citesMissingFile } from './captionLetters';
+import { exhibitIdsOf, REMOVED } from './citations';
 import { conflictsOf } from './conflicts';
 import { letterOf } from './letter';
 
@@ -47,12 +48,7 @@ export function editNotes({ paragraphs, withheld }) {
 export function letterWarnings(dossier, contents, today) {
   const conflicts = conflictsOf(dossier, today);
   const exhibitIds = exhibitIdsOf(dossier.evidence);
-  // A caption keeps no record of which file a letter in it meant.
-  const naming = contents.exhibits.find(({ id, caption }) =>
-    citedIn(caption, exhibitIds)
-      .flat()
-      .some((cited) => cited !== id),
-  );
+  const naming = contents.exhibits.find(({ caption }) => citesMissingFile(caption, exhibitIds));
   const notes = contents.letter.length
     ? editNotes(letterOf(dossier, { businessName: contents.businessName, today }))
     : [];
@@ -69,8 +65,8 @@ export function letterWarnings(dossier, contents, today) {
       ? [
           {
             key: 'caption-letter',
-            title: `Exhibit ${naming.letter}’s line names another exhibit`,
-            lines: ['That letter will not follow its file. Cite it in the statement instead.'],
+            title: `Exhibit ${naming.letter}’s line cites a file that is not in the packet`,
+            lines: ['Reword What it shows, or put the file back.'],
             fix: { to: 'evidenceFile', evidenceId: naming.id },
           },
         ]

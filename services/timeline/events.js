@@ -5,7 +5,7 @@ import { ascending } from '../../utils/lists';
 import { readChoice, readForm, readText } from '../../utils/forms';
 import { evidenceOfKeys } from '../checklist/checklist';
 import { fitsProduct } from '../checklist/guidance';
-import { relettered } from '../letter/citations';
+import { forEditing } from '../letter/citations';
 import { showsDay } from '../reading/shown';
 import data from './starters.json';
 
@@ -80,7 +80,7 @@ export const fitsCase = (dispute) => (event) =>
 
 export function eventFormOf(event, starter = null, evidence = []) {
   if (event) {
-    const description = relettered(event.description, event.exhibitIds, evidence);
+    const description = forEditing(event.description, event.exhibitIds, evidence);
     return { ...event, description, day: dayOf(event.occurredAt), time: timeOf(event.occurredAt) };
   }
   const { kind = null, label = '' } = starterOf(starter) ?? {};

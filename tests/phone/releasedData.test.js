@@ -1,7 +1,9 @@
 // Data as each released format stored it. A fixture is never edited: a new format adds its own.
+import { captionOf } from '../../services/letter/captions';
 import withChoices from '../fixtures/format-1-choices.json';
 import format1 from '../fixtures/format-1.json';
 import format2 from '../fixtures/format-2.json';
+import format3 from '../fixtures/format-3.json';
 import { installFixture, openStore, privateFile } from '../store/openStore';
 import { imagesIn, pagesOf, readPicture } from '../support/pdfReading.mjs';
 import { phone } from './phone';
@@ -89,4 +91,13 @@ test('format 2 opens whole, with its marks, answers and edited statement', async
   await actions.generatePacket('a');
   const pdf = Buffer.from(privateFile(read.dossier('a').packets[1].uploadPath).bytesSync());
   expect(wordsInPictures(pdf).match(/sheet \d|Staff remark/g)).toEqual(['sheet 1']);
+});
+
+test('format 3 opens whole, with a caption whose exhibit has moved', async () => {
+  await installFixture(format3);
+  const { read } = await openStore();
+  const dossier = read.dossier('a');
+  expect([read.unreadableCount(), read.cases().length]).toEqual([0, 2]);
+  expect(dossier.evidence).toMatchObject(JSON.parse(format3.records['evidence/a']));
+  expect(captionOf(dossier.evidence[0], dossier)).toBe('The parcel for the order in Exhibit B');
 });

@@ -3,6 +3,7 @@ import { FORMAT_VERSION } from '../../records/migrations';
 import { keyValue } from '../../storage/keyValue';
 import withChoices from '../fixtures/format-1-choices.json';
 import format1 from '../fixtures/format-1.json';
+import format2 from '../fixtures/format-2.json';
 import { installFixture, openStore, privateFile, snapshot } from './openStore';
 
 const storedRecords = async () => (await snapshot()).records;
@@ -10,6 +11,7 @@ const storedRecords = async () => (await snapshot()).records;
 describe.each([
   ['the first format 1 fixture', format1],
   ['the one with choices', withChoices],
+  ['format 2', format2],
 ])('%s', (_, fixture) => {
   test('opens whole when the upgrade is stopped at any write, and is upgraded once', async () => {
     await installFixture(fixture);
