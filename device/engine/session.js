@@ -48,7 +48,7 @@ export function startSession(host) {
   }
 
   const handlers = { ready: ({ cores }) => onReady(cores), lack: supply, reply: settle };
-  const onMessage = (message) => handlers[message.type](message);
+  const onMessage = (message) => ending || handlers[message.type](message);
 
   const ready = whileAlive(new Promise((resolve) => (onReady = resolve)));
   const link = host.connect({ onMessage, onDeath: (cause) => end(engineFailed(cause)) });
