@@ -11,31 +11,34 @@ import { BrowserMerchant, PATIENCE } from './BrowserMerchant.mjs';
 
 export const TODAY = '2027-03-08';
 
+export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'UTC' };
+
+export const browserOptions = (flags = []) => ({
+  executablePath: findChromium(),
+  args: ['--disable-quic', ...flags],
+});
+
+export async function merchantIn(context, origin) {
+  context.setDefaultTimeout(PATIENCE);
+  const merchant = new BrowserMerchant(await context.newPage());
+  await merchant.page.goto(origin);
+  return merchant;
+}
+
 /** Serves the static build on the loopback address and starts Chromium. */
 export async function launch(flags = []) {
   const server = createServer(sirv(path.join(ROOT, 'dist')));
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   const origin = `http://127.0.0.1:${server.address().port}`;
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-quic', ...flags],
-  });
+  const browser = await chromium.launch(browserOptions(flags));
   return {
     browser,
     origin,
     /** A fresh install on a phone-sized screen. */
     async install({ now = `${TODAY}T18:00:00Z`, ...options } = {}) {
-      const context = await browser.newContext({
-        viewport: { width: 390, height: 844 },
-        locale: 'en-US',
-        timezoneId: 'UTC',
-        ...options,
-      });
-      context.setDefaultTimeout(PATIENCE);
+      const context = await browser.newContext({ ...PHONE, ...options });
       if (now) await context.clock.setSystemTime(now);
-      const merchant = new BrowserMerchant(await context.newPage());
-      await merchant.page.goto(origin);
-      return merchant;
+      return merchantIn(context, origin);
     },
     async close() {
       await browser.close();
