@@ -1,16 +1,12 @@
 // What a worker cannot do for itself, it asks the page to do.
-const waiting = new Map();
-let lastId = 0;
+import { createReplies } from '../utils/replies';
 
-function askPage(favour, ...values) {
-  const id = (lastId += 1);
-  self.postMessage({ favour, id, values });
-  return new Promise((resolve, reject) => waiting.set(id, { resolve, reject }));
-}
+const replies = createReplies();
+
+const askPage = (favour, ...values) => replies.ask((id) => self.postMessage({ favour, id, values }));
 
 export function receiveAnswer({ id, value, failure }) {
-  const { resolve, reject } = waiting.get(id);
-  waiting.delete(id);
+  const { resolve, reject } = replies.take(id);
   if (failure) reject(new Error(failure));
   else resolve(value);
 }

@@ -1,15 +1,15 @@
 import { engineFailed } from '../../engine/problems';
 import { cancelled, Problem } from '../../utils/problem';
+import { createReplies } from '../../utils/replies';
 
 // Files that no job is using are closed, oldest first, beyond this.
 const OPEN_BYTES = 40 * 1024 * 1024;
 
 /** One life of the engine's page, from loading until it dies or is stopped. */
 export function startSession(host) {
-  const replies = new Map();
+  const replies = createReplies();
   const originals = new Map();
   const waiting = new Set();
-  let lastId = 0;
   let ending = null;
   let onReady;
 
@@ -39,8 +39,7 @@ export function startSession(host) {
   }
 
   function settle({ id, result, error }) {
-    const { resolve, reject } = replies.get(id);
-    replies.delete(id);
+    const { resolve, reject } = replies.take(id);
     if (!error) return resolve(result);
     return reject(
       error.code === 'engine' ? engineFailed(error.message) : new Problem(error.message, error.code),
@@ -82,11 +81,9 @@ export function startSession(host) {
 
   function ask(slot, job, signal) {
     if (signal?.aborted) throw cancelled();
-    const id = (lastId += 1);
     const cancel = () => post({ type: 'cancel', slot });
     signal?.addEventListener('abort', cancel);
-    const reply = new Promise((resolve, reject) => replies.set(id, { resolve, reject }));
-    post({ type: 'run', slot, job: { ...job, id } });
+    const reply = replies.ask((id) => post({ type: 'run', slot, job: { ...job, id } }));
     return whileAlive(reply).finally(() => signal?.removeEventListener('abort', cancel));
   }
 

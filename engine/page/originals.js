@@ -1,5 +1,6 @@
 import { joinBytes } from '../../utils/bytes';
 import { batchesWithin, runsOf } from '../../utils/lists';
+import { createReplies } from '../../utils/replies';
 import { BLOCK_BYTES, PIECE_BYTES, splitIntoBlocks } from '../blocks';
 
 // A phone sends bytes, and the preview a blob.
@@ -8,19 +9,17 @@ const bytesOf = async (piece) => (piece instanceof Blob ? new Uint8Array(await p
 /** What has arrived of each open file. Every worker is served from here, so no part crosses from the app twice. */
 export function createOriginals(tellApp) {
   const files = new Map();
-  const awaited = new Map();
-  let lastId = 0;
+  const replies = createReplies();
 
   function fileAt(key) {
     if (!files.has(key)) files.set(key, { pieces: [], blocks: [] });
     return files.get(key);
   }
 
-  function askFor(key, run) {
-    const id = (lastId += 1);
-    tellApp({ type: 'lack', id, key, at: run[0] * BLOCK_BYTES, length: run.length * BLOCK_BYTES });
-    return new Promise((resolve, reject) => awaited.set(id, { resolve, reject }));
-  }
+  const askFor = (key, run) =>
+    replies.ask((id) =>
+      tellApp({ type: 'lack', id, key, at: run[0] * BLOCK_BYTES, length: run.length * BLOCK_BYTES }),
+    );
 
   return {
     append: ({ key, piece }) => fileAt(key).pieces.push(piece),
@@ -28,8 +27,7 @@ export function createOriginals(tellApp) {
 
     /** The app's answer. It has no piece when the file could not be read. */
     supply({ id, piece }) {
-      const { resolve, reject } = awaited.get(id);
-      awaited.delete(id);
+      const { resolve, reject } = replies.take(id);
       if (piece) resolve(bytesOf(piece).then(splitIntoBlocks));
       else reject(new Error('the file could not be read'));
     },
