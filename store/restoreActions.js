@@ -22,11 +22,9 @@ export function createRestoreActions({ records, device: { files, pickers }, read
       });
     }
     job.check();
-    const merged = restoredSettings(read.settings(), settings);
-    const isNews = JSON.stringify(merged) !== JSON.stringify(read.settings());
     records.put([
       ...Object.entries(parts).map(([type, value]) => [type, parts.case.id, value]),
-      ...(isNews ? [settingsChange(merged)] : []),
+      ...(settings ? [settingsChange(restoredSettings(read.settings(), settings))] : []),
     ]);
     const failure = await records.flush();
     if (failure) throw failure;
@@ -41,11 +39,16 @@ export function createRestoreActions({ records, device: { files, pickers }, read
     );
     const afterChunk = createPacer(job, RESTORING, totalBytes);
     const damaged = [];
+    // The settings go with the first case that is restored.
+    let unsavedSettings = settings;
     for (const found of cases.filter((each) => !isHere(each))) {
-      await restoreCase(found, settings, job, afterChunk).catch((error) => {
+      try {
+        await restoreCase(found, unsavedSettings, job, afterChunk);
+        unsavedSettings = undefined;
+      } catch (error) {
         if (!isDamage(error)) throw error;
         damaged.push(found.parts.case.title);
-      });
+      }
     }
     return damaged;
   }
