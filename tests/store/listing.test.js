@@ -1,13 +1,9 @@
 // The Cases list is shown from a brief copy, before a long history has been read.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { device } from '../../device';
-import { createBillingService } from '../../services/billing/BillingService';
 import { keyValue } from '../../storage/keyValue';
-import { createRecords } from '../../storage/records';
-import { createStore } from '../../store/createStore';
 import { resetPhone } from '../phone/phone';
 import { DETAILS } from '../support/cases';
-import { exportOf, openStore, restoreFrom, snapshot, storeWithCase } from './openStore';
+import { exportOf, newStore, openStore, restoreFrom, snapshot, storeWithCase } from './openStore';
 
 const titlesOf = (cases) => cases.map(({ title }) => title).sort();
 
@@ -24,13 +20,7 @@ async function storeWithHistory() {
 async function startSlowly() {
   let settle;
   const gate = new Promise((resolve, reject) => (settle = { resolve, reject }));
-  const records = createRecords({ ...keyValue, keys: () => gate.then(keyValue.keys) });
-  const store = createStore({
-    records,
-    device,
-    clock: () => new Date(),
-    createBilling: createBillingService,
-  });
+  const store = newStore({ keyValue: { ...keyValue, keys: () => gate.then(keyValue.keys) } });
   const opening = store.actions.open();
   await new Promise((resolve) => setTimeout(resolve, 20));
   const finish = (error) => (error ? settle.reject(error) : settle.resolve()) ?? opening;

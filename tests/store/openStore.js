@@ -11,14 +11,17 @@ import { toDate } from '../../utils/dates';
 import { allFiles, phone, resetPhone, writeFile } from '../phone/phone';
 import { DETAILS, TODAY } from '../support/cases';
 
-export async function openStore(parts = {}) {
-  const store = createStore({
+export const newStore = (parts = {}) =>
+  createStore({
     clock: () => toDate(`${TODAY}T12:00`),
     createBilling: createBillingService,
     ...parts,
     device: { ...device, ...parts.device },
     records: createRecords(parts.keyValue ?? keyValue),
   });
+
+export async function openStore(parts) {
+  const store = newStore(parts);
   await store.actions.open();
   await Promise.all(store.read.cases().map(({ id }) => store.actions.loadCase(id)));
   return store;

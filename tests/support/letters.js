@@ -10,7 +10,7 @@ export const CONTEXT = { businessName: 'Fern & Kiln', today: TODAY };
 const box = { x: 0.1, y: 0.1, width: 0.5, height: 0.05 };
 
 /** `reads` lists the days that were read in it, and `quotes` the passages that were outlined and confirmed. */
-export const exhibitWith = ({ reads = [], quotes = [], ...fields }) =>
+const exhibitWith = ({ reads = [], quotes = [], ...fields }) =>
   fileWith({
     marks: quotes.map((quote, index) => ({ id: `mark${index}`, page: 1, kind: 'outline', box, quote })),
     readPages: {
