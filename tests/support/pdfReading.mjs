@@ -26,6 +26,12 @@ export const pagesOf = (pdf) =>
         .trim(),
     );
 
+/** A page's characters in the order drawn. Poppler's layout can put an emoji, whose box is tall, on another line. */
+export const charactersOn = (pdf, page) =>
+  tool('pdftotext', ['-raw', '-f', page, '-l', page, '-', '-'].map(String), pdf)
+    .toString()
+    .replace(/\s/g, '');
+
 /** All that is in the file, shown or not: its bytes, every stream inflated, and every hex string decoded. */
 export function everythingIn(pdf) {
   const raw = pdf.toString('latin1');
