@@ -11,7 +11,7 @@ const NUMBERS = Array.from({ length: 16 }, (_, index) => index + 1);
 
 /** A picture on each page. Without object streams, each page's own entry lies between two pictures. */
 async function scanOf({ isLocked = false, useObjectStreams = true } = {}) {
-  const picture = new Uint8Array(await photo({ width: 1200, height: 1600 }));
+  const picture = new Uint8Array(await photo({ width: 1500, height: 2000 }));
   const pdf = await PDFDocument.create();
   for (const number of NUMBERS) {
     const page = pdf.addPage([595, 800 + number]);
@@ -58,7 +58,7 @@ export function largePdfSuite({ engine, add, bytesSentOf }) {
     const cover = { Subtype: 'Square', Rect: [55, 590, 400, 620], appearance: '55 590 345 30 re f' };
     const content = `${line('Shown', 700)} ${line('SECRET refund', 600)}`;
     const bytes = await pdfOf(content, ({ pdf: { context }, annotate }) => {
-      const pad = () => context.register(context.stream(new Uint8Array(2_000_000)));
+      const pad = () => context.register(context.stream(new Uint8Array(3_000_000)));
       pad();
       annotate(cover);
       pad();
