@@ -4,6 +4,7 @@ import { PACKET_FOOTER } from '../../locales/en';
 import { embedFace } from '../../utils/pdfFace';
 import { createPdf, saveForArchive } from './documents';
 import FOOTER_FACE from './footerFace.json';
+import { shareFonts } from './sharedFonts';
 
 const FOOTER = { size: 9, baseline: 30 };
 const SAMPLE = { size: 16, rise: 12 };
@@ -47,5 +48,6 @@ export async function assemble(printed, { uuid, pause, ...style }) {
     stamp(page, face, placeOf(letters, index + 1, printed.length), style);
     await pause();
   }
+  await shareFonts(pdf, pause);
   return { bytes: await saveForArchive(pdf, uuid), pageCount: printed.length };
 }

@@ -1,4 +1,4 @@
-import { drawObject, PDFDocument } from '@cantoo/pdf-lib';
+import { drawObject, PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { assemble } from './assemble';
 import { openPrintout } from './documents';
 import { holdersOf, pagesOf } from './printout';
@@ -56,13 +56,45 @@ test('a blank last page is dropped, and one with anything on it is kept', async 
   ]);
 });
 
-test('a file is PDF/A with its font embedded, on an engine without crypto', async () => {
-  const random = jest.spyOn(globalThis.crypto, 'getRandomValues');
-  const printed = (await openPrintout(await printoutOf([])))
-    .getPages()
+async function joined(...printouts) {
+  const printed = (await Promise.all(printouts.map(openPrintout)))
+    .flatMap((printout) => printout.getPages())
     .map((page) => ({ page, letters: ['A'] }));
   const style = { paper: { margins: { left: 48, right: 48 } }, uuid: '0'.repeat(32), pause() {} };
-  const { bytes } = await assemble(printed, style);
+  return (await assemble(printed, style)).bytes;
+}
+
+test('a font that several printouts embed is stored once, and each page keeps its own', async () => {
+  async function printoutIn(font) {
+    const pdf = await PDFDocument.create();
+    const { context } = pdf;
+    const FontFile2 = context.register(context.stream(font));
+    const { node } = pdf.addPage();
+    for (const key of ['F', 'G']) {
+      const FontDescriptor = context.register(context.obj({ FontFile2 }));
+      node.setFontDictionary(PDFName.of(key), context.register(context.obj({ FontDescriptor })));
+    }
+    return pdf.save({ useObjectStreams: false });
+  }
+  const fontOn = ({ node }) =>
+    ['Resources', 'Font', 'G', 'FontDescriptor', 'FontFile2']
+      .reduce((object, key) => object.lookup(PDFName.of(key)), node)
+      .getContentsString();
+  const fonts = ['upright letters', 'slanted letters', 'upright letters'];
+
+  const bytes = await joined(...(await Promise.all(fonts.map(printoutIn))));
+
+  expect((await openPrintout(bytes)).getPages().map(fontOn)).toEqual(fonts);
+  expect(
+    Buffer.from(bytes)
+      .toString('latin1')
+      .match(/\w+ letters/g),
+  ).toEqual(fonts.slice(0, 2));
+});
+
+test('a file is PDF/A with its font embedded, on an engine without crypto', async () => {
+  const random = jest.spyOn(globalThis.crypto, 'getRandomValues');
+  const bytes = await joined(await printoutOf([]));
   expect(Buffer.from(bytes).toString('latin1')).toMatch(/FontFile2.*pdfaid:part>2<.*conformance>B</s);
   expect(random).not.toHaveBeenCalled();
 });
