@@ -17,7 +17,7 @@ if (!folder || !existsSync(folder)) {
 }
 
 const MOST_BYTES = 1_900_000;
-const WARNINGS = ['undrawn', 'blank', 'small', 'unread'].map((kind) => `warning-${kind}-A`);
+const WARNINGS = ['undrawn-A', 'blank-A', 'unread-A', 'small'].map((key) => `warning-${key}`);
 
 async function add(app, name) {
   await app.chooseFiles([named(name, readFileSync(path.join(folder, name)))], () => app.tap('Open file'));
