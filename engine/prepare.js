@@ -29,7 +29,6 @@ export async function prepare(page, { rotation, look, levels = [0], thumbnail, .
     pointsPerPixel: sizeOf(page, crop, rotation).width / surveyed.grey.width,
   });
   const onPage = (box) => outOf(box, turnBox(crop, rotation));
-  const frame = unturnBox(onPage(plan.frame), rotation);
   const leftOut = (marks.leftOut ?? []).map((box) => turnBox(box, rotation));
   const isDrawn = surveyed.isFlat && plan.look !== 'object';
 
@@ -37,23 +36,25 @@ export async function prepare(page, { rotation, look, levels = [0], thumbnail, .
     const { width, height } = sizeOf(page, region, rotation);
     return height / width;
   };
-  const paint = (region, width, shownMarks) =>
-    render(page, {
-      region,
-      rotation,
-      width,
-      frame,
-      marks: shownMarks,
-      outlineShare: OUTLINE_POINTS / plan.printWidth,
-    });
 
-  async function partAt(shown) {
+  async function partAt({ printWidth, em, isBody, ...planned }) {
+    const shown = onPage(planned.box);
+    const paint = (region, width, shownMarks) =>
+      render(page, {
+        region,
+        rotation,
+        width,
+        frame: unturnBox(onPage(planned.frame), rotation),
+        marks: shownMarks,
+        outlineShare: OUTLINE_POINTS / printWidth,
+      });
     const box = unturnBox(shown, rotation);
     const kept = keptRowsOf(shown, leftOut);
     const region = kept ? unturnBox(kept, rotation) : box;
-    const part = { box, isLeftOut: !kept, aspect: aspectOf(region), pictures: {} };
+    const shape = { printWidth, textSize: em && em * printWidth, aspect: aspectOf(region) };
+    const part = { box, ...shape, isBody, isLeftOut: !kept, pictures: {} };
     for (const level of kept ? levels : []) {
-      const { width, quality } = rungAt(level, { ...plan, aspect: part.aspect });
+      const { width, quality } = rungAt(level, { ...shape, look: plan.look, em });
       await consume(await paint(region, width, marks), async (canvas) => {
         part.pictures[level] = await (isDrawn ? asSmallest : asJpeg)(canvas, quality, level);
         if (thumbnail) part.thumbnail ??= await thumbnailOf(canvas, thumbnail);
@@ -68,14 +69,6 @@ export async function prepare(page, { rotation, look, levels = [0], thumbnail, .
   }
 
   const parts = [];
-  for (const part of plan.parts) parts.push(await partAt(onPage(part)));
-  const { printWidth, em, isBlank } = plan;
-  return {
-    look: plan.look,
-    printWidth,
-    textSize: em && em * printWidth,
-    isBlank,
-    remarks: page.remarks,
-    parts,
-  };
+  for (const part of plan.parts) parts.push(await partAt(part));
+  return { look: plan.look, isBlank: plan.isBlank, remarks: page.remarks, parts };
 }

@@ -1,5 +1,5 @@
 import { useActions } from '../context/WorkbenchContext';
-import { printedPagesOf } from '../services/evidence/choices';
+import { leadOf, partsOf, printedPagesOf } from '../services/evidence/choices';
 import { copyStem, factsPath } from '../services/evidence/paths';
 import { useLoaded } from './useLoaded';
 
@@ -27,8 +27,8 @@ export function useExhibitThumbnail(file) {
   const { exhibitPage, uriOf } = useActions();
   const [page = 1] = printedPagesOf(file);
   return useLoaded(copyStem(file, page, 'printed'), async (signal) => {
-    const { parts } = await exhibitPage(file, page, { signal });
-    return uriOf((parts.find(({ isLeftOut }) => !isLeftOut) ?? parts[0]).thumbnail);
+    const prepared = await exhibitPage(file, page, { signal });
+    return uriOf(prepared.parts[leadOf(partsOf(file, prepared))].thumbnail);
   });
 }
 

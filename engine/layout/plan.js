@@ -3,10 +3,11 @@ import { PICTURE_AREA } from '../../utils/printing';
 import { bandsOf, busynessOf } from '../measure/cuts';
 import { valueAt } from '../measure/grey';
 import { contentOf } from '../measure/margins';
+import { sectionsOf } from '../measure/sections';
 import { BODY_TEXT } from '../measure/writing';
 import { tooTall } from '../problems';
 import { frameOf, grown } from './pixelBoxes';
-import { hasWriting, lookOf, maySlice, sizeOnPaper } from './sizing';
+import { hasWriting, isTooWide, lookOf, maySlice, sizeOnPaper } from './sizing';
 
 const MAX_PARTS = 40;
 const MARGIN_EMS = 0.7;
@@ -38,26 +39,34 @@ export function planFor({ grey, isFlat, writing }, { isPdf, look: chosenLook, st
   const isTrimmed = content && isFlat && look !== 'object';
   const frame = isTrimmed ? intersection(grown(content, margin), whole) : whole;
 
-  const em = typeSize && typeSize / frame.width;
   const canSlice = maySlice({ look, isPdf, pageAspect }) && !(isWritten && writing.isSideways);
+  const mayNarrow = isTrimmed && canSlice && typeSize && isTooWide(typeSize / frame.width);
+  const { header, body, footer } = mayNarrow ? sectionsOf(grey, frame, margin) : { body: frame };
   // Paper may carry handwriting that was not measured, so a page stays life size and a photo of one fills the sheet.
-  const leastWidth = look !== 'page' ? 0 : isPdf ? frame.width * pointsPerPixel : Infinity;
-  const { printWidth, isSliced } = sizeOnPaper({
-    aspect: frame.height / frame.width,
-    em,
+  const leastWidth = look !== 'page' ? 0 : isPdf ? body.width * pointsPerPixel : Infinity;
+  const onPaper = sizeOnPaper({
+    aspect: body.height / body.width,
+    em: typeSize && typeSize / body.width,
     canSlice,
     leastWidth,
   });
-  const tallest = (frame.width * PICTURE_AREA.height) / printWidth;
-  const bands = isSliced ? bandsOf(busynessOf(grey, frame), tallest) : [{ y: 0, height: frame.height }];
-  if (bands.length > MAX_PARTS) throw tooTall(MAX_PARTS);
 
-  return {
-    look,
-    printWidth,
-    em,
-    isBlank: !content,
-    frame: within(frame, whole),
-    parts: bands.map(({ y, height }) => within({ ...frame, y: frame.y + y, height }, whole)),
-  };
+  function partsOf(section) {
+    const printWidth = Math.min(PICTURE_AREA.width, onPaper.printWidth * (section.width / body.width));
+    const tallest = (section.width * PICTURE_AREA.height) / printWidth;
+    const bands = onPaper.isSliced
+      ? bandsOf(busynessOf(grey, section), tallest)
+      : [{ y: 0, height: section.height }];
+    return bands.map(({ y, height }) => ({
+      box: within({ ...section, y: section.y + y, height }, whole),
+      frame: within(section, whole),
+      printWidth,
+      em: typeSize && typeSize / section.width,
+      isBody: section === body,
+    }));
+  }
+
+  const parts = [header, body, footer].filter(Boolean).flatMap(partsOf);
+  if (parts.length > MAX_PARTS) throw tooTall(MAX_PARTS);
+  return { look, isBlank: !content, parts };
 }

@@ -40,6 +40,9 @@ export function lookOf({ isPdf, isFlat, isWritten, aspect }) {
 export const maySlice = ({ look, isPdf, pageAspect }) =>
   look === 'screenshot' || (look === 'page' && isPdf && pageAspect > TALLEST_PAPER);
 
+/** Whether text stays short of a readable size even across the sheet. */
+export const isTooWide = (em) => em * PICTURE_AREA.width < READABLE_POINTS * NEAR_ENOUGH;
+
 /**
  * `em` is the type size as a share of the picture's width, or null without text.
  * Large type alone does not shrink it below `leastWidth`.

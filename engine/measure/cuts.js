@@ -17,7 +17,7 @@ export function busynessOf({ width, data }, area) {
   });
 }
 
-function quietestRow(busyness, from, to, ideal) {
+export function quietestRow(busyness, from, to, ideal) {
   let [best, bestCost] = [to, Infinity];
   for (let row = from; row <= to; row += 1) {
     let cost = Math.abs(row - ideal) / (to - from + 1);

@@ -1,4 +1,10 @@
+import * as fc from 'fast-check';
+
+import { areaOf, intersection } from '../../utils/boxes';
+import { sum } from '../../utils/lists';
+import { frameOf } from '../layout/pixelBoxes';
 import { contentOf } from './margins';
+import { sectionsOf } from './sections';
 import { paletteFor } from './tones';
 
 /** A grey picture, with boxes given as [x, y, width, height, grey] painted in order. */
@@ -26,6 +32,31 @@ test.each([
 ])('the content of %s', (name, grey, expected) => {
   const content = contentOf(grey);
   expect(content && Object.values(content)).toEqual(expected);
+});
+
+test('a header, body and footer hold every row once and every mark whole', () => {
+  const between = (min, max) => fc.integer({ min, max });
+  const markIn = (x, y) => fc.tuple(x, y, between(1, 20), between(1, 12), between(0, 235));
+  const inColumn = fc.array(markIn(between(70, 110), between(0, 388)), { minLength: 5, maxLength: 30 });
+  const anywhere = fc.array(markIn(between(2, 178), between(0, 388)), { maxLength: 4 });
+  const counts = new Set();
+  fc.assert(
+    fc.property(inColumn, anywhere, (...lists) => {
+      const grey = picture(255, ...lists.flat());
+      const sections = Object.values(sectionsOf(grey, frameOf(grey), 3)).filter(Boolean);
+      const areaKept = (box) =>
+        sum(
+          sections.flatMap((section) => intersection(section, box) ?? []),
+          areaOf,
+        );
+      counts.add(sections.length);
+      expect(sum(sections, ({ height }) => height)).toBe(grey.height);
+      for (const [x, y, width, height] of lists.flat())
+        expect(areaKept({ x, y, width, height })).toBe(width * height);
+    }),
+    { seed: 11, numRuns: 150 },
+  );
+  expect([...counts].sort()).toEqual([1, 2, 3]);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useExhibitPage, useExhibitPicture } from '../../hooks/useExhibit';
-import { isChosen, marksOn, partsOf, printedPagesOf } from '../../services/evidence/choices';
+import { isChosen, leadOf, marksOn, partsOf, printedPagesOf } from '../../services/evidence/choices';
 import { WHOLE } from '../../utils/boxes';
 
 const isCutAlike = (prepared, file, page) =>
@@ -22,11 +22,7 @@ export function usePlace(file, start) {
   // Leaving a part out does not move the cuts, so its box need not wait for the page to be drawn again.
   const prepared = value ?? (isCutAlike(previous, file, page) ? previous : undefined);
   const parts = prepared ? partsOf(file, prepared) : [];
-  const firstPrinted = Math.max(
-    0,
-    parts.findIndex(({ prints }) => prints !== 'none'),
-  );
-  const part = place.part < parts.length ? place.part : firstPrinted;
+  const part = place.part < parts.length ? place.part : leadOf(parts);
   const show = (number, index) => setPlace({ page: number, part: index, wasChosen: isChosen(file, number) });
   return {
     page,

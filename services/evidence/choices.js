@@ -61,11 +61,17 @@ export const withPage = (file, page, isWanted) =>
 export function partsOf(file, { page, parts, frame, rotation }) {
   const { leftOut } = marksOn(file, page);
   return bandsOf(parts, frame, rotation).map((band, index) => {
-    const { box } = parts[index];
+    const { box, isBody } = parts[index];
     const isTouched = leftOut.some((hole) => overlaps(hole, box));
     const kept = remainderOf(box, leftOut).length ? 'some' : 'none';
-    return { page, box, band, prints: isTouched ? kept : 'all' };
+    return { page, box, band, isBody, prints: isTouched ? kept : 'all' };
   });
+}
+
+/** Which of those parts stands for the page: the first that prints, and a header only if nothing else does. */
+export function leadOf(parts) {
+  const printed = parts.filter(({ prints }) => prints !== 'none');
+  return Math.max(0, parts.indexOf(printed.find(({ isBody }) => isBody) ?? printed[0]));
 }
 
 /** Leaves out a part, or puts it back, and changes nothing outside it. */

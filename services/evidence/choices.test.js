@@ -3,7 +3,16 @@ import * as fc from 'fast-check';
 import { fileWith } from '../../tests/support/evidence';
 import { areaOf, bottomOf, outOf, rightOf, turnBox, unturnBox, WHOLE } from '../../utils/boxes';
 import { range, sum } from '../../utils/lists';
-import { hasCovers, isExcerpt, marksOn, partsOf, printedBoxesOf, withPage, withPart } from './choices';
+import {
+  hasCovers,
+  isExcerpt,
+  leadOf,
+  marksOn,
+  partsOf,
+  printedBoxesOf,
+  withPage,
+  withPart,
+} from './choices';
 import { printKeyOf } from './copyKeys';
 import { extentOf } from './extent';
 import { isInPacket } from './ordering';
@@ -107,4 +116,14 @@ test('the print key follows every choice that changes a picture, and no other', 
   expect(printKeyOf(pdf({ caption: 'The receipt', fileName: 'Renamed', sortIndex: 4 }))).toBe(
     printKeyOf(pdf()),
   );
+});
+
+test('a page is shown by its first part that prints, and by its header only if nothing else does', () => {
+  const leadWhen = (...states) => leadOf(states.map((prints, index) => ({ prints, isBody: index > 0 })));
+  expect([
+    leadWhen('all', 'all', 'all'),
+    leadWhen('all', 'none', 'some'),
+    leadWhen('all', 'none', 'none'),
+    leadWhen('none', 'none', 'none'),
+  ]).toEqual([1, 2, 0, 0]);
 });

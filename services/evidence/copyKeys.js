@@ -3,11 +3,13 @@ import MurmurHash3 from 'imurmurhash';
 import { marksOn, printedPagesOf } from './choices';
 
 // Raise this when the page engine draws differently, and every working copy is made again.
-const DRAWING = 1;
+const DRAWING = 2;
+// Packets store their exhibits' keys, so raising this marks every one of them out of date.
+const PRINTING = 1;
 
 /** Two hashes, so that no two sets of choices share a key by chance. */
 export function keyOf(value) {
-  const text = JSON.stringify([DRAWING, value]);
+  const text = JSON.stringify([PRINTING, value]);
   return [1, 2].map((seed) => new MurmurHash3(text, seed).result().toString(36).padStart(7, '0')).join('');
 }
 
@@ -21,6 +23,8 @@ export const REQUESTS = {
   plain: (_, page) => ({ page }),
 };
 
-/** Changes exactly when the file's pictures in a packet would. */
+export const copyKeyOf = (file, page, way) => keyOf([DRAWING, REQUESTS[way](file, page)]);
+
+/** Changes exactly when what a packet shows of the file would. */
 export const printKeyOf = (file) =>
   keyOf([file.relativePath, printedPagesOf(file).map((page) => REQUESTS.printed(file, page))]);

@@ -1,6 +1,6 @@
 // Every path is relative to the private folder and made of generated names.
 import { isReadingOf } from '../reading/paths';
-import { keyOf, REQUESTS } from './copyKeys';
+import { copyKeyOf, REQUESTS } from './copyKeys';
 
 export const INBOX = 'inbox';
 
@@ -21,7 +21,7 @@ const keysByFile = new WeakMap();
 export function copyStem(file, page, way) {
   if (!keysByFile.has(file)) keysByFile.set(file, {});
   const name = `${way}-${page}`;
-  const key = (keysByFile.get(file)[name] ??= keyOf(REQUESTS[way](file, page)));
+  const key = (keysByFile.get(file)[name] ??= copyKeyOf(file, page, way));
   return `${stemOf(file)}-${name}-${key}`;
 }
 

@@ -25,12 +25,12 @@ export const noteOf = (file) =>
  * they take at each of `levels`.
  */
 export function measureOf(file, pages, levels) {
-  const tiles = pages.flatMap(({ page, look, printWidth, textSize, isBlank, parts }) =>
-    parts.flatMap(({ isLeftOut, aspect, thumbnail, pictures }, index) => {
+  const tiles = pages.flatMap(({ page, look, isBlank, parts }) =>
+    parts.flatMap(({ isLeftOut, isBody, printWidth, textSize, aspect, thumbnail, pictures }, index) => {
       if (isLeftOut) return [];
       const label = [numbered('page', page, file.pageCount), numbered('part', index + 1, parts.length)];
       const sharpWidth = look === 'object' ? pictures[0].width * MOST_POINTS_A_PIXEL : Infinity;
-      const shape = { look, printWidth: Math.min(printWidth, sharpWidth), textSize, aspect, isBlank };
+      const shape = { look, printWidth: Math.min(printWidth, sharpWidth), textSize, aspect, isBlank, isBody };
       return { ...shape, page, label: label.flat().join(', '), thumbnail, pictures };
     }),
   );

@@ -39,11 +39,14 @@ function smallTextWarnings({ sheets }, { limit }) {
     (cell) => isUnder(SHAKY_POINTS)(cell) && cell.tile.textSize >= READABLE_POINTS,
   );
   const needed = `A bank’s fax needs ${READABLE_POINTS} pt.`;
+  const [where, wayOut] = tiny.some(({ tile }) => tile.isBody)
+    ? ['in', 'Crop it to what matters with Mark up, or use Paste text.']
+    : ['at the top or foot of', 'Untick that part, or crop it with Mark up if it matters.'];
   return [
     tiny.length > 0 && {
       key: 'small',
-      title: `Text in ${namesOf(named)} prints as small as ${smallestIn(tiny)}`,
-      lines: [`${needed} Crop it to what matters with Mark up, or use Paste text.`],
+      title: `Text ${where} ${namesOf(named)} prints as small as ${smallestIn(tiny)}`,
+      lines: [`${needed} ${wayOut}`],
       fix: { to: 'evidenceFile', evidenceId: named[0].id },
     },
     squeezed.length > 0 && {

@@ -43,6 +43,14 @@ test('small text, a blank file and what could not be drawn each name their exhib
   ]);
 });
 
+test('small text in a site’s header alone is said to be only there', () => {
+  const header = { ...TILES.desktop, aspect: 0.04, isBody: false };
+  const { title, lines } = warningsFor([measureWith([header, TILES.page])]).find(
+    ({ key }) => key === 'small',
+  );
+  expect(`${title} ${lines}`).toMatch(/^Text at the top or foot of Exhibit A prints.*Untick that part/);
+});
+
 test('text that is made small to meet the page limit is owned up to', () => {
   const titlesAt = (uploadLimit) =>
     warningsFor([measureWith(Array(8).fill({ ...TILES.receipt, printWidth: 315 }))], { uploadLimit }).map(

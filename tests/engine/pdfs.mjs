@@ -174,10 +174,9 @@ export function pdfSuite({ engine, add }) {
     const rows = Array.from({ length: 120 }, (_, n) =>
       line(`Scan ${n}: arrived at the regional facility in Springfield`, 2950 - n * 24),
     );
-    const { parts, textSize } = await engine.prepare(
-      add(await pdfOf(rows.join(' '), undefined, [768, 3000])),
-      { levels: [] },
-    );
-    assert.ok(parts.length > 2 && textSize >= 9);
+    const { parts } = await engine.prepare(add(await pdfOf(rows.join(' '), undefined, [768, 3000])), {
+      levels: [],
+    });
+    assert.ok(parts.length > 2 && parts.every(({ textSize }) => textSize >= 9));
   });
 }

@@ -16,8 +16,8 @@ export function pictureSuite({ engine, add }) {
   test('a photo comes out upright and whole, without its metadata, and turns when asked', async () => {
     const source = add(await photo({ width: 3200, height: 2400, orientation: 6 }));
     assert.deepEqual((await engine.inspect(source)).pages, [{ width: 2400, height: 3200 }]);
-    const { look, textSize, parts } = await engine.prepare(source, { levels: [0, 2], thumbnail: 200 });
-    const [{ pictures, thumbnail }] = parts;
+    const { look, parts } = await engine.prepare(source, { levels: [0, 2], thumbnail: 200 });
+    const [{ textSize, pictures, thumbnail }] = parts;
     assert.deepEqual([look, textSize, parts.length], ['object', null, 1]);
     assert.deepEqual(
       [pictures[0], pictures[2], thumbnail].map(({ height }) => height),
@@ -88,7 +88,8 @@ export function pictureSuite({ engine, add }) {
     const page = () =>
       drawn(1920, 3000, `<rect width="100%" height="24" fill="#224"/>${textLines(114, { x: 700 })}`);
     for (const file of [page().png(), page().jpeg()]) {
-      const { look, printWidth, textSize, parts } = await prepare(file.toBuffer());
+      const { look, parts } = await prepare(file.toBuffer());
+      const [{ printWidth, textSize }] = parts;
       // The type is 16 pixels, so its true size on paper follows from the width that was kept.
       const trueSize = (16 * printWidth) / (parts[0].box.width * 1920);
       assert.equal(look, 'screenshot');
@@ -104,15 +105,49 @@ export function pictureSuite({ engine, add }) {
   });
 
   test('a screenshot fits beside another, and a full desktop admits to small text until it is cropped', async () => {
-    const chat = await prepare(screenshot());
-    assert.ok(chat.parts.length === 1 && chat.printWidth <= 243 && chat.textSize >= 9);
+    const [chat, ...rest] = (await prepare(screenshot())).parts;
+    assert.ok(!rest.length && chat.printWidth <= 243 && chat.textSize >= 9);
     const desktop = await drawn(1440, 900, textLines(20, { size: 13 }) + textLines(20, { size: 13, x: 1120 }))
       .png()
       .toBuffer();
-    assert.ok((await prepare(desktop)).textSize < 5.5);
-    assert.ok(
-      (await prepare(desktop, { marks: { crop: { x: 0, y: 0, width: 0.5, height: 1 } } })).textSize >= 9,
-    );
+    const textSizeIn = async (crop) => (await prepare(desktop, { marks: { crop } })).parts[0].textSize;
+    assert.ok((await textSizeIn(null)) < 5.5);
+    assert.ok((await textSizeIn({ x: 0, y: 0, width: 0.5, height: 1 })) >= 9);
+  });
+
+  test('a site’s wide header and footer are parts of their own, so its column reaches 9 pt and nothing is lost', async () => {
+    const labels = [
+      [30, 46, 'Parcel Post'],
+      [1760, 46, 'Sign in'],
+      [670, 140, 'Delivered'],
+      [30, 2370, 'Terms of carriage'],
+    ];
+    const bars =
+      '<rect width="100%" height="80" fill="#bcd"/><rect y="2330" width="100%" height="70" fill="#ddd"/>';
+    const words = labels.map(([x, y, text]) => textLines(1, { x, y, text: () => text })).join('');
+    const page = () => drawn(1920, 2400, bars + words + textLines(80, { x: 700, y: 200 }));
+    for (const file of [page().png(), page().jpeg()]) {
+      const { parts } = await prepare(file.toBuffer());
+      const body = parts.slice(1, -1);
+      const partAt = ([x, y]) =>
+        parts.findIndex(({ box }) => {
+          const [across, down] = [x / 1920 - box.x, y / 2400 - box.y];
+          return across > 0 && across + 45 / 1920 < box.width && down > 12 / 2400 && down < box.height;
+        });
+      assert.deepEqual(labels.map(partAt), [0, 0, 1, parts.length - 1]);
+      assert.deepEqual(
+        parts.filter(({ isBody }) => isBody),
+        body,
+      );
+      assert.ok(body.every(({ box, printWidth }) => (16 * printWidth) / (box.width * 1920) > 8.5));
+      assert.ok(parts[0].textSize < 5, 'the header admits to its size');
+      assert.ok(parts.every(({ aspect, printWidth }) => aspect * printWidth <= 631));
+      assert.ok(
+        parts
+          .slice(1)
+          .every(({ box }, at) => Math.abs(parts[at].box.y + parts[at].box.height - box.y) < 1e-9),
+      );
+    }
   });
 
   test('a receipt photographed as PNG is a page, and is not cut', async () => {

@@ -3,7 +3,7 @@ import { planPacket } from '../../services/packet/plan';
 import { dossierWith, TODAY } from './cases';
 import { fileWith } from './evidence';
 
-const tileOf = (shape) => ({ label: '', page: 1, ...shape });
+const tileOf = (shape) => ({ label: '', page: 1, isBody: true, ...shape });
 
 export const TILES = {
   phone: tileOf({ look: 'screenshot', printWidth: 240, textSize: 9.5, aspect: 2.16 }),
