@@ -1,10 +1,12 @@
 // Data as each released format stored it. A fixture is never edited: a new format adds its own.
+import { planPacket } from '../../services/packet/plan';
 import { captionOf } from '../../services/letter/captions';
 import withChoices from '../fixtures/format-1-choices.json';
 import format1 from '../fixtures/format-1.json';
 import format2 from '../fixtures/format-2.json';
 import format3 from '../fixtures/format-3.json';
 import { installFixture, openStore, privateFile } from '../store/openStore';
+import { TODAY } from '../support/cases';
 import { imagesIn, pagesOf, readPicture } from '../support/pdfReading.mjs';
 import { phone } from './phone';
 import { PhoneMerchant } from './PhoneMerchant';
@@ -87,6 +89,8 @@ test('format 2 opens whole, with its marks, answers and edited statement', async
   });
   expect(read.dossier('b').outcome).toMatchObject(stored('outcome/b'));
   expect(await actions.pastedTextOf(read.dossier('a').evidence[2])).toBe('It came on Monday, thanks.');
+  const plan = planPacket(read.dossier('a'), { today: TODAY });
+  expect(plan.exhibits.map(({ key }) => key)).toEqual(stored('packets/a')[0].exhibitKeys);
 
   await actions.generatePacket('a');
   const pdf = Buffer.from(privateFile(read.dossier('a').packets[1].uploadPath).bytesSync());
