@@ -7,6 +7,7 @@ import { openImage } from './originals/image';
 import { openPdf } from './originals/pdf';
 import { prepare } from './prepare';
 import { read } from './read';
+import { rehearse } from './rehearse';
 
 const JPEG_OR_PNG = [0xff, 0x89];
 
@@ -52,8 +53,10 @@ async function answer(job) {
   }
 }
 
-async function handle({ job, forget }) {
+async function handle({ job, isRehearsal, forget }) {
   if (job) await answer(job);
+  // Whatever stops a rehearsal will be reported by the first job.
+  else if (isRehearsal) await rehearse().catch(() => {});
   else if (open?.key === forget) close();
 }
 

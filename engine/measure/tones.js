@@ -14,8 +14,8 @@ export function colourShareOf({ data }) {
   const step = 7 * 4;
   let coloured = 0;
   for (let at = 0; at < data.length; at += step) {
-    const [red, green, blue] = [data[at], data[at + 1], data[at + 2]];
-    if (Math.max(red, green, blue) - Math.min(red, green, blue) > VIVID) coloured += 1;
+    const brightest = Math.max(data[at], data[at + 1], data[at + 2]);
+    if (brightest - Math.min(data[at], data[at + 1], data[at + 2]) > VIVID) coloured += 1;
   }
   return (coloured * step) / data.length;
 }

@@ -39,11 +39,12 @@ export function createWorkers(tellApp, doFavour) {
     worker.onerror = ({ message }) => answer({ error: { code: 'engine', message } });
     worker.onmessage = ({ data }) => (data.favour ? doFavour(worker, data) : answer(data));
     slots.set(name, { worker });
+    return worker;
   }
 
   return {
     warmUp(name) {
-      if (!slots.has(name)) start(name);
+      if (!slots.has(name)) start(name).postMessage({ isRehearsal: true });
       const slot = slots.get(name);
       if (!slot.job) setTimer(slot, IDLE_MS, () => end(name));
     },

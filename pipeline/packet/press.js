@@ -6,8 +6,9 @@ import { batchesWithin, sum } from '../../utils/lists';
 import { nextTurn } from '../../utils/waiting';
 import { plural } from '../../utils/words';
 
-// Keeps each HTML string, its WebView and its printout small, however many files there are.
-const PIXELS_A_PRINT = 16_000_000;
+// Keeps each HTML string, its WebView and its printout small, however many files there are. Each print starts a WebView,
+// so a typical case takes only one.
+const PIXELS_A_PRINT = 24_000_000;
 const MOST_REPRINTS = 4;
 const LONGEST_TURN_MS = 20;
 
