@@ -10,8 +10,9 @@ const MIRRORED = [2, 4, 5, 7];
 
 const storedSizeOf = ({ size, orientation }) => turnSize(size, ROTATIONS[orientation] ?? 0);
 
-/** Draws a bitmap or a decoded frame upright, and closes it. */
+/** A bitmap as it is if that is upright and of this size. Otherwise it is drawn so, and closed. */
 function upright(image, size, orientation) {
+  if (orientation === 1 && image.width === size.width) return image;
   const canvas = turnedCopy(image, size, ROTATIONS[orientation] ?? 0, MIRRORED.includes(orientation));
   image.close();
   return canvas;
@@ -28,9 +29,10 @@ export async function decodeEighths(bytes, header, eighths) {
   const data = withoutMetadata(bytes);
   const decoder = new ImageDecoder({ type: 'image/jpeg', data, desiredWidth: width, desiredHeight: height });
   const { image } = await decoder.decode().catch(() => ({}));
-  const canvas = image ? upright(image, { width, height }, header.orientation) : null;
+  const bitmap = image && (await createImageBitmap(image));
+  image?.close();
   decoder.close();
-  return canvas;
+  return bitmap ? upright(bitmap, { width, height }, header.orientation) : null;
 }
 
 function decodeAt(blob, size, scale) {

@@ -1,6 +1,7 @@
 /** iOS refuses a larger canvas. */
 const MAX_PIXELS = 16_000_000;
 const MAX_SIDE = 32_000;
+const LONGEST_STEP = 2.1;
 
 export const shrinkToFitCanvas = ({ width, height }) =>
   Math.min(1, Math.sqrt(MAX_PIXELS / (width * height)), MAX_SIDE / Math.max(width, height));
@@ -14,7 +15,8 @@ export const turnSize = ({ width, height }, rotation) =>
   rotation % 180 ? { width: height, height: width } : { width, height };
 
 // Kept off the graphics card: every canvas here is read back, and a hidden page may have none.
-export const contextOf = (canvas) => canvas.getContext('2d', { willReadFrequently: true });
+// Opaque pixels are copied, where others would be blended.
+export const contextOf = (canvas) => canvas.getContext('2d', { willReadFrequently: true, alpha: false });
 
 /** White, so that clear areas of an image print as paper. */
 export function blankCanvas({ width, height }) {
@@ -47,7 +49,7 @@ export async function consume(canvas, work) {
 
 /** A copy of `area` at `size`. It shrinks by halves, since one big step skips pixels and breaks up text. */
 export function resized(source, size, area = { x: 0, y: 0, width: source.width, height: source.height }) {
-  const isOneStep = area.width <= size.width * 2 + 1;
+  const isOneStep = area.width <= size.width * LONGEST_STEP + 1;
   const canvas = blankCanvas(isOneStep ? size : scaled(area, 0.5));
   const { x, y, width, height } = area;
   contextOf(canvas).drawImage(source, x, y, width, height, 0, 0, canvas.width, canvas.height);
