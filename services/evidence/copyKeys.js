@@ -9,7 +9,7 @@ const PRINTING = 1;
 
 /** Two hashes, so that no two sets of choices share a key by chance. */
 export function keyOf(value) {
-  const text = JSON.stringify([PRINTING, value]);
+  const text = JSON.stringify(value);
   return [1, 2].map((seed) => new MurmurHash3(text, seed).result().toString(36).padStart(7, '0')).join('');
 }
 
@@ -27,4 +27,4 @@ export const copyKeyOf = (file, page, way) => keyOf([DRAWING, REQUESTS[way](file
 
 /** Changes exactly when what a packet shows of the file would. */
 export const printKeyOf = (file) =>
-  keyOf([file.relativePath, printedPagesOf(file).map((page) => REQUESTS.printed(file, page))]);
+  keyOf([PRINTING, [file.relativePath, printedPagesOf(file).map((page) => REQUESTS.printed(file, page))]]);

@@ -8,15 +8,15 @@ const isSame = (bytes, other) =>
 /** WebKit may embed a font whole in each printout. A file that joins several keeps one copy. */
 export async function shareFonts({ context }, pause) {
   const bytesAt = (ref) => context.lookup(ref).getContents();
-  const [kept, copies] = [[], []];
+  const keptFor = new Map();
   for (const [, descriptor] of context.enumerateIndirectObjects()) {
     const key = descriptor instanceof PDFDict && FONT_FILES.find((name) => descriptor.has(name));
     if (!key) continue;
     const own = descriptor.get(key);
-    const twin = kept.find((ref) => isSame(bytesAt(ref), bytesAt(own)));
-    if (twin !== own) (twin ? copies : kept).push(own);
-    descriptor.set(key, twin ?? own);
+    const isTwin = (ref) => isSame(bytesAt(ref), bytesAt(own));
+    if (!keptFor.has(own)) keptFor.set(own, [...keptFor.values()].find(isTwin) ?? own);
+    descriptor.set(key, keptFor.get(own));
     await pause();
   }
-  copies.forEach((ref) => context.delete(ref));
+  for (const [own, kept] of keptFor) if (own !== kept) context.delete(own);
 }
