@@ -15,40 +15,38 @@ function endOfScan(bytes, from) {
   return bytes.length;
 }
 
+const nameOf = (segment) => String.fromCharCode(...segment.subarray(4, 8));
+
 function isMetadata(segment) {
   const marker = segment[1];
   if (marker === COMMENT) return true;
-  return (
-    marker >= 0xe0 &&
-    marker <= 0xef &&
-    String.fromCharCode(...segment.subarray(4, 8)) !== NEEDED_HEADERS[marker]
-  );
+  return marker >= 0xe0 && marker <= 0xef && nameOf(segment) !== NEEDED_HEADERS[marker];
 }
 
-function segmentsOf(bytes) {
-  const segments = [bytes.subarray(0, 2)];
+function* segmentsOf(bytes) {
+  yield bytes.subarray(0, 2);
   for (let at = bytes.indexOf(0xff, 2); at >= 0 && at + 1 < bytes.length;) {
     const marker = bytes[at + 1];
     let end = at + 1;
-    if (marker === END_OF_IMAGE) return [...segments, bytes.subarray(at, at + 2)];
+    if (marker === END_OF_IMAGE) return yield bytes.subarray(at, at + 2);
     if (marker !== 0xff) {
       end = at + 2 + ((bytes[at + 2] << 8) | bytes[at + 3]);
       if (marker === START_OF_SCAN) end = endOfScan(bytes, end);
-      segments.push(bytes.subarray(at, end));
+      yield bytes.subarray(at, end);
     }
     at = bytes.indexOf(0xff, end);
   }
-  return segments;
 }
 
-export const isWholeJpeg = (bytes) => segmentsOf(bytes).at(-1)[1] === END_OF_IMAGE;
+export const isWholeJpeg = (bytes) => [...segmentsOf(bytes)].at(-1)[1] === END_OF_IMAGE;
 
 /** The same pixels without EXIF, XMP, comments or anything appended after the image. */
 export const withoutMetadata = (bytes) =>
-  joinBytes(segmentsOf(bytes).filter((segment) => !isMetadata(segment)));
+  joinBytes([...segmentsOf(bytes)].filter((segment) => !isMetadata(segment)));
 
 /** The TIFF structure inside the EXIF header, if there is one. */
-export const exifOf = (bytes) =>
-  segmentsOf(bytes)
-    .find((segment) => segment[1] === EXIF && String.fromCharCode(...segment.subarray(4, 8)) === 'Exif')
-    ?.subarray(10);
+export function exifOf(bytes) {
+  for (const segment of segmentsOf(bytes))
+    if (segment[1] === EXIF && nameOf(segment) === 'Exif') return segment.subarray(10);
+  return undefined;
+}

@@ -1,4 +1,5 @@
 import { rightOf } from '../../utils/boxes';
+import { rowOf } from './grey';
 
 const EDGE = 14;
 // Parts are planned this much short of the limit, to leave room for finding a gap.
@@ -6,16 +7,17 @@ const PLANNED_FILL = 0.94;
 const SEARCH_SHARE = 0.2;
 const CLEARANCE = 20;
 
-/** For each row of an area, how many edges it crosses: many in a line of text, two in a bubble, none in a gap. */
-export function busynessOf({ width, data }, area) {
-  return Uint32Array.from({ length: area.height }, (_, row) => {
-    const start = (area.y + row) * width;
-    let edges = 0;
-    for (let at = start + area.x + 1; at < start + rightOf(area); at += 1)
-      if (Math.abs(data[at] - data[at - 1]) > EDGE) edges += 1;
-    return edges;
-  });
+function edgesIn(row) {
+  let edges = 0;
+  for (let x = 1; x < row.length; x += 1) if (Math.abs(row[x] - row[x - 1]) > EDGE) edges += 1;
+  return edges;
 }
+
+/** For each row of an area, how many edges it crosses: many in a line of text, two in a bubble, none in a gap. */
+export const busynessOf = (grey, area) =>
+  Uint32Array.from({ length: area.height }, (_, row) =>
+    edgesIn(rowOf(grey, area.y + row).subarray(area.x, rightOf(area))),
+  );
 
 export function quietestRow(busyness, from, to, ideal) {
   let [best, bestCost] = [to, Infinity];

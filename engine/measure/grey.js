@@ -3,11 +3,25 @@ import { sum } from '../../utils/lists';
 
 export const greyOfColour = (red, green, blue) => (red * 77 + green * 150 + blue * 29) >> 8;
 
-export function greyOf({ width, height, data: rgba }) {
-  const data = new Uint8Array(width * height);
-  for (let at = 0, from = 0; at < data.length; at += 1, from += 4)
-    data[at] = greyOfColour(rgba[from], rgba[from + 1], rgba[from + 2]);
-  return { width, height, data };
+export const rowOf = ({ width, data }, y) => data.subarray(y * width, (y + 1) * width);
+
+/** Pixels are worked on a row at a time, since each worker compiles a short loop far sooner than nested ones. */
+export function greyByRows(width, height, fillRow) {
+  const grey = { width, height, data: new Uint8Array(width * height) };
+  for (let y = 0; y < height; y += 1) fillRow(rowOf(grey, y), y);
+  return grey;
+}
+
+function fillWithGreys(greys, colours) {
+  for (let x = 0; x < greys.length; x += 1) {
+    const colour = colours[x];
+    greys[x] = greyOfColour(colour & 255, (colour >> 8) & 255, (colour >> 16) & 255);
+  }
+}
+
+export function greyOf({ width, height, data }) {
+  const colours = { width, data: new Int32Array(data.buffer) };
+  return greyByRows(width, height, (greys, y) => fillWithGreys(greys, rowOf(colours, y)));
 }
 
 export function histogramOf({ data }, step = 1) {

@@ -1,71 +1,45 @@
 // Separates writing from its ground, whether it is dark on light, light on dark, in bubbles or in shadow.
+import { greyByRows, rowOf } from './grey';
+import { groundOf } from './ground';
 
-const WINDOW_CELLS = 4;
 const BLOCK = 32;
 const FAINTEST = 12;
 
-/** The median grey around each cell, which follows the edge of a bubble and ignores the letters in it. */
-function groundOf({ width, height, data }, cell) {
-  const [columns, rows] = [Math.ceil(width / cell), Math.ceil(height / cell)];
-  const samples = new Uint8Array(columns * rows);
-  for (let row = 0; row < rows; row += 1) {
-    for (let column = 0; column < columns; column += 1) {
-      // Staggered, so that a whole row of samples cannot fall along one line of serifs.
-      const y = Math.min(height - 1, row * cell + ((column * 3) % cell));
-      samples[row * columns + column] = data[y * width + Math.min(width - 1, column * cell + (cell >> 1))];
-    }
-  }
-  const ground = new Uint8Array(samples.length);
-  const counts = new Int16Array(256);
-  for (let row = 0; row < rows; row += 1) {
-    const [top, bottom] = [Math.max(0, row - WINDOW_CELLS), Math.min(rows - 1, row + WINDOW_CELLS)];
-    let [median, darker, total] = [0, 0, 0];
-    const count = (column, change) => {
-      if (column < 0 || column >= columns) return;
-      for (let at = top * columns + column; at <= bottom * columns + column; at += columns) {
-        counts[samples[at]] += change;
-        total += change;
-        if (samples[at] < median) darker += change;
+/** How far each pixel is from its ground. */
+function contrastOf(grey, cell) {
+  const ground = groundOf(grey, cell);
+  return greyByRows(grey.width, grey.height, (contrast, y) => {
+    const values = rowOf(grey, y);
+    const darkests = rowOf(ground.darkest, Math.floor(y / cell));
+    const lightests = rowOf(ground.lightest, Math.floor(y / cell));
+    for (let x = 0, column = 0; x < values.length; column += 1) {
+      const darkest = darkests[column];
+      const lightest = lightests[column];
+      for (const end = Math.min(values.length, x + cell); x < end; x += 1) {
+        const value = values[x];
+        if (value < darkest) contrast[x] = darkest - value;
+        else if (value > lightest) contrast[x] = value - lightest;
       }
-    };
-    counts.fill(0);
-    for (let column = -WINDOW_CELLS; column < columns; column += 1) {
-      count(column + WINDOW_CELLS, 1);
-      count(column - WINDOW_CELLS - 1, -1);
-      while (darker * 2 > total) darker -= counts[--median];
-      while ((darker + counts[median]) * 2 <= total) darker += counts[median++];
-      if (column >= 0) ground[row * columns + column] = median;
     }
-  }
-  return { ground, columns, rows };
+  });
 }
 
-/** How far each pixel is from its ground. Beside an edge, the ground on either side will do. */
-function contrastOf(grey, cell) {
-  const { width, height, data } = grey;
-  const { ground, columns, rows } = groundOf(grey, cell);
-  const contrast = new Uint8Array(data.length);
-  for (let row = 0; row < rows; row += 1) {
-    for (let column = 0; column < columns; column += 1) {
-      let darkest = 255;
-      let lightest = 0;
-      for (let r = Math.max(0, row - 1); r <= Math.min(rows - 1, row + 1); r += 1) {
-        for (let c = Math.max(0, column - 1); c <= Math.min(columns - 1, column + 1); c += 1) {
-          darkest = Math.min(darkest, ground[r * columns + c]);
-          lightest = Math.max(lightest, ground[r * columns + c]);
-        }
-      }
-      const across = Math.min(cell, width - column * cell);
-      for (let y = row * cell; y < Math.min(height, (row + 1) * cell); y += 1) {
-        for (let at = y * width + column * cell, end = at + across; at < end; at += 1) {
-          const value = data[at];
-          if (value < darkest) contrast[at] = darkest - value;
-          else if (value > lightest) contrast[at] = value - lightest;
-        }
-      }
-    }
+function noteStrongest(row, strongest) {
+  for (let block = 0; block < strongest.length; block += 1) {
+    let most = strongest[block];
+    for (let x = block * BLOCK, end = Math.min(row.length, x + BLOCK); x < end; x += 1)
+      if (row[x] > most) most = row[x];
+    strongest[block] = most;
   }
-  return contrast;
+}
+
+function amplify(row, strongest, least) {
+  for (let block = 0; block < strongest.length; block += 1) {
+    if (!strongest[block]) continue;
+    const gain = 255 / Math.max(strongest[block], least * 2);
+    for (let x = block * BLOCK, end = Math.min(row.length, x + BLOCK); x < end; x += 1)
+      row[x] = row[x] < FAINTEST ? 0 : row[x] * gain;
+  }
 }
 
 /**
@@ -73,20 +47,12 @@ function contrastOf(grey, cell) {
  * `cell` is about a quarter of the type size, in pixels. Strokes fainter than `least` stay faint.
  */
 export function inkOf(grey, cell, least = 40) {
-  const { width, height } = grey;
-  const data = contrastOf(grey, cell);
-  for (let top = 0; top < height; top += BLOCK) {
-    for (let left = 0; left < width; left += BLOCK) {
-      const [across, end] = [Math.min(BLOCK, width - left), Math.min(height, top + BLOCK) * width];
-      let strongest = 0;
-      for (let start = top * width + left; start < end; start += width)
-        for (let at = start; at < start + across; at += 1) if (data[at] > strongest) strongest = data[at];
-      if (!strongest) continue;
-      const gain = 255 / Math.max(strongest, least * 2);
-      for (let start = top * width + left; start < end; start += width)
-        for (let at = start; at < start + across; at += 1)
-          data[at] = data[at] < FAINTEST ? 0 : data[at] * gain;
-    }
+  const ink = contrastOf(grey, cell);
+  for (let top = 0; top < ink.height; top += BLOCK) {
+    const bottom = Math.min(ink.height, top + BLOCK);
+    const strongest = new Uint8Array(Math.ceil(ink.width / BLOCK));
+    for (let y = top; y < bottom; y += 1) noteStrongest(rowOf(ink, y), strongest);
+    for (let y = top; y < bottom; y += 1) amplify(rowOf(ink, y), strongest, least);
   }
-  return { width, height, data };
+  return ink;
 }

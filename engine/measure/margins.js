@@ -6,16 +6,22 @@ const NOISE_ALLOWED = 6;
 const PANEL_EDGE = 4;
 const PALE = 220;
 
+/** The most that a line differs from the one that is `offset` further on. */
+function greatestChange(data, start, step, length, offset) {
+  let greatest = 0;
+  for (let at = start, end = start + length * step; at < end; at += step)
+    greatest = Math.max(greatest, Math.abs(data[at + offset] - data[at]));
+  return greatest;
+}
+
 /** How many lines from one edge only repeat the outermost. Lines start `stride` apart, and pixels `step`. */
 function repeatedLines(data, { start, stride, count, step, length }) {
-  const difference = (line, index) =>
-    Math.abs(data[start + line * stride + index * step] - data[start + index * step]);
   let noise = 0;
-  for (let index = 0; index < length && count > 1; index += 1)
-    noise += Math.min(TOLERANCE, difference(1, index));
+  for (let at = start; at < start + length * step && count > 1; at += step)
+    noise += Math.min(TOLERANCE, Math.abs(data[at + stride] - data[at]));
   const tolerance = TOLERANCE + (NOISE_ALLOWED * noise) / length;
   for (let line = 1; line < count; line += 1)
-    for (let index = 0; index < length; index += 1) if (difference(line, index) > tolerance) return line;
+    if (greatestChange(data, start, step, length, line * stride) > tolerance) return line;
   return count;
 }
 

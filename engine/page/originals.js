@@ -22,7 +22,7 @@ export function createOriginals(tellApp) {
     );
 
   return {
-    append: ({ key, piece }) => fileAt(key).pieces.push(piece),
+    append: ({ key, piece }) => fileAt(key).pieces.push(bytesOf(piece)),
     close: (key) => files.delete(key),
 
     /** The app's answer. It has no piece when the file could not be read. */
@@ -32,10 +32,7 @@ export function createOriginals(tellApp) {
       else reject(new Error('the file could not be read'));
     },
 
-    async start(key) {
-      const pieces = await Promise.all(fileAt(key).pieces.map(bytesOf));
-      return joinBytes(pieces).buffer;
-    },
+    start: async (key) => joinBytes(await Promise.all(fileAt(key).pieces)).buffer,
 
     async blocks(key, wanted) {
       const { blocks } = fileAt(key);

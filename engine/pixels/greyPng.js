@@ -1,6 +1,7 @@
 import { buf as crcOf } from 'crc-32';
 
 import { joinBytes } from '../../utils/bytes';
+import { greyByRows, rowOf } from '../measure/grey';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 
@@ -11,16 +12,16 @@ function chunk(name, data) {
   return [bigEndian(data.length), type, data, bigEndian(crcOf(data, crcOf(type)))];
 }
 
-/** Each row starts with a zero, PNG's mark for "not filtered". */
-function packedRows({ width, height, data }, { bits, table }) {
-  const stride = 1 + Math.ceil((width * bits) / 8);
-  const rows = new Uint8Array(stride * height);
-  for (let y = 0; y < height; y += 1) {
-    for (let x = 0, bit = 0; x < width; x += 1, bit += bits)
-      rows[y * stride + 1 + (bit >> 3)] |= table[data[y * width + x]] << (8 - bits - (bit & 7));
-  }
-  return rows;
+/** A row starts with a zero, PNG's mark for "not filtered". */
+function pack(packed, greys, { bits, table }) {
+  for (let x = 0, bit = 0; x < greys.length; x += 1, bit += bits)
+    packed[1 + (bit >> 3)] |= table[greys[x]] << (8 - bits - (bit & 7));
 }
+
+const packedRows = (grey, palette) =>
+  greyByRows(1 + Math.ceil((grey.width * palette.bits) / 8), grey.height, (packed, y) =>
+    pack(packed, rowOf(grey, y), palette),
+  ).data;
 
 /** A canvas writes only full-colour PNGs, which are several times larger. */
 export async function greyPng(grey, palette) {
