@@ -10,14 +10,16 @@ export async function buildPacket(plan, tools) {
     groups,
     budget: limit.bytes,
   });
-  const reviewFront = await press.printFront(
-    contents,
-    Math.max(front.length, guessFrontPages(contents, paper)),
-    (frontPages) => placesOf(layout[0], frontPages),
-  );
+  const bindAfter = (pages) => press.bind([...pages, ...runs[0]]);
+  let reviewFront;
   return bindWithin(async () => {
-    const review = await press.bind([...reviewFront, ...runs[0]]);
-    const upload = await press.bind([...front, ...runs[0]]);
+    // The upload copy is joined while the printer works on this.
+    reviewFront ??= press.printFront(
+      contents,
+      Math.max(front.length, guessFrontPages(contents, paper)),
+      (frontPages) => placesOf(layout[0], frontPages),
+    );
+    const [review, upload] = await Promise.all([reviewFront.then(bindAfter), bindAfter(front)]);
     const excess = Math.max(review.bytes.length, upload.bytes.length) - limit.bytes;
     return { review, upload, frontPages: front.length, excess };
   });

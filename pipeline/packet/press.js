@@ -14,7 +14,6 @@ const LONGEST_TURN_MS = 20;
 
 /** The steps from HTML to a finished PDF, for one job. A printed page is `{ page, letters }`. */
 export function createPress({ contents: { isSample }, paper }, device, job) {
-  const { openPrintout, pagesOf, holdersOf, putPicture, assemble } = pdfTools();
   let turnStarted = 0;
 
   /** Lets the screens have a turn if they have waited. */
@@ -27,7 +26,10 @@ export function createPress({ contents: { isSample }, paper }, device, job) {
 
   async function print(html, leastPages) {
     await pause();
-    return pagesOf(await openPrintout(await job.unlessCancelled(device.print(html, paper))), leastPages);
+    const printing = job.unlessCancelled(device.print(html, paper));
+    // Asked for only now, so that the library loads while the printer works.
+    const { openPrintout, pagesOf } = pdfTools();
+    return pagesOf(await openPrintout(await printing), leastPages);
   }
 
   /** Each cell's picture, read in the given way. */
@@ -35,6 +37,7 @@ export function createPress({ contents: { isSample }, paper }, device, job) {
     new Map(await Promise.all(cells.map(async (cell) => [cell, await read(cell)])));
 
   async function putPictures(printed, pictureOf) {
+    const { putPicture } = pdfTools();
     const cells = printed.flatMap(({ holders }) => holders.map(([cell]) => cell));
     const bytes = await readAll(cells, (cell) => device.files.read(pictureOf(cell).path));
     for (const { page, holders } of printed)
@@ -52,6 +55,7 @@ export function createPress({ contents: { isSample }, paper }, device, job) {
       const error = new Error(`the printer made ${plural(pages.length, 'page')} instead of ${sheets.length}`);
       throw Object.assign(error, { hasSpilled: pages.length > sheets.length });
     }
+    const { holdersOf } = pdfTools();
     const printed = [];
     for (const [index, page] of pages.entries()) {
       const cells = cellsOf(sheets[index]);
@@ -93,6 +97,6 @@ export function createPress({ contents: { isSample }, paper }, device, job) {
 
     /** Changes the pictures of printed sheets, which needs no second print. */
     putPictures,
-    bind: (printed) => assemble(printed, { paper, isSample, pause, uuid: device.newId() }),
+    bind: (printed) => pdfTools().assemble(printed, { paper, isSample, pause, uuid: device.newId() }),
   };
 }

@@ -6,15 +6,16 @@ class Markup {
 
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
+// Strings are added, since joining would copy every picture again at each level.
 function render(value) {
   if (value instanceof Markup) return value.source;
-  if (Array.isArray(value)) return value.map(render).join('');
+  if (Array.isArray(value)) return value.reduce((source, item) => source + render(item), '');
   return value || value === 0 ? String(value).replace(/[&<>"']/g, (sign) => ENTITIES[sign]) : '';
 }
 
 /** A template tag that escapes every value, so the merchant's text cannot become markup. */
 export const markup = (strings, ...values) =>
-  new Markup(strings.map((text, index) => text + render(values[index])).join(''));
+  new Markup(strings.reduce((source, text, index) => source + text + render(values[index]), ''));
 
 // Plain CSS only: the browser preview's printer draws just text, images and borders.
 const STYLE = new Markup(`
