@@ -6,22 +6,23 @@ const NOISE_ALLOWED = 6;
 const PANEL_EDGE = 4;
 const PALE = 220;
 
-/** The most that a line differs from the one that is `offset` further on. */
-function greatestChange(data, start, step, length, offset) {
-  let greatest = 0;
-  for (let at = start, end = start + length * step; at < end; at += step)
-    greatest = Math.max(greatest, Math.abs(data[at + offset] - data[at]));
-  return greatest;
+/** Whether a line differs anywhere from the one that is `offset` further on. */
+function differs(data, { start, step, length }, offset, tolerance) {
+  for (let at = start, end = start + length * step; at < end; at += step) {
+    const change = data[at + offset] - data[at];
+    if (change > tolerance || -change > tolerance) return true;
+  }
+  return false;
 }
 
 /** How many lines from one edge only repeat the outermost. Lines start `stride` apart, and pixels `step`. */
-function repeatedLines(data, { start, stride, count, step, length }) {
+function repeatedLines(data, lines) {
+  const { start, stride, count, step, length } = lines;
   let noise = 0;
   for (let at = start; at < start + length * step && count > 1; at += step)
     noise += Math.min(TOLERANCE, Math.abs(data[at + stride] - data[at]));
   const tolerance = TOLERANCE + (NOISE_ALLOWED * noise) / length;
-  for (let line = 1; line < count; line += 1)
-    if (greatestChange(data, start, step, length, line * stride) > tolerance) return line;
+  for (let line = 1; line < count; line += 1) if (differs(data, lines, line * stride, tolerance)) return line;
   return count;
 }
 

@@ -3,6 +3,9 @@ import * as fc from 'fast-check';
 import { areaOf, intersection } from '../../utils/boxes';
 import { sum } from '../../utils/lists';
 import { frameOf } from '../layout/pixelBoxes';
+import { blobsOf, SOLID } from './blobs';
+import { greyOf } from './grey';
+import { inkOf } from './ink';
 import { contentOf } from './margins';
 import { sectionsOf } from './sections';
 import { paletteFor } from './tones';
@@ -71,4 +74,46 @@ test.each([
     const { table } = paletteFor(grey, isLean);
     expect(table[ink]).not.toBe(table[grey.data[245 * grey.width + 30]]);
   }
+});
+
+test('each colour becomes its grey, row after row', () => {
+  const colours = [
+    [255, 0, 0],
+    [0, 255, 0],
+    [0, 0, 255],
+    [255, 255, 255],
+  ];
+  const data = Uint8ClampedArray.from(colours.flatMap((colour) => [...colour, 255]));
+  expect([...greyOf({ width: 2, height: 2, data }).data]).toEqual([76, 149, 28, 255]);
+});
+
+test('strokes that touch, even at a corner or only lower down, are one patch', () => {
+  const strokes = [
+    [10, 10, 2, 20],
+    [20, 5, 2, 25],
+    [10, 30, 12, 2],
+    [22, 32, 3, 3],
+    [26, 32, 1, 1],
+    [198, 398, 2, 2],
+  ];
+  expect(blobsOf(picture(SOLID - 1, ...strokes.map((stroke) => [...stroke, SOLID])))).toMatchObject([
+    { left: 10, top: 5, right: 25, bottom: 35, area: 123 },
+    { left: 26, top: 32, right: 27, bottom: 33, area: 1 },
+    { left: 198, top: 398, right: 200, bottom: 400, area: 4 },
+  ]);
+});
+
+test.each([
+  ['black on white', 255, 0, []],
+  ['pale on white', 255, 170, []],
+  ['white on black', 0, 255, []],
+  ['white in a dark bubble', 255, 255, [[0, 200, 200, 200, 60]]],
+])('writing that is %s is full ink, up to the last row and column', (name, ground, grey, bubbles) => {
+  const strokes = (value) => [
+    [60, 300, 3, 12, value],
+    [198, 394, 2, 6, value],
+  ];
+  const { data } = inkOf(picture(ground, ...bubbles, ...strokes(grey)), 7);
+  const expected = picture(0, ...strokes(255)).data;
+  expect(data.findIndex((value, at) => Math.abs(value - expected[at]) > 1)).toBe(-1);
 });
