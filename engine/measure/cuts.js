@@ -1,4 +1,5 @@
-import { rightOf } from '../../utils/boxes';
+import { boxBetween, intersection, rightOf } from '../../utils/boxes';
+import { frameOf } from '../layout/pixelBoxes';
 import { rowOf } from './grey';
 
 const EDGE = 14;
@@ -7,7 +8,7 @@ const PLANNED_FILL = 0.94;
 const SEARCH_SHARE = 0.2;
 const CLEARANCE = 20;
 
-function edgesIn(row) {
+export function edgesIn(row) {
   let edges = 0;
   for (let x = 1; x < row.length; x += 1) if (Math.abs(row[x] - row[x - 1]) > EDGE) edges += 1;
   return edges;
@@ -19,7 +20,7 @@ export const busynessOf = (grey, area) =>
     edgesIn(rowOf(grey, area.y + row).subarray(area.x, rightOf(area))),
   );
 
-export function quietestRow(busyness, from, to, ideal) {
+function quietestRow(busyness, from, to, ideal) {
   let [best, bestCost] = [to, Infinity];
   for (let row = from; row <= to; row += 1) {
     let cost = Math.abs(row - ideal) / (to - from + 1);
@@ -28,6 +29,12 @@ export function quietestRow(busyness, from, to, ideal) {
     if (cost < bestCost) [best, bestCost] = [row, cost];
   }
   return best;
+}
+
+/** The best place to cut across a whole picture, between two of its rows. */
+export function gapIn(grey, from, to, ideal) {
+  const near = intersection(boxBetween(0, from - CLEARANCE, grey.width, to + CLEARANCE), frameOf(grey));
+  return near.y + quietestRow(busynessOf(grey, near), from - near.y, to - near.y, ideal - near.y);
 }
 
 /** Divides rows into nearly equal bands of at most `tallest`, each cut made between lines. As `{ y, height }`. */

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { areaOf, intersection } from '../../utils/boxes';
-import { sum } from '../../utils/lists';
+import { range, sum } from '../../utils/lists';
 import { frameOf } from '../layout/pixelBoxes';
 import { blobsOf, SOLID } from './blobs';
 import { greyOf } from './grey';
@@ -60,6 +60,18 @@ test('a header, body and footer hold every row once and every mark whole', () =>
     { seed: 11, numRuns: 150 },
   );
   expect([...counts].sort()).toEqual([1, 2, 3]);
+});
+
+test.each([1, 70, 139])('a column %i pixels from the left is set apart from its wide header', (x) => {
+  const lines = range(18).map((line) => [x, 40 + line * 20, 60, 8, 0]);
+  const grey = picture(255, [5, 10, 190, 8, 0], ...lines);
+  const { header, body, footer } = sectionsOf(grey, frameOf(grey), 3);
+  expect([header.width > 190, body.y > 18 && body.y < 40, body.width <= 66, footer]).toEqual([
+    true,
+    true,
+    true,
+    false,
+  ]);
 });
 
 test.each([

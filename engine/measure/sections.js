@@ -1,8 +1,9 @@
 // A web page's header and footer often span a width that the column between them does not need.
 import { bottomOf, boxBetween, intersection, rightOf } from '../../utils/boxes';
 import { range } from '../../utils/lists';
-import { frameOf, grown } from '../layout/pixelBoxes';
-import { busynessOf, quietestRow } from './cuts';
+import { grown } from '../layout/pixelBoxes';
+import { edgesIn, gapIn } from './cuts';
+import { rowOf } from './grey';
 import { contentOf } from './margins';
 
 // How far in a header or a footer may run, as shares of the picture's height and of its width.
@@ -23,14 +24,8 @@ function narrowed({ width, data }, frame, top, bottom, margin) {
   return (content && intersection(rowsOf(grown(content, margin)), frame)) ?? rowsOf(frame);
 }
 
-/** For each row, how much there is on either side of a column. */
-function busynessBeside(grey, column) {
-  const [left, right] = [
-    boxBetween(0, 0, column.x, grey.height),
-    boxBetween(rightOf(column), 0, grey.width, grey.height),
-  ].map((side) => busynessOf(grey, side));
-  return left.map((edges, row) => edges + right[row]);
-}
+const hasMarksBeside = (row, column) =>
+  edgesIn(row.subarray(0, Math.max(0, column.x))) + edgesIn(row.subarray(rightOf(column))) > 0;
 
 /**
  * A frame as its `body`, with the `header` and `footer` that are wider, where setting them apart lets the body print
@@ -42,19 +37,18 @@ export function sectionsOf(grey, frame, margin) {
   const middle = narrowed(grey, frame, top + depth, bottom - depth, margin);
   if (middle.width * LEAST_GAIN > frame.width) return { body: frame };
 
-  const beside = busynessBeside(grey, grown(middle, Math.ceil(middle.width * OVERHANG)));
-  const busyness = busynessOf(grey, frameOf(grey));
+  const column = grown(middle, Math.ceil(middle.width * OVERHANG));
   const groundAt = (row) => grey.data[row * grey.width];
   const isInBar = (row) => Math.abs(groundAt(row) - groundAt(middle.y)) > OTHER_GROUND;
 
   /** Going inward from an edge: the first gap after the last thing beside the column, and after the bar that holds it. */
   function cutFrom(edge, inward) {
     const rows = range(depth).map((step) => (inward > 0 ? edge + step : edge - 1 - step));
-    const last = rows.map((row) => beside[row] > 0).lastIndexOf(true);
+    const last = rows.map((row) => hasMarksBeside(rowOf(grey, row), column)).lastIndexOf(true);
     if (last < 0) return edge;
     const clear = rows.slice(last + 1).find((row) => !isInBar(row)) ?? rows[last];
     const [from, to] = [clear, clear + inward * Math.min(3 * margin, depth >> 1)].sort((a, b) => a - b);
-    return quietestRow(busyness, from, to, clear);
+    return gapIn(grey, from, to, clear);
   }
 
   const cuts = [top, cutFrom(top, 1), cutFrom(bottom, -1), bottom];
