@@ -1,4 +1,5 @@
 import { boxBetween } from '../../utils/boxes';
+import { rowOf } from './grey';
 
 // Under this, a difference is compression. Pale grey text is well over it.
 const TOLERANCE = 10;
@@ -30,7 +31,7 @@ function repeatedLines(data, lines) {
 function emptyPanelAbove({ width, data }, bottom) {
   const row = bottom - PANEL_EDGE;
   if (row < 1) return 0;
-  const greys = data.subarray(row * width, (row + 1) * width);
+  const greys = rowOf({ width, data }, row);
   const tinted = greys.filter((value) => Math.abs(value - data.at(-1)) > TOLERANCE);
   if (tinted.length < width / 2 || greys.some((value) => value < PALE)) return 0;
   const rows = repeatedLines(data, {

@@ -65,7 +65,7 @@ export function turnedCopy(source, size, rotation, isMirrored) {
   const context = contextOf(result);
   const [cos, sin] = [Math.cos, Math.sin].map((of) => Math.round(of((rotation * Math.PI) / 180)));
   context.setTransform(cos, sin, -sin, cos, result.width / 2, result.height / 2);
-  // Whole pixels only change places, and smoothing would take twice as long over it.
+  // Whole pixels only change places, and smoothing would only slow that down.
   context.imageSmoothingEnabled = source.width !== size.width;
   if (isMirrored) context.scale(-1, 1);
   context.drawImage(source, -size.width / 2, -size.height / 2, size.width, size.height);
